@@ -1,0 +1,1 @@
+"""Development entry points and stand-ins. Production code imports nothing from here."""

@@ -1,0 +1,1 @@
+"""The Gatepost server: HTTP API, queue worker and SMTP listener."""

@@ -1,0 +1,66 @@
+"""The text of a source, independent of its file format. Imports no OCR or PDF library."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal
+
+BlockKind = Literal["text", "heading", "table_row"]
+ProblemCode = Literal["unread_attachment", "poor_ocr", "limit_exceeded"]
+
+
+class UnreadableDocumentError(Exception):
+    """No text could be read, and a retry cannot succeed. The message is shown to the parent."""
+
+
+@dataclass(frozen=True)
+class InputFile:
+    file_name: str
+    content: bytes
+
+
+@dataclass(frozen=True)
+class TextBlock:
+    """Text in reading order. A `text` block may hold many lines; tabs separate table cells."""
+
+    text: str
+    kind: BlockKind = "text"
+    # Font size divided by the body font size of the same page.
+    relative_font_size: float = 1.0
+    # Mean word confidence from 0 to 1. None when the text did not come from OCR.
+    ocr_confidence: float | None = None
+
+
+@dataclass(frozen=True)
+class DocumentPart:
+    """One pasted text, mail body, attachment, PDF or set of photos."""
+
+    blocks: tuple[TextBlock, ...]
+    file_name: str | None = None
+
+
+@dataclass(frozen=True)
+class DocumentProblem:
+    """A portion of the source that was not read reliably. `message` is shown to the parent."""
+
+    code: ProblemCode
+    message: str
+
+
+@dataclass(frozen=True)
+class Document:
+    """For a forwarded mail, the header fields describe the original message."""
+
+    parts: tuple[DocumentPart, ...]
+    subject: str | None = None
+    sender_name: str | None = None
+    sender_address: str | None = None
+    # Naive, in the family's time zone.
+    sent_at: datetime | None = None
+    problems: tuple[DocumentProblem, ...] = ()
+
+    @classmethod
+    def from_text(cls, text: str) -> "Document":
+        return cls(parts=(DocumentPart(blocks=(TextBlock(text),)),))
+
+    def join_text(self) -> str:
+        return "\n\n".join(block.text for part in self.parts for block in part.blocks)

@@ -1,0 +1,1 @@
+"""Converts text blocks to schema-validated items. Uses no Flask, database or clock."""
