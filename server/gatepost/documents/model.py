@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
 
+SourceKind = Literal["email", "photo", "pdf"]
 BlockKind = Literal["text", "heading", "table_row"]
 ProblemCode = Literal["unread_attachment", "poor_ocr", "limit_exceeded"]
 
@@ -64,3 +65,32 @@ class Document:
 
     def join_text(self) -> str:
         return "\n\n".join(block.text for part in self.parts for block in part.blocks)
+
+
+@dataclass(frozen=True)
+class Attachment:
+    """A file attached to a mail. `content_type` is detected from `content`, not declared."""
+
+    file_name: str
+    content_type: str
+    content: bytes
+
+
+@dataclass(frozen=True)
+class Preview:
+    """An upright JPEG of one photo or PDF page."""
+
+    # Index into the uploaded files or, for a mail, into `ReadResult.attachments`.
+    file_index: int
+    file_name: str
+    page_number: int
+    width: int
+    height: int
+    content: bytes
+
+
+@dataclass(frozen=True)
+class ReadResult:
+    document: Document
+    attachments: tuple[Attachment, ...] = ()
+    previews: tuple[Preview, ...] = ()
