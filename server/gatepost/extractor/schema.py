@@ -13,7 +13,9 @@ AmountMinor = Annotated[int, Field(ge=0, le=MAX_AMOUNT_MINOR)]
 Weekday = Literal["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 RequestType = Literal["form", "payment", "bring"]
 ItemStatus = Literal["scheduled", "cancelled", "postponed"]
-UnresolvedCode = Literal["unassigned_date", "unassigned_request", "link_only"]
+UnresolvedCode = Literal[
+    "unassigned_date", "unassigned_request", "unassigned_amount", "uncertain_item", "link_only"
+]
 
 
 class StrictModel(BaseModel):
@@ -66,6 +68,8 @@ class ExtractedItem(StrictModel):
     # The message says that something moved, changed, was corrected or is back on.
     has_change_wording: bool = False
     previous_date: dt.date | None = None
+    # A move stated with no date: "pushed back a week" is 7, "a day earlier" is -1.
+    date_shift_days: int | None = None
     # The message says that this occurrence adds to an earlier one ("also", "extra").
     is_additional: bool = False
     # The parent is asked "Check date".
@@ -77,7 +81,7 @@ class ExtractedItem(StrictModel):
 
 
 class UnresolvedText(StrictModel):
-    """Text that may matter to the parent and became no item."""
+    """Text that may matter to the parent and became no item, or an item that may be wrong."""
 
     code: UnresolvedCode
     source_excerpt: str
