@@ -1,0 +1,15 @@
+"""The real extractor and SMTP sender, with stand-ins for push, weather and billing."""
+
+from gatepost.extractor.grammar import GrammarExtractor
+
+from gatepost.adapters.smtp_sender import SmtpMailSender
+from gatepost.config import Config
+from gatepost.services import Clock, Services
+
+
+def create_dev_services(config: Config, clock: Clock) -> Services:
+    return Services(
+        clock=clock,
+        extractor=GrammarExtractor(),
+        mail_sender=SmtpMailSender(config),
+    )

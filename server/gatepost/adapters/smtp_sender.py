@@ -1,0 +1,47 @@
+"""Sends mail through the operator's SMTP relay."""
+
+import smtplib
+import ssl
+from email.message import EmailMessage
+
+from gatepost.config import Config
+from gatepost.services import PermanentServiceError, TemporaryServiceError
+
+TIMEOUT_SECONDS = 10
+
+
+class SmtpMailSender:
+    def __init__(self, config: Config) -> None:
+        self._config = config
+        self._tls_context = ssl.create_default_context()
+
+    def send_message(self, message: EmailMessage) -> None:
+        try:
+            self._transmit_message(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            reply_code = min(code for code, _ in error.recipients.values())
+            raise _create_refusal_error(reply_code) from None
+        except smtplib.SMTPDataError as error:
+            raise _create_refusal_error(error.smtp_code) from None
+        except OSError as error:
+            raise TemporaryServiceError(f"SMTP delivery failed: {error!r}") from error
+
+    def _transmit_message(self, message: EmailMessage) -> None:
+        config = self._config
+        with self._open_connection() as connection:
+            if config.smtp_security == "starttls":
+                connection.starttls(context=self._tls_context)
+            if config.smtp_username:
+                connection.login(config.smtp_username, config.smtp_password.get_secret_value())
+            connection.send_message(message)
+
+    def _open_connection(self) -> smtplib.SMTP:
+        host, port = self._config.smtp_host, self._config.smtp_port
+        if self._config.smtp_security == "tls":
+            return smtplib.SMTP_SSL(host, port, timeout=TIMEOUT_SECONDS, context=self._tls_context)
+        return smtplib.SMTP(host, port, timeout=TIMEOUT_SECONDS)
+
+
+def _create_refusal_error(reply_code: int) -> Exception:
+    error_type = PermanentServiceError if reply_code >= 500 else TemporaryServiceError
+    return error_type(f"SMTP relay refused the message: reply_code={reply_code}")

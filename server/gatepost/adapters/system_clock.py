@@ -1,0 +1,8 @@
+"""The host's clock."""
+
+from datetime import UTC, datetime
+
+
+class SystemClock:
+    def get_current_time(self) -> datetime:
+        return datetime.now(UTC)

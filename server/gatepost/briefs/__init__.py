@@ -1,0 +1,1 @@
+"""Morning and evening briefs: content, schedule and delivery."""

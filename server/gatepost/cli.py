@@ -1,0 +1,18 @@
+"""The `gatepost` command: background processes and the operator's tools."""
+
+import click
+
+from gatepost.production import create_production_runtime
+from gatepost.worker import CONCURRENCY_BY_QUEUE, run_worker
+
+
+@click.group()
+def main() -> None:
+    """Run and manage a Gatepost server. Settings come from the environment."""
+
+
+@main.command("worker")
+@click.argument("queue_name", type=click.Choice(list(CONCURRENCY_BY_QUEUE)))
+def start_worker(queue_name: str) -> None:
+    """Run the jobs of one queue."""
+    run_worker(create_production_runtime(), queue_name)

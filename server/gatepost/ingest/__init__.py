@@ -1,0 +1,1 @@
+"""Turns an extraction into items and tasks: child matching and change detection."""

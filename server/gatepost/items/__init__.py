@@ -1,0 +1,1 @@
+"""The events and actions found in sources."""

@@ -1,0 +1,1 @@
+"""Short in-app notices, for everyone or for one family."""

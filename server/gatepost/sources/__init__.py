@@ -1,0 +1,1 @@
+"""The messages that a family sends in."""

@@ -1,0 +1,1 @@
+"""The owner's subscription, which covers the family."""

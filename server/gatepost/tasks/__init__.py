@@ -1,0 +1,1 @@
+"""The family's shared list of forms, payments and things to bring."""

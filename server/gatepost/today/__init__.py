@@ -1,0 +1,1 @@
+"""What a day needs, computed live."""

@@ -1,0 +1,1 @@
+"""What every route shares: access control, the transaction, errors and schema fields."""

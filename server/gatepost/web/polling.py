@@ -1,0 +1,43 @@
+"""Answers an unchanged poll with 304, from the row that authenticated the request."""
+
+import functools
+import hashlib
+from collections.abc import Callable
+from http import HTTPStatus
+from typing import ParamSpec
+
+from flask import Response, make_response, request
+from flask.typing import ResponseReturnValue
+
+from gatepost.web.context import get_local_date, get_membership
+
+Parameters = ParamSpec("Parameters")
+
+
+def compute_poll_etag() -> str:
+    """Return an ETag that changes with the family's revision, its date and its notices."""
+    membership = get_membership()
+    state = (
+        f"{membership.user_id} {membership.family_id} {membership.revision} "
+        f"{membership.active_notice_ids} {get_local_date()} {request.query_string!r}"
+    )
+    return f'"{hashlib.blake2b(state.encode(), digest_size=12).hexdigest()}"'
+
+
+def skip_unchanged_poll(
+    view: Callable[Parameters, ResponseReturnValue],
+) -> Callable[Parameters, Response]:
+    """Apply directly below the route decorator, so that a 304 skips argument parsing too."""
+
+    @functools.wraps(view)
+    def answer_poll(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Response:
+        etag = compute_poll_etag()
+        # A substring test also accepts the weak form, to which compressing proxies rewrite ETags.
+        if etag in request.headers.get("If-None-Match", ""):
+            response = Response(status=HTTPStatus.NOT_MODIFIED)
+        else:
+            response = make_response(view(*args, **kwargs))
+        response.headers["ETag"] = etag
+        return response
+
+    return answer_poll

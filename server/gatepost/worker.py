@@ -1,0 +1,57 @@
+"""Runs the jobs of one queue."""
+
+import importlib
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from procrastinate import App, JobContext, PsycopgConnector
+
+from gatepost.job_queue import job_queue
+from gatepost.runtime import Runtime
+
+JOB_MODULES = (
+    "gatepost.accounts.jobs",
+    "gatepost.briefs.jobs",
+    "gatepost.sources.jobs",
+)
+CONCURRENCY_BY_QUEUE = {"ocr": 2, "ingest": 4, "briefs": 8}
+# Every worker also serves this queue, which holds only short periodic jobs.
+MAINTENANCE_QUEUE = "maintenance"
+HEARTBEAT_INTERVAL_SECONDS = 5
+STALLED_WORKER_TIMEOUT_SECONDS = 30
+
+
+@job_queue.periodic(cron="* * * * * */15")
+@job_queue.task(name="retry_stalled_jobs", queue=MAINTENANCE_QUEUE, pass_context=True)
+async def retry_stalled_jobs(context: JobContext, timestamp: int) -> None:
+    """Queue again each job whose worker has stopped sending heartbeats."""
+    job_manager = context.app.job_manager
+    stalled_jobs = await job_manager.get_stalled_jobs(
+        seconds_since_heartbeat=STALLED_WORKER_TIMEOUT_SECONDS
+    )
+    for job in stalled_jobs:
+        await job_manager.retry_job(job)
+
+
+@contextmanager
+def connect_job_queue(runtime: Runtime) -> Iterator[App]:
+    """Yield the job queue with every job registered, on the database of `runtime`."""
+    for module_name in JOB_MODULES:
+        importlib.import_module(module_name)
+    connector = PsycopgConnector(conninfo=runtime.config.database_url, min_size=1, max_size=4)
+    with job_queue.replace_connector(connector) as connected_queue:
+        yield connected_queue
+
+
+def run_worker(runtime: Runtime, queue_name: str) -> None:
+    """Run the jobs of `queue_name` until SIGINT or SIGTERM."""
+    with connect_job_queue(runtime) as connected_queue:
+        connected_queue.run_worker(
+            name=queue_name,
+            queues=[queue_name, MAINTENANCE_QUEUE],
+            concurrency=CONCURRENCY_BY_QUEUE[queue_name],
+            additional_context={"runtime": runtime},
+            delete_jobs="successful",
+            update_heartbeat_interval=HEARTBEAT_INTERVAL_SECONDS,
+            stalled_worker_timeout=STALLED_WORKER_TIMEOUT_SECONDS,
+        )

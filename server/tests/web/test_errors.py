@@ -1,0 +1,22 @@
+def test_unknown_path_uses_the_error_format(app):
+    response = app.test_client().get("/no-such-route")
+
+    assert response.status_code == 404
+    assert response.json == {
+        "code": "not_found",
+        "message": "This is no longer here. It may have been deleted.",
+        "fields": {},
+    }
+
+
+def test_unhandled_exception_reveals_no_detail(app, client):
+    app.testing = False
+
+    @app.get("/failing")
+    def raise_error():
+        raise RuntimeError("internal detail")
+
+    response = client.get("/failing")
+
+    assert response.status_code == 500
+    assert response.json["message"] == "Something went wrong. Try again."
