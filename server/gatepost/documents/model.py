@@ -6,6 +6,8 @@ from typing import Literal
 
 SourceKind = Literal["email", "photo", "pdf"]
 BlockKind = Literal["text", "heading", "table_row"]
+# `note`: written above a forwarded message. `quoted`: an earlier message below a reply.
+PartRole = Literal["content", "note", "quoted"]
 ProblemCode = Literal["unread_attachment", "poor_ocr", "limit_exceeded"]
 
 
@@ -37,6 +39,9 @@ class DocumentPart:
 
     blocks: tuple[TextBlock, ...]
     file_name: str | None = None
+    role: PartRole = "content"
+    # The date of the mail that holds this part, in the form of `Document.sent_at`.
+    sent_at: datetime | None = None
 
 
 @dataclass(frozen=True)

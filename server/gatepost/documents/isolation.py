@@ -1,0 +1,107 @@
+"""Runs `read_document` in a subprocess with a timeout and a memory limit.
+
+PDFium is not thread-safe and native decoders can crash, so each call forks one process from a
+fork server that has the libraries loaded. Importing this module loads none of them.
+"""
+
+import contextlib
+import math
+import multiprocessing
+import os
+import resource
+import signal
+import sys
+import traceback
+from collections.abc import Callable, Sequence
+from functools import partial
+from multiprocessing.connection import Connection
+from pathlib import Path
+
+from gatepost.documents import limits
+from gatepost.documents.model import InputFile, ReadResult, SourceKind, UnreadableDocumentError
+
+_ORPHAN_GRACE_SECONDS = 5
+
+
+class ReaderProcessError(Exception):
+    """The subprocess crashed, ran out of memory or timed out. A retry may succeed."""
+
+
+def read_document_isolated(
+    kind: SourceKind,
+    files: Sequence[InputFile],
+    time_zone: str,
+    timeout_seconds: float = limits.READ_TIMEOUT_SECONDS,
+) -> ReadResult:
+    """Thread-safe `read_document`. Raises UnreadableDocumentError or ReaderProcessError."""
+    return run_isolated(partial(_import_and_read, kind, tuple(files), time_zone), timeout_seconds)
+
+
+def run_isolated(read: Callable[[], ReadResult], timeout_seconds: float) -> ReadResult:
+    """Calls the picklable `read` in a new process group, and kills that group afterwards."""
+    context = multiprocessing.get_context("forkserver")
+    context.set_forkserver_preload(_list_preload_modules())
+    receiver, sender = context.Pipe(duplex=False)
+    process = context.Process(target=_run_child, args=(read, sender, timeout_seconds), daemon=True)
+    with receiver:
+        with sender:
+            process.start()
+        try:
+            if not receiver.poll(timeout_seconds):
+                raise ReaderProcessError(f"reader exceeded timeout_seconds={timeout_seconds}")
+            outcome: ReadResult | Exception = receiver.recv()
+        except (EOFError, OSError) as error:
+            process.join(timeout=1)
+            raise ReaderProcessError(f"reader exited with code {process.exitcode}") from error
+        finally:
+            process.kill()
+            _kill_process_group(process.pid)
+            process.join()
+    if isinstance(outcome, Exception):
+        raise outcome
+    return outcome
+
+
+def _list_preload_modules() -> list[str]:
+    # multiprocessing executes the main module again in every child. Preloading it caches its
+    # imports. A package's `__main__` is exempt from that, and importing it would run it.
+    main_spec = sys.modules["__main__"].__spec__
+    if main_spec is None or main_spec.name.endswith("__main__"):
+        return ["gatepost.documents.reader"]
+    return ["gatepost.documents.reader", main_spec.name]
+
+
+def _kill_process_group(group_id: int | None) -> None:
+    # macOS raises PermissionError for a group that holds only zombies.
+    with contextlib.suppress(ProcessLookupError, PermissionError):
+        if group_id is not None:
+            os.killpg(group_id, signal.SIGKILL)
+
+
+def _import_and_read(kind: SourceKind, files: Sequence[InputFile], time_zone: str) -> ReadResult:
+    from gatepost.documents.reader import read_document
+
+    return read_document(kind, files, time_zone)
+
+
+def _run_child(read: Callable[[], ReadResult], sender: Connection, timeout_seconds: float) -> None:
+    os.setsid()
+    # SIGALRM ends this process if the parent dies before it can enforce the timeout.
+    signal.alarm(math.ceil(timeout_seconds) + _ORPHAN_GRACE_SECONDS)
+    _limit_memory()
+    try:
+        sender.send(read())
+    except UnreadableDocumentError as error:
+        sender.send(error)
+    except Exception as error:
+        # The exception's own message is omitted because it can quote the source.
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        sender.send(ReaderProcessError(f"reader raised {type(error).__name__}\n{stack}"))
+
+
+def _limit_memory() -> None:
+    """Allows READ_MEMORY_BYTES beyond the preloaded libraries. Only Linux enforces RLIMIT_AS."""
+    if sys.platform == "linux":
+        mapped_page_count = int(Path("/proc/self/statm").read_text().split()[0])
+        limit = mapped_page_count * resource.getpagesize() + limits.READ_MEMORY_BYTES
+        resource.setrlimit(resource.RLIMIT_AS, (limit, limit))

@@ -1,0 +1,1 @@
+"""Reads mail. `summary` and `confirmation` import only the standard library."""

@@ -1,0 +1,153 @@
+"""Converts an HTML body to the conventions of plain-text mail.
+
+Quotes get a "> " prefix, headings a "# " prefix, and the cells of a data table are separated by
+tabs. Inscriptis renders the text; this module rewrites the tree where mail needs another result.
+"""
+
+import re
+
+import lxml.etree
+import lxml.html
+from inscriptis.css_profiles import CSS_PROFILES
+from inscriptis.html_engine import Inscriptis
+from inscriptis.model.config import ParserConfig
+from lxml.html import HtmlElement
+
+from gatepost.documents.blocks import is_layout_row
+from gatepost.documents.text import (
+    format_link_suffix,
+    has_date_time_or_amount,
+    normalise_line,
+    normalise_text,
+)
+
+# Unicode noncharacters, which carry structure through the renderer's whitespace handling.
+_CELL_SEPARATOR, _QUOTE_START, _QUOTE_END, _HEADING_START = "\ufdd0", "\ufdd1", "\ufdd2", "\ufdd3"
+_MARKER = re.compile("[\ufdd0-\ufdd3]")
+_HEADING_TAGS = ("h1", "h2", "h3", "h4", "h5", "h6")
+_HIDDEN_STYLE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
+_PREFORMATTED_STYLE = re.compile(r"white-space\s*:\s*pre", re.IGNORECASE)
+# Clients concatenate whole documents, and the parser discards what follows the first one's end.
+_DOCUMENT_END_TAG = re.compile(r"</(?:html|body)\s*>", re.IGNORECASE)
+_MAX_QUOTE_DEPTH = 20
+_MAX_ROW_SPAN = 50
+_MAX_COLUMN_COUNT = 50
+# The default profile pads <span> with spaces, which would split "£" from "3.50".
+_RENDERER_CONFIG = ParserConfig(css=CSS_PROFILES["strict"])
+
+
+def convert_html_to_text(html: str) -> tuple[str, bool]:
+    """Returns the visible text, and False if the parser stopped at its nesting limit."""
+    parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
+    markup = _DOCUMENT_END_TAG.sub("", normalise_text(html))
+    root = lxml.etree.fromstring(markup.encode(), parser) if markup.strip() else None
+    if root is None:
+        return "", True
+    for element in root.iter():
+        _normalise_element(element)
+    # In reverse document order, each element is rewritten after its descendants.
+    for element in reversed(list(root.iter())):
+        _rewrite_element(element)
+    return _replace_markers(_render_text(root)), not parser.error_log.filter_from_fatals()
+
+
+def _render_text(element: HtmlElement) -> str:
+    return str(Inscriptis(element, _RENDERER_CONFIG).get_text())
+
+
+def _normalise_element(element: HtmlElement) -> None:
+    """Removes control characters, and every style except those that affect the text."""
+    element.text = normalise_text(element.text or "")
+    element.tail = normalise_text(element.tail or "")
+    style = element.attrib.pop("style", "")
+    if _HIDDEN_STYLE.search(style):
+        element.set("style", "display:none")
+    elif _PREFORMATTED_STYLE.search(style):
+        element.set("style", "white-space:pre")
+
+
+def _rewrite_element(element: HtmlElement) -> None:
+    if element.tag == "table":
+        _rewrite_table(element)
+    elif element.tag == "blockquote":
+        _wrap_content(element, _QUOTE_START, _QUOTE_END)
+    elif element.tag == "img" and has_date_time_or_amount(element.get("alt", "")):
+        element.text = f" {normalise_line(element.get('alt', ''))} "
+    elif element.tag == "a" and (label := element.text_content().strip()):
+        url = normalise_line(element.get("href", ""))
+        _wrap_content(element, "", format_link_suffix(label, url))
+    elif element.tag in _HEADING_TAGS:
+        _wrap_content(element, _HEADING_START, "")
+    elif element.tag in ("s", "strike", "del") and element.text_content().strip():
+        _wrap_content(element, "(was ", ")")
+
+
+def _wrap_content(element: HtmlElement, prefix: str, suffix: str) -> None:
+    element.text = prefix + (element.text or "")
+    lxml.etree.SubElement(element, "span").text = suffix
+
+
+def _rewrite_table(table: HtmlElement) -> None:
+    """Turns each data row into one line, and each cell of a layout row into a paragraph."""
+    spanning_cells: dict[int, tuple[str, int]] = {}
+    for row in list(table.iter("tr")):
+        cells = list(row.iterchildren("td", "th"))
+        if not spanning_cells and _is_layout(cells):
+            continue
+        text = _CELL_SEPARATOR.join(_render_cells(cells, spanning_cells))
+        for cell in cells:
+            cell.drop_tree()
+        row.text = text + (row.text or "")
+        row.tag = "div"
+    for element in list(table.iter("table", "caption", "tr", "td", "th")):
+        element.tag = "p"
+
+
+def _is_layout(cells: list[HtmlElement]) -> bool:
+    if not 2 <= len(cells) <= _MAX_COLUMN_COUNT:
+        return True
+    texts = [cell.text_content() for cell in cells]
+    has_nested_table = any(_CELL_SEPARATOR in text for text in texts)
+    has_article = any(
+        _HEADING_START in text and len(cell.findall(".//p")) > 0
+        for cell, text in zip(cells, texts, strict=True)
+    )
+    return has_nested_table or has_article or is_layout_row(texts)
+
+
+def _render_cells(
+    cells: list[HtmlElement], spanning_cells: dict[int, tuple[str, int]]
+) -> list[str]:
+    """Returns a row's texts. Updates `spanning_cells`: column index to text and remaining rows."""
+    entries = [
+        (normalise_line(_MARKER.sub(" ", _render_cell(cell))), _get_row_span(cell))
+        for cell in cells
+    ]
+    for column_index in sorted(spanning_cells):
+        entries.insert(column_index, spanning_cells.pop(column_index))
+    for column_index, (text, row_span) in enumerate(entries):
+        if row_span > 1:
+            spanning_cells[column_index] = (text, row_span - 1)
+    return [text for text, _ in entries]
+
+
+def _render_cell(cell: HtmlElement) -> str:
+    cell.tag = "div"
+    return _render_text(cell)
+
+
+def _get_row_span(cell: HtmlElement) -> int:
+    match = re.match(r"\d{1,4}", cell.get("rowspan", ""))
+    return min(int(match[0]), _MAX_ROW_SPAN) if match else 1
+
+
+def _replace_markers(text: str) -> str:
+    lines = []
+    quote_depth = 0
+    for line in text.split("\n"):
+        quote_depth += line.count(_QUOTE_START)
+        content = _MARKER.sub("", " ".join(line.split()).replace(_CELL_SEPARATOR, "\t")).strip(" ")
+        heading_prefix = "# " if _HEADING_START in line and content else ""
+        lines.append("> " * min(quote_depth, _MAX_QUOTE_DEPTH) + heading_prefix + content)
+        quote_depth -= line.count(_QUOTE_END)
+    return "\n".join(lines)

@@ -1,0 +1,114 @@
+"""Parses MIME with bounded depth, part count and header length. Accepts any bytes."""
+
+import email.policy
+from dataclasses import dataclass
+from email.feedparser import BytesFeedParser
+from email.message import Message
+
+from gatepost.documents import limits
+from gatepost.documents.file_types import BINARY_TYPE
+from gatepost.documents.text import normalise_line
+
+MESSAGE_TYPES = ("message/rfc822", "message/global")
+
+_MAX_HEADER_LENGTH = 2000
+# The parser allocates per line. A base64 mail of the maximum size has about 700,000 lines.
+_MAX_LINE_COUNT = 1_000_000
+_CHUNK_BYTES = 64 * 1024
+# Mail clients decode these labels as the superset on the right, and senders depend on it.
+_CHARSET_SUPERSETS = {"us-ascii": "utf-8", "iso-8859-1": "cp1252", "gb2312": "gb18030"}
+
+
+class _PartLimitError(Exception):
+    pass
+
+
+class _HeaderPolicy(email.policy.Compat32):
+    """Returns each header as a bounded `str`. The default policy raises on malformed headers."""
+
+    def header_fetch_parse(self, name: str, value: str) -> str:
+        raw_value = value[:_MAX_HEADER_LENGTH].encode("utf-8", "surrogateescape")
+        return raw_value.decode("utf-8", "replace").replace("\x00", "").strip()
+
+
+class MimePart(Message):
+    """A message part that the parser does not descend into beyond MAX_MIME_DEPTH."""
+
+    def __init__(self, depth: int) -> None:
+        super().__init__(_HeaderPolicy())
+        self.depth = depth
+        self.children: list[MimePart] = []
+
+    def attach(self, payload: Message | str) -> None:
+        if isinstance(payload, MimePart):
+            payload.depth = self.depth + 1
+            self.children.append(payload)
+        super().attach(payload)
+
+    def get_content_type(self) -> str:
+        declared_type = self.get_declared_type()
+        # The parser would not undo the transfer encoding of an attached message.
+        is_opaque = declared_type.startswith("message/") or self.is_too_deep()
+        return BINARY_TYPE if is_opaque else declared_type
+
+    def get_declared_type(self) -> str:
+        return super().get_content_type()
+
+    def is_too_deep(self) -> bool:
+        return self.depth > limits.MAX_MIME_DEPTH
+
+    def decode_content(self) -> bytes:
+        content = self.get_payload(decode=True)
+        return content if isinstance(content, bytes) else b""
+
+    def decode_text(self) -> str:
+        charset = self.get_content_charset("utf-8")
+        try:
+            return self.decode_content().decode(_CHARSET_SUPERSETS.get(charset, charset), "replace")
+        except (LookupError, ValueError):
+            # The label names no text encoding, e.g. "unknown-8bit".
+            return self.decode_content().decode("utf-8", "replace")
+
+
+@dataclass
+class MimeParser:
+    """Parses one mail and its attached messages, which share the part limit."""
+
+    part_count: int = 0
+    is_truncated: bool = False
+
+    def parse_message(self, content: bytes, depth: int = 0) -> MimePart:
+        """Returns the root part. Past a limit, it holds the parts parsed until then."""
+        content = content.removeprefix(b"\xef\xbb\xbf").lstrip()
+        message_parts: list[MimePart] = []
+
+        def create_part() -> MimePart:
+            if self.part_count + len(message_parts) >= limits.MAX_MIME_PART_COUNT:
+                raise _PartLimitError
+            message_parts.append(MimePart(depth))
+            return message_parts[-1]
+
+        try:
+            self._feed_parser(BytesFeedParser(create_part), content)
+        except _PartLimitError:
+            self.is_truncated = True
+        self.part_count += len(message_parts)
+        return message_parts[0] if message_parts else MimePart(depth)
+
+    def _feed_parser(self, parser: "BytesFeedParser[MimePart]", content: bytes) -> None:
+        line_count = 0
+        for offset in range(0, len(content), _CHUNK_BYTES):
+            chunk = content[offset : offset + _CHUNK_BYTES]
+            line_count += max(chunk.count(b"\n"), chunk.count(b"\r"))
+            if line_count > _MAX_LINE_COUNT:
+                self.is_truncated = True
+                break
+            parser.feed(chunk)
+        parser.close()
+
+
+def decode_header(value: str | None) -> str:
+    """Decodes the RFC 2047 encoded words in `value`, and returns one line."""
+    return normalise_line(
+        email.policy.default.header_factory("subject", normalise_line(value or ""))
+    )

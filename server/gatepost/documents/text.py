@@ -1,0 +1,98 @@
+"""Text normalisation, and the patterns that mark text as too important to discard."""
+
+import re
+import unicodedata
+
+MONTH_NAMES = (
+    "January",
+    "February",
+    "March",
+    "April",
+    "May",
+    "June",
+    "July",
+    "August",
+    "September",
+    "October",
+    "November",
+    "December",
+)
+MONTH_PATTERN = (
+    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
+    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b"
+)
+WEEKDAY_PATTERN = r"(?:mon|tues?|wed(?:s|nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\b"
+DATE_PATTERN = (
+    rf"\b(?:{WEEKDAY_PATTERN}|\d\d?(?:st|nd|rd|th)? ?(?:of )?{MONTH_PATTERN}"
+    rf"|{MONTH_PATTERN}\.? \d\d?(?!\d)|\d\d?/\d\d?\b)"
+)
+LIST_MARKER_PATTERN = r"(?:[•●○◦▪■·*+»☐□✓✔➢►–-]|\d\d?[.)])"
+
+_DATE_TIME_OR_AMOUNT = re.compile(
+    rf"{DATE_PATTERN}|\b(?:today|tomorrow|tonight|next week)\b|[£$€] ?\d"
+    r"|\b\d\d?(?:[:.]\d\d(?!\d)| ?[ap]\.?m\b|(?:st|nd|rd|th)\b)",
+    re.IGNORECASE,
+)
+_LIST_ITEM_OR_LABEL = re.compile(rf"{LIST_MARKER_PATTERN} |# |\*?[A-Z][\w /]{{0,25}}:\*? ")
+_LEADING_DATE = re.compile(DATE_PATTERN, re.IGNORECASE)
+_TRAILING_CONNECTIVE = re.compile(
+    r"(?:\b(?:on|by|from|to|until|till|before|is|and|or|of|for|the|this|next|\w+day)|,)$",
+    re.IGNORECASE,
+)
+# An entry in a list often ends with its date, time or price, and without punctuation.
+_TRAILING_VALUE = re.compile(rf"(?:\d\w* {MONTH_PATTERN}|\d ?[ap]m|[£$€][\d.]*\d)$", re.IGNORECASE)
+_URL = re.compile(r"<?https?://\S+")
+_LINE_BREAK = re.compile("\r\n?|[\v\f\x85\u2028\u2029]")
+_SPACE = re.compile("[\xa0\u2000-\u200a\u202f\u205f\u3000]")
+# Control characters, surrogates, and the zero-width characters that pad marketing mail.
+_INVISIBLE = re.compile(
+    "[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u034f\u200b\u200c\u200e\u200f\u202a-\u202e"
+    "\u2060-\u2069\ud800-\udfff\ufeff\ufffe\uffff]"
+)
+_LIGATURE = re.compile("[\ufb00-\ufb06]")
+
+
+def normalise_text(text: str) -> str:
+    """Returns `text` with LF line breaks, plain spaces and no invisible characters."""
+    text = _INVISIBLE.sub("", _SPACE.sub(" ", _LINE_BREAK.sub("\n", text)))
+    return _LIGATURE.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
+
+
+def normalise_line(text: str) -> str:
+    """Returns normalised `text` with each run of whitespace replaced by one space."""
+    return " ".join(normalise_text(text).split())
+
+
+def remove_urls(text: str) -> str:
+    return _URL.sub("", text)
+
+
+def format_link_suffix(label: str, url: str) -> str:
+    """Returns the text to put after a link's `label`: empty unless `url` is a hidden web URL."""
+    url = "".join(url.split())
+    if not url.lower().startswith(("http://", "https://")) or url.rstrip("/") in label:
+        return ""
+    return f" <{url}>"
+
+
+def has_date_time_or_amount(text: str) -> bool:
+    return _DATE_TIME_OR_AMOUNT.search(remove_urls(text)) is not None
+
+
+def get_month_number(month_name: str) -> int:
+    """Returns 1 to 12 for a `month_name` that matches MONTH_PATTERN."""
+    abbreviations = [name[:3].casefold() for name in MONTH_NAMES]
+    return abbreviations.index(month_name[:3].casefold()) + 1
+
+
+def starts_with_date(text: str) -> bool:
+    return _LEADING_DATE.match(text) is not None
+
+
+def can_continue_line(line: str, next_line: str) -> bool:
+    """Tests whether `next_line` reads as the wrapped remainder of a full `line`."""
+    if _LIST_ITEM_OR_LABEL.match(next_line):
+        return False
+    if _TRAILING_CONNECTIVE.search(line[-20:]) or next_line[:1].islower():
+        return True
+    return not (starts_with_date(next_line) or _TRAILING_VALUE.search(line[-20:]))
