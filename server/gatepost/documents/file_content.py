@@ -43,6 +43,11 @@ class FileContent:
     problems: list[DocumentProblem] = field(default_factory=list)
     page_images: list[JpegImage] = field(default_factory=list)
 
+    def extend(self, other: "FileContent") -> None:
+        self.blocks += other.blocks
+        self.problems += other.problems
+        self.page_images += other.page_images
+
     def create_previews(self, file_index: int, file_name: str) -> list[Preview]:
         return [
             Preview(file_index, file_name, page_number, image.width, image.height, image.content)

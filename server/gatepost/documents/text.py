@@ -34,9 +34,13 @@ _DATE_TIME_OR_AMOUNT = re.compile(
     re.IGNORECASE,
 )
 _LIST_ITEM_OR_LABEL = re.compile(rf"{LIST_MARKER_PATTERN} |# |\*?[A-Z][\w /]{{0,25}}:\*? ")
-_LEADING_DATE = re.compile(DATE_PATTERN, re.IGNORECASE)
+_DATE = re.compile(DATE_PATTERN, re.IGNORECASE)
 _TRAILING_CONNECTIVE = re.compile(
-    r"(?:\b(?:on|by|from|to|until|till|before|is|and|or|of|for|the|this|next|\w+day)|,)$",
+    r" (?:on|by|at|from|to|until|till|before|between|is|and|or|of|for|the|this|next|Mrs?|Ms|Miss)$"
+)
+_SPLIT_DATE = re.compile(
+    rf"\b{WEEKDAY_PATTERN},?\n(?:\d\d?(?:st|nd|rd|th|/| {MONTH_PATTERN})|{MONTH_PATTERN} \d)"
+    rf"|(?:\d(?:st|nd|rd|th)|{WEEKDAY_PATTERN} \d\d?)\n{MONTH_PATTERN}(?! \d\d?(?![\d.:]))",
     re.IGNORECASE,
 )
 # An entry in a list often ends with its date, time or price, and without punctuation.
@@ -85,14 +89,34 @@ def get_month_number(month_name: str) -> int:
     return abbreviations.index(month_name[:3].casefold()) + 1
 
 
+def has_date(text: str) -> bool:
+    return _DATE.search(text) is not None
+
+
+def remove_dates(text: str) -> str:
+    return _DATE.sub("", text)
+
+
 def starts_with_date(text: str) -> bool:
-    return _LEADING_DATE.match(text) is not None
+    return _DATE.match(text) is not None
+
+
+def is_mid_sentence(line: str, next_line: str) -> bool:
+    """Tests whether the wording alone shows that `next_line` continues `line`."""
+    if _LIST_ITEM_OR_LABEL.match(next_line):
+        return False
+    return (
+        next_line[:1].islower()
+        or _TRAILING_CONNECTIVE.search(line[-20:]) is not None
+        or _SPLIT_DATE.search(f"{line[-20:]}\n{next_line[:20]}") is not None
+    )
 
 
 def can_continue_line(line: str, next_line: str) -> bool:
-    """Tests whether `next_line` reads as the wrapped remainder of a full `line`."""
-    if _LIST_ITEM_OR_LABEL.match(next_line):
-        return False
-    if _TRAILING_CONNECTIVE.search(line[-20:]) or next_line[:1].islower():
+    """Tests whether `next_line` can be the wrapped remainder of a `line` that fills its column."""
+    if is_mid_sentence(line, next_line):
         return True
-    return not (starts_with_date(next_line) or _TRAILING_VALUE.search(line[-20:]))
+    starts_entry = _LIST_ITEM_OR_LABEL.match(next_line) or (
+        starts_with_date(next_line) and not line.endswith(",")
+    )
+    return not (starts_entry or _TRAILING_VALUE.search(line[-20:]))

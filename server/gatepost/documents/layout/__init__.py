@@ -1,0 +1,1 @@
+"""Turns positioned words, from a PDF or from OCR, into blocks in reading order."""

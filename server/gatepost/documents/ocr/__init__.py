@@ -1,0 +1,1 @@
+"""Reads photos, screenshots and scanned pages with OpenCV and Tesseract."""

@@ -1,0 +1,63 @@
+"""Corrects Tesseract's systematic errors in dates, times, amounts and list markers."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from gatepost.documents.layout.geometry import Word
+from gatepost.documents.text import MONTH_PATTERN, WEEKDAY_PATTERN
+
+# A superscript suffix lowers Tesseract's confidence in digits that it has read correctly.
+_MIN_ORDINAL_CONFIDENCE = 0.7
+_DIGIT_LOOKALIKES = str.maketrans("lIi|OoS", "1111005")
+_MONTH = re.compile(MONTH_PATTERN, re.IGNORECASE)
+_WEEKDAY = re.compile(rf"{WEEKDAY_PATTERN},?$", re.IGNORECASE)
+_DAY = re.compile(
+    r"(?:(?P<lookalike>[\dlIi|OS]{1,2})(?:st|nd|rd|th)"
+    r"|(?P<digits>3[01]|[12]\d|[1-9])(?![ap]m)(?=[^\d.,;:)/–—-])[^\d.,;:)/–—-]{1,3}[49]?)"
+    r"(?P<punctuation>[.,;:)]?)"
+)
+_TIME = re.compile(r"(?<![^\s(–—-])[\dlIi|OoS]{1,2}(?:[.:,][\dlI|OoS]{2})?(?=[ap]m\b)")
+_AMOUNT = re.compile(r"(?<=[£$€])[\dlIOoS]{1,4}(?:[.,][\dlIOoS]{2})?\b")
+_BULLET = re.compile(r"[«»¢*+°©®e]")
+# Tesseract reads the dotted line of a form as a run of these letters.
+_DOT_LEADER = re.compile(r"\.{3,}[.a-z]{6,}$")
+
+
+def correct_words(words: Sequence[Word]) -> list[Word]:
+    """Returns `words`, which are in reading order, corrected from their neighbours."""
+    texts = ["", *(word.text for word in words), ""]
+    return [_correct_word(word, texts[index], texts[index + 2]) for index, word in enumerate(words)]
+
+
+def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
+    is_in_date = _WEEKDAY.match(previous_text) or any(map(_is_month, (previous_text, next_text)))
+    if is_in_date and (ordinal := _correct_ordinal(word.text)) and ordinal != word.text.lower():
+        confidence = max(word.confidence or 0, _MIN_ORDINAL_CONFIDENCE)
+        return replace(word, text=ordinal, confidence=confidence)
+    if _BULLET.fullmatch(word.text) and (word.confidence or 0) < 0.8:
+        return replace(word, text="•")
+    if word.text == "|" and next_text[:1].islower():
+        return replace(word, text="I")
+    text = _AMOUNT.sub(_correct_digits, _DOT_LEADER.sub("", word.text))
+    # "Sam" and "Liam" are names, but a lowercase "liam" is 11am.
+    if re.search(r"\d|^[lI|][lIiO|]am", text):
+        text = _TIME.sub(_correct_digits, text)
+    return replace(word, text=text or "…")
+
+
+def _is_month(text: str) -> bool:
+    return _MONTH.match(text) is not None and not text.islower()
+
+
+def _correct_digits(match: re.Match[str]) -> str:
+    return match[0].translate(_DIGIT_LOOKALIKES).replace(",", ".")
+
+
+def _correct_ordinal(text: str) -> str | None:
+    match = _DAY.fullmatch(text)
+    if match is None:
+        return None
+    day = int((match["lookalike"] or match["digits"]).translate(_DIGIT_LOOKALIKES))
+    suffix = "th" if 11 <= day <= 13 else {1: "st", 2: "nd", 3: "rd"}.get(day % 10, "th")
+    return f"{day}{suffix}{match['punctuation']}" if 1 <= day <= 31 else None

@@ -1,0 +1,148 @@
+"""Reads again, one at a time, the lines that the whole-page pass missed or was unsure of."""
+
+import statistics
+from collections.abc import Sequence
+from dataclasses import replace
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from gatepost.documents.layout.geometry import Box, Line, Word, list_words
+from gatepost.documents.layout.lines import group_lines
+from gatepost.documents.ocr.corrections import correct_words
+from gatepost.documents.ocr.ink import find_glyph_boxes, threshold_ink
+from gatepost.documents.ocr.quality import is_confident, is_well_formed_value
+from gatepost.documents.ocr.tesseract import LINE_SEGMENTATION, recognise_words
+
+_MAX_LINE_COUNT = 24
+_MAX_UNREAD_GLYPH_COUNT = 600
+_TARGET_FONT_SIZE = 36
+# Widening separates the strokes of "11" and of condensed type.
+_INK_STRETCH = 1.25
+_BORDER_WIDTH = 12
+_VALUE_BONUS = 0.2
+_AGREEMENT_BONUS = 0.15
+
+
+def reread_weak_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
+    """Returns all lines. A glyph that no pass could read is a word with empty text."""
+    lines = group_lines([*words, *_find_unread_glyphs(words, ink)])
+    weak_lines = sorted(filter(_is_weak, lines), key=_get_priority)[-_MAX_LINE_COUNT:]
+    if not weak_lines:
+        return lines
+    crops = [(line, *crop) for line in weak_lines for crop in _crop_line(line, gray, ink)]
+    results = recognise_words([image for _, _, image in crops], LINE_SEGMENTATION)
+    readings = {line: [[word for word in line.words if word.text]] for line in weak_lines}
+    for (line, box, image), result in zip(crops, results, strict=True):
+        readings[line].append([_map_to_page(word, box, image) for word in correct_words(result)])
+    return group_lines(
+        word
+        for line in lines
+        for word in _merge_readings(readings.get(line, [])) or list_words([line])
+    )
+
+
+def _find_unread_glyphs(words: Sequence[Word], ink: MatLike) -> list[Word]:
+    is_read = np.zeros(ink.shape, bool)
+    for word in words:
+        is_read[_get_slices(_pad_box(word.box, word.font_size, ink))] = True
+    boxes = [
+        Box(left, top, left + width, top + height)
+        for left, top, width, height in find_glyph_boxes(ink).tolist()
+        if height >= 9 and not is_read[top + height // 2, left + width // 2]
+    ]
+    boxes = sorted(boxes, key=lambda box: box.area)[-_MAX_UNREAD_GLYPH_COUNT:]
+    return [Word("", box, box.height / 0.65, confidence=0) for box in boxes]
+
+
+def _is_weak(line: Line) -> bool:
+    if any(map(str.isalnum, line.text)):
+        return not all(is_confident(word) or word.text == "•" for word in line.words)
+    return len(line.words) > 1 or line.box.width > 1.5 * line.box.height
+
+
+def _get_priority(line: Line) -> tuple[bool, float]:
+    return any(map(str.isdigit, line.text)), line.box.area
+
+
+def _pad_box(box: Box, font_size: float, image: MatLike) -> Box:
+    return Box(
+        max(0, int(box.left - 0.3 * font_size)),
+        max(0, min(int(box.top - 0.2 * font_size), image.shape[0] - 1)),
+        min(image.shape[1], int(box.right + 0.3 * font_size) + 1),
+        min(image.shape[0], int(box.bottom + 0.25 * font_size) + 1),
+    )
+
+
+def _get_slices(box: Box) -> tuple[slice, slice]:
+    return slice(int(box.top), int(box.bottom)), slice(int(box.left), int(box.right))
+
+
+def _crop_line(line: Line, gray: MatLike, ink: MatLike) -> list[tuple[Box, MatLike]]:
+    """Returns two independent renderings of `line`: from the photo itself, and from its ink."""
+    box = _pad_box(line.box, line.font_size, gray)
+    gray_crop, ink_crop = gray[_get_slices(box)], ink[_get_slices(box)]
+    background_level = float(np.median(gray_crop[ink_crop <= ink_crop.mean()]))
+    text_level = cv2.mean(gray_crop, threshold_ink(ink_crop))[0]
+    levels = (gray_crop - text_level) / (background_level - text_level or 1)
+    scale = min(_TARGET_FONT_SIZE / line.font_size, 3)
+    return [
+        (box, _scale_crop(np.clip(255 * levels, 0, 255).astype(np.uint8), scale, scale)),
+        (box, _scale_crop(cv2.bitwise_not(ink_crop), scale * _INK_STRETCH, scale)),
+    ]
+
+
+def _scale_crop(crop: MatLike, scale_x: float, scale_y: float) -> MatLike:
+    size = (int(crop.shape[1] * scale_x) + 1, int(crop.shape[0] * scale_y) + 1)
+    interpolation = cv2.INTER_AREA if scale_x < 1 else cv2.INTER_CUBIC
+    resized = cv2.resize(crop, size, interpolation=interpolation)
+    return np.pad(resized, _BORDER_WIDTH, constant_values=255)
+
+
+def _map_to_page(word: Word, crop_box: Box, image: MatLike) -> Word:
+    scale_x = crop_box.width / (image.shape[1] - 2 * _BORDER_WIDTH)
+    scale_y = crop_box.height / (image.shape[0] - 2 * _BORDER_WIDTH)
+    left, top, right, bottom = (coordinate - _BORDER_WIDTH for coordinate in word.box)
+    box = Box(
+        crop_box.left + left * scale_x,
+        crop_box.top + top * scale_y,
+        crop_box.left + right * scale_x,
+        crop_box.top + bottom * scale_y,
+    )
+    return replace(word, box=box, font_size=word.font_size * scale_y)
+
+
+def _merge_readings(readings: Sequence[Sequence[Word]]) -> list[Word]:
+    """Splits the line at the spaces that all readings share, and takes the best of each span."""
+    indexed_words = [(word, index) for index, reading in enumerate(readings) for word in reading]
+    spans: list[list[list[Word]]] = []
+    span_right = float("-inf")
+    for word, index in sorted(indexed_words, key=lambda entry: entry[0].box.left):
+        if word.box.left + min(0.2 * word.font_size, word.box.width / 2) > span_right:
+            spans.append([[] for _ in readings])
+        spans[-1][index].append(word)
+        span_right = max(span_right, word.box.right)
+    return [word for span in spans for word in _select_reading(list(filter(None, span)))]
+
+
+def _select_reading(readings: list[list[Word]]) -> list[Word]:
+    texts = [word.text for reading in readings for word in reading]
+    max_length = max(sum(len(word.text) for word in reading) for reading in readings)
+
+    def add_agreement(word: Word) -> Word:
+        bonus = _AGREEMENT_BONUS * (texts.count(word.text) - 1) * is_well_formed_value(word.text)
+        return replace(word, confidence=min((word.confidence or 0) + bonus, 1))
+
+    def score_reading(reading: list[Word]) -> float:
+        lengths = [len(word.text) for word in reading]
+        scores = [
+            (word.confidence or 0)
+            + _VALUE_BONUS * is_well_formed_value(word.text)
+            + _AGREEMENT_BONUS * (texts.count(word.text) > 1)
+            for word in reading
+        ]
+        # A reading must not win by omitting the difficult words.
+        return statistics.fmean(scores, lengths) * min(1, 1.3 * sum(lengths) / max_length)
+
+    return [add_agreement(word) for word in max(readings, key=score_reading)]

@@ -1,0 +1,75 @@
+"""Runs the Tesseract program. Images pass through pipes, so none is written to disk."""
+
+import os
+import re
+import statistics
+import subprocess
+from collections.abc import Sequence
+from io import BytesIO
+from itertools import groupby
+
+from cv2.typing import MatLike
+from PIL import Image
+
+from gatepost.documents import limits
+from gatepost.documents.layout.geometry import Word, create_text_box
+from gatepost.documents.text import normalise_line
+
+PAGE_SEGMENTATION = 3
+LINE_SEGMENTATION = 7
+
+# Glyph heights in multiples of the font size.
+_ASCENDER_HEIGHT = 0.72
+_X_HEIGHT = 0.53
+_DESCENDER_DEPTH = 0.2
+_X_HEIGHT_WORD = re.compile(r"[acegmnopqrsuvwxyz.,:;-]+")
+_DESCENDER = re.compile(r"[gjpqy(),;@\[\]]")
+
+
+def recognise_words(images: Sequence[MatLike], segmentation_mode: int) -> list[list[Word]]:
+    """Returns the words in each of `images`, which hold dark text on a light background."""
+    first_page, *other_pages = map(Image.fromarray, images)
+    tiff_file = BytesIO()
+    first_page.save(tiff_file, "TIFF", save_all=True, append_images=other_pages)
+    command = ["tesseract", "stdin", "stdout", "--psm", str(segmentation_mode), "--dpi", "200"]
+    output = subprocess.run(
+        [*command, "-c", "tessedit_do_invert=0", "-c", "textord_tabfind_vertical_text=0", "tsv"],
+        input=tiff_file.getvalue(),
+        capture_output=True,
+        check=True,
+        timeout=limits.READ_TIMEOUT_SECONDS,
+        # OpenMP threads make Tesseract over ten times slower on a busy host.
+        env={**os.environ, "OMP_THREAD_LIMIT": "1"},
+    ).stdout.decode()
+    # Columns: level, page, block, paragraph, line, word, left, top, width, height, conf, text.
+    rows = [line.split("\t") for line in output.split("\n")[1:]]
+    word_rows = [row for row in rows if len(row) == 12 and normalise_line(row[11])]
+    pages: list[list[Word]] = [[] for _ in images]
+    for (page_number, *_), line_rows in groupby(word_rows, key=lambda row: row[1:5]):
+        pages[int(page_number) - 1] += _align_words([_parse_word(row) for row in line_rows])
+    return pages
+
+
+def _parse_word(row: list[str]) -> Word:
+    left, top, width, height = map(int, row[6:10])
+    text = normalise_line(row[11])
+    ascent = _X_HEIGHT if _X_HEIGHT_WORD.fullmatch(text) else _ASCENDER_HEIGHT
+    descent = _DESCENDER_DEPTH if _DESCENDER.search(text) else 0
+    font_size = max(height, 1) / (ascent + descent)
+    box = create_text_box(left, left + width, top + ascent * font_size, font_size)
+    return Word(text, box, font_size, confidence=max(float(row[10]), 0) / 100)
+
+
+def _align_words(words: list[Word]) -> list[Word]:
+    """Gives each word the median size and baseline of its neighbours: single boxes are noisy."""
+    reference_words = [word for word in words if any(map(str.isalnum, word.text))] or words
+    aligned_words = []
+    for word in words:
+        neighbours = sorted(
+            reference_words, key=lambda other: -word.box.measure_horizontal_overlap(other.box)
+        )[:5]
+        font_size = statistics.median_low(other.font_size for other in neighbours)
+        bottom = statistics.median(other.box.bottom for other in neighbours)
+        box = word.box._replace(top=bottom - 0.8 * font_size, bottom=bottom)
+        aligned_words.append(Word(word.text, box, font_size, confidence=word.confidence))
+    return aligned_words

@@ -1,0 +1,1 @@
+"""Reads PDFs with PDFium, which is not thread-safe."""
