@@ -1,0 +1,17 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/server/'],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@shopify/flash-list|'),
+    ),
+    setupFiles: ['<rootDir>/__tests__/support/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/resetBetweenTests.js'],
+  })),
+};
