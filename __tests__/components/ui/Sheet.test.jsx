@@ -1,0 +1,30 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { Sheet } from '../../../components/ui';
+import { pressButton, renderComponent } from '../../support';
+
+test('Android back closes the sheet instead of the screen', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  await renderComponent(<Sheet visible title="Add child" onClose={onClose} />);
+
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  const isHandled = await act(handleBackPress);
+
+  expect(isHandled).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Keep editing', 0],
+  ['Discard', 1],
+])('with unsaved changes, %s calls onClose %i times', async (answer, expectedCallCount) => {
+  const onClose = jest.fn();
+  await renderComponent(<Sheet visible hasUnsavedChanges title="Add child" onClose={onClose} />);
+
+  await pressButton('Close');
+  await pressButton(answer);
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
+});

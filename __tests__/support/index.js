@@ -1,0 +1,5 @@
+export * from './device';
+export * from './factories';
+export * from './fakeServer';
+export * from './interactions';
+export * from './render';

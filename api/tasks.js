@@ -1,0 +1,17 @@
+import { apiClient } from './client';
+import { createConditionalQueryFn } from './conditionalGet';
+
+/** @typedef {import('./schema').components['schemas']['ListedTask']} ListedTask */
+/** @typedef {import('./schema').components['schemas']['TaskUpdate']} TaskUpdate */
+
+export const tasksQuery = { queryKey: ['tasks'], queryFn: createConditionalQueryFn('/tasks') };
+
+/**
+ * @param {string} taskId
+ * @param {TaskUpdate} changes
+ * @returns {Promise<ListedTask>}
+ */
+export async function updateTask(taskId, changes) {
+  const response = await apiClient.patch(`/tasks/${taskId}`, changes);
+  return response.data;
+}

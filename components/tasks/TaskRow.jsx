@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '../../constants';
+import { selectChildren } from '../../utils/agenda';
+import { formatMoney } from '../../utils/money';
+import { Checkbox, Column, Row, Text, Touchable } from '../ui';
+import { setTaskDone } from './taskActions';
+import { TaskDetails } from './TaskDetails';
+import { TaskLink } from './TaskLink';
+
+/** The formatted amount, unless there is none or the title already states it. */
+function getSeparateAmount({ title, amountMinor, currency }) {
+  if (amountMinor === null) return null;
+  const amount = formatMoney(amountMinor, currency);
+  return title.split(' ').includes(amount) ? null : amount;
+}
+
+/** Tells apart the tasks that share a title: one per child, and one per item. */
+function getCheckboxLabel(task, familyChildren) {
+  const names = selectChildren(familyChildren, task.childIds).map(({ name }) => name);
+  return [task.title, task.itemTitle, ...names].join(', ');
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../utils/tasks').DisplayedTask} props.task
+ * @param {import('../../api/today').AgendaChild[]} props.familyChildren
+ * @param {string} props.today
+ * @param {(taskId: string) => void} props.onOpen
+ */
+export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOpen }) {
+  const amount = getSeparateAmount(task);
+  const titleColor = task.done ? 'hint' : 'text';
+
+  return (
+    <Row align="flex-start" gap="none" style={styles.row}>
+      <Checkbox
+        labelHidden
+        label={getCheckboxLabel(task, familyChildren)}
+        checked={task.done}
+        onChange={(done) => setTaskDone(task, done)}
+      />
+      <Column flex gap="none">
+        <Touchable onPress={() => onOpen(task.id)} style={styles.body}>
+          <Column gap="none">
+            <Row align="flex-start" gap="sm">
+              <Text
+                variant="subheading"
+                color={titleColor}
+                style={[styles.title, task.done && styles.doneTitle]}
+              >
+                {task.title}
+              </Text>
+              {amount && (
+                <Text variant="subheading" color={titleColor}>
+                  {amount}
+                </Text>
+              )}
+            </Row>
+            {task.itemTitle !== task.title && (
+              <Text color={task.done ? 'hint' : 'textSecondary'} numberOfLines={2}>
+                {task.itemTitle}
+              </Text>
+            )}
+          </Column>
+          <TaskDetails task={task} familyChildren={familyChildren} today={today} />
+        </Touchable>
+        <TaskLink task={task} style={styles.link} />
+      </Column>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  body: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingVertical: spacing.md },
+  title: { flex: 1 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  link: { marginTop: -spacing.md },
+});

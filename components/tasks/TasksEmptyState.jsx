@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { TASK_TYPES } from '../../utils/tasks';
+import { EmptyState } from '../ui';
+import { ALL_TYPES } from './TaskFilters';
+
+const TITLES = { form: 'No forms to return', payment: 'Nothing to pay', bring: 'Nothing to bring' };
+
+/** @param {{taskType: string, onShowAll: () => void}} props */
+export function TasksEmptyState({ taskType, onShowAll }) {
+  if (taskType !== ALL_TYPES) {
+    return (
+      <EmptyState
+        icon={TASK_TYPES[taskType].icon}
+        title={TITLES[taskType]}
+        actionLabel="Show all tasks"
+        onAction={onShowAll}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="task-alt"
+      title="No tasks"
+      message="Forms, payments and things to bring appear here when a message asks for them."
+      actionLabel="Add a message"
+      onAction={() => router.navigate('/add')}
+    />
+  );
+}

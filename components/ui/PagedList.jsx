@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from './Button';
+import { QueryState, RefreshErrorBanner } from './QueryState';
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+function NextPageStatus({ query }) {
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator aria-label="Loading more" color={colors.accent} style={styles.footer} />
+    );
+  }
+  if (!query.hasNextPage) return null;
+  return (
+    <Button variant="text" label="Load more" onPress={query.fetchNextPage} style={styles.footer} />
+  );
+}
+
+/**
+ * A FlashList for a query, with its states, pull to refresh and paging. Place it in a Screen with
+ * `scrollable={false}`.
+ *
+ * @param {object} props Other props, such as `renderItem`, go to FlashList.
+ * @param {ReturnType<typeof import('../../hooks/usePagedQuery').usePagedQuery>} props.query
+ * @param {{id: string}[]} [props.rows] Defaults to `query.data`.
+ * @param {import('react').ReactNode} props.emptyState
+ * @param {import('react').ReactNode} [props.header] Scrolls with the rows; shown in every state.
+ */
+export function PagedList({ query, rows = query.data, emptyState, header, ...listProps }) {
+  const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
+
+  if (!rows?.length) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.placeholder]}
+      >
+        {header}
+        <QueryState query={query}>
+          {() => (query.hasNextPage ? <NextPageStatus query={query} /> : emptyState)}
+        </QueryState>
+      </ScrollView>
+    );
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      testID="paged-list"
+      data={rows}
+      keyExtractor={(row) => row.id}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponent={
+        <>
+          {header && <View style={styles.header}>{header}</View>}
+          <RefreshErrorBanner query={query} style={styles.header} />
+        </>
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      // By default a row inserted at the top would stay scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  placeholder: { flexGrow: 1, gap: spacing.md },
+  header: { marginBottom: spacing.md },
+  rowGap: { height: spacing.md },
+  footer: { marginTop: spacing.lg },
+});

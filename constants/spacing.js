@@ -1,0 +1,4 @@
+export const MIN_TARGET_SIZE = 48;
+
+/** `md` separates cards, `lg` is the screen margin and `xxl` separates sections. */
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { refreshQueries } from '../api/queryClient';
+import { showToast } from '../stores/toastStore';
+import { applyServerErrors } from '../utils/forms';
+
+/**
+ * useMutation for a write to the server. Success refreshes every query. A failure is always shown:
+ * in `form` if there is one, otherwise as a toast, unless `onError` replaces both.
+ *
+ * The result also has `submitForm`, which validates `form` and passes its values to `mutationFn`.
+ * It ignores calls while a submission is in progress.
+ *
+ * @param {(variables: any) => Promise<any>} mutationFn
+ * @param {object} [options]
+ * @param {import('react-hook-form').UseFormReturn} [options.form]
+ * @param {string} [options.successMessage] Shown as a toast.
+ * @param {(data: any, variables: any) => unknown} [options.onSuccess]
+ * @param {(error: import('../api/errors').ApiError, variables: any) => unknown} [options.onError]
+ */
+export function useApiMutation(mutationFn, { form, successMessage, onSuccess, onError } = {}) {
+  const isSubmittingRef = useRef(false);
+
+  function showError(error) {
+    // The session module has already navigated away and explained these two.
+    if (error.status === 401 || error.code === 'not_in_family') return;
+    if (form) applyServerErrors(form, error);
+    else showToast(error.message, 'error');
+  }
+
+  const mutation = useMutation({
+    mutationFn: (variables) => mutationFn(variables),
+    onError: onError ?? showError,
+    onSuccess: async (data, variables) => {
+      await onSuccess?.(data, variables);
+      if (successMessage) showToast(successMessage);
+      refreshQueries();
+    },
+  });
+
+  function submitForm() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    // The mutation's onError has already handled a rejection.
+    const submit = form.handleSubmit((values) => mutation.mutateAsync(values).catch(() => {}));
+    submit().finally(() => {
+      isSubmittingRef.current = false;
+    });
+  }
+
+  return { ...mutation, submitForm };
+}
