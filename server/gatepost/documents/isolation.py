@@ -7,6 +7,7 @@ fork server that has the libraries loaded. Importing this module loads none of t
 import contextlib
 import math
 import multiprocessing
+import multiprocessing.forkserver
 import os
 import resource
 import signal
@@ -16,11 +17,16 @@ from collections.abc import Callable, Sequence
 from functools import partial
 from multiprocessing.connection import Connection
 from pathlib import Path
+from typing import TypeVar
 
 from gatepost.documents import limits
 from gatepost.documents.model import InputFile, ReadResult, SourceKind, UnreadableDocumentError
 
 _ORPHAN_GRACE_SECONDS = 5
+# Workers also run the extractor through run_isolated.
+_PRELOAD_MODULES = ("gatepost.documents.reader", "gatepost.extractor.grammar")
+
+_ResultT = TypeVar("_ResultT")
 
 
 class ReaderProcessError(Exception):
@@ -37,10 +43,16 @@ def read_document_isolated(
     return run_isolated(partial(_import_and_read, kind, tuple(files), time_zone), timeout_seconds)
 
 
-def run_isolated(read: Callable[[], ReadResult], timeout_seconds: float) -> ReadResult:
+def start_fork_server() -> None:
+    """Starts loading the libraries in the background. Does nothing if they are loaded."""
+    multiprocessing.set_forkserver_preload(_list_preload_modules())
+    multiprocessing.forkserver.ensure_running()
+
+
+def run_isolated(read: Callable[[], _ResultT], timeout_seconds: float) -> _ResultT:
     """Calls the picklable `read` in a new process group, and kills that group afterwards."""
+    start_fork_server()
     context = multiprocessing.get_context("forkserver")
-    context.set_forkserver_preload(_list_preload_modules())
     receiver, sender = context.Pipe(duplex=False)
     process = context.Process(target=_run_child, args=(read, sender, timeout_seconds), daemon=True)
     with receiver:
@@ -49,7 +61,7 @@ def run_isolated(read: Callable[[], ReadResult], timeout_seconds: float) -> Read
         try:
             if not receiver.poll(timeout_seconds):
                 raise ReaderProcessError(f"reader exceeded timeout_seconds={timeout_seconds}")
-            outcome: ReadResult | Exception = receiver.recv()
+            outcome: _ResultT | Exception = receiver.recv()
         except (EOFError, OSError) as error:
             process.join(timeout=1)
             raise ReaderProcessError(f"reader exited with code {process.exitcode}") from error
@@ -67,8 +79,8 @@ def _list_preload_modules() -> list[str]:
     # imports. A package's `__main__` is exempt from that, and importing it would run it.
     main_spec = sys.modules["__main__"].__spec__
     if main_spec is None or main_spec.name.endswith("__main__"):
-        return ["gatepost.documents.reader"]
-    return ["gatepost.documents.reader", main_spec.name]
+        return list(_PRELOAD_MODULES)
+    return [*_PRELOAD_MODULES, main_spec.name]
 
 
 def _kill_process_group(group_id: int | None) -> None:
@@ -84,7 +96,7 @@ def _import_and_read(kind: SourceKind, files: Sequence[InputFile], time_zone: st
     return read_document(kind, files, time_zone)
 
 
-def _run_child(read: Callable[[], ReadResult], sender: Connection, timeout_seconds: float) -> None:
+def _run_child(read: Callable[[], object], sender: Connection, timeout_seconds: float) -> None:
     os.setsid()
     # SIGALRM ends this process if the parent dies before it can enforce the timeout.
     signal.alarm(math.ceil(timeout_seconds) + _ORPHAN_GRACE_SECONDS)

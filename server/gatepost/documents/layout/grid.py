@@ -4,8 +4,8 @@ from bisect import bisect
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
-from gatepost.documents.layout.geometry import Box, Region, Word, merge_boxes
-from gatepost.documents.layout.lines import group_bands, group_lines
+from gatepost.documents.layout.geometry import Box, Line, Region, Word, merge_boxes
+from gatepost.documents.layout.lines import group_bands
 
 # In multiples of the font size.
 _EDGE_TOLERANCE = 0.7
@@ -31,9 +31,15 @@ class Grid:
         for region in regions:
             self._find_cell(region.box).regions.append(region)
 
-    def count_text_bands(self) -> int:
-        words = [word for cell in self._cells.values() for word in cell.words]
-        return len(group_bands(group_lines(words)))
+    def is_significant(self, lines: Iterable[Line]) -> bool:
+        """Rejects a highlight around one line, and a shadow or picture edge that cuts the text."""
+        exterior_words = set(self.exterior.words)
+        inner_lines = [line for line in lines if not exterior_words.issuperset(line.words)]
+        return (
+            len(group_bands(inner_lines)) > 1
+            and all(exterior_words.isdisjoint(line.words) for line in inner_lines)
+            and not any(self.box.contains_centre(word.box) for word in exterior_words)
+        )
 
     def list_rows(self, font_size: float) -> list[list[Cell]]:
         """A merged cell appears in each of its rows, but only in the first of its columns."""

@@ -34,8 +34,7 @@ def arrange_page(
     regions = list(pictures)
     for boxes in find_grids(gray, [word.box for word in words], font_size) if words else []:
         grid = Grid(boxes, words, regions)
-        # A box around one line is a highlight or a row's shading, and does not affect the order.
-        if grid.count_text_bands() > 1:
+        if len(grid.exterior.words) < len(words) and grid.is_significant(group_lines(words)):
             region = Region(grid.box, tuple(_read_grid(grid, font_size)))
             words, regions = grid.exterior.words, [*grid.exterior.regions, region]
     return _order_elements([*group_lines(words), *regions], font_size)

@@ -129,7 +129,10 @@ def _create_block(lines: Sequence[Line], column_width: float, body_font_size: fl
     relative_font_size = get_median_font_size(words) / body_font_size
     is_large = relative_font_size >= _get_min_size_ratio(lines[0])
     is_bold_title = all(line.is_bold for line in lines) and not lines[-1].text.endswith(".")
-    is_heading = (is_large or is_bold_title) and len(words) <= _MAX_HEADING_WORD_COUNT
+    is_monogram = len(words) == 1 and len(words[0].text) <= 2
+    is_heading = (
+        (is_large or is_bold_title) and len(words) <= _MAX_HEADING_WORD_COUNT and not is_monogram
+    )
     text = lines[0].text
     for line, next_line in pairwise(lines):
         # A poster breaks its title after one or two words.

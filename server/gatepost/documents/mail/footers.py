@@ -22,6 +22,7 @@ _BOILERPLATE = re.compile(
     | ^if\ (?:you\ (?:have\ )?received?\ (?:this|it)|it\ has\ reached\ you)\b.{0,30}
         \b(?:in\ error|by\ mistake)
     | \bregistered\ in\ (?:england|scotland|wales|northern\ ireland)\b
+    | \bdata\ protection\ act\b
     | \bconsider\ the\ environment\ before\ printing\b
     | ^(?:caution|warning):\ this\ (?:e-?mail|message)\ (?:originated|came|is)\ from\ outside
     | ^do\ not\ click\ (?:on\ )?(?:any\ )?links\ or\ open\ attachments

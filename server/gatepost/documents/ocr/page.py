@@ -12,6 +12,7 @@ from gatepost.documents.layout.page import arrange_page
 from gatepost.documents.model import TextBlock
 from gatepost.documents.ocr.chat import read_chat, remove_status_bar
 from gatepost.documents.ocr.corrections import correct_words
+from gatepost.documents.ocr.font_weight import mark_bold_words
 from gatepost.documents.ocr.ink import extract_ink, find_glyph_boxes, remove_rules
 from gatepost.documents.ocr.perspective import find_sheet_corners, rectify_sheet
 from gatepost.documents.ocr.quality import count_confident_characters, is_poor_page, remove_noise
@@ -58,6 +59,7 @@ def recognise_page(image: Image.Image) -> OcrPage:
     words = list_words(remove_noise(lines))
     if not count_confident_characters(words):
         return OcrPage([], is_poor_page(lines))
+    words = mark_bold_words(words, ink)
     chat_blocks = None
     if _is_screenshot(image, angle):
         words = remove_status_bar(words, width=gray.shape[1], height=gray.shape[0])
