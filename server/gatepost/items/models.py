@@ -1,10 +1,11 @@
-"""Items, their links to sources, and their change history."""
+"""Items, their sources and history, and what review keeps for later."""
 
 import datetime as dt
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatepost.database import Base, FamilyId, PrimaryKey
@@ -22,7 +23,16 @@ class Item(Base):
     """Dates and times are family-local, so a change of time zone moves no item."""
 
     __tablename__ = "items"
-    __table_args__ = (Index("ix_items_family_last_date", "family_id", "last_date"),)
+    __table_args__ = (
+        Index("ix_items_family_last_date", "family_id", "last_date"),
+        Index("ix_items_family_created", "family_id", "created_at"),
+        Index(
+            "ix_items_undated",
+            "family_id",
+            "message_sent_at",
+            postgresql_where=text("last_date IS NULL"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     family_id: Mapped[FamilyId]
@@ -55,6 +65,9 @@ class Item(Base):
     is_closure: Mapped[bool] = mapped_column(default=False)
     is_date_uncertain: Mapped[bool] = mapped_column(default=False)
 
+    # Serialised `ItemRequest` values, from which the item's tasks are derived.
+    requests: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+
     child_ids: Mapped[list[UUID]] = mapped_column(default=list)
     match_confidence: Mapped[float] = mapped_column(default=1.0)
     school: Mapped[str | None]
@@ -64,9 +77,24 @@ class Item(Base):
     fingerprint: Mapped[str]
     # Columns that a parent has set, which a repeated message must not overwrite.
     edited_fields: Mapped[list[str]] = mapped_column(default=list)
+    # Per column, every value that a message has stated. The last is the current one.
+    stated_values: Mapped[dict[str, Any]] = mapped_column(default=dict)
+    # The `Mention.digest` of every mention applied, which identifies an exact repeat.
+    mention_digests: Mapped[list[str]] = mapped_column(default=list)
     # When the newest message about this item was written.
     message_sent_at: Mapped[dt.datetime]
+    # That message had neither a date nor change wording, so it may be older than it seems.
+    is_sent_at_estimated: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[dt.datetime]
+
+    @property
+    def is_child_uncertain(self) -> bool:
+        return self.match_confidence < MIN_MATCH_CONFIDENCE
+
+    @property
+    def last_event_date(self) -> dt.date | None:
+        """Unlike `last_date`, this ignores the deadline and is current before a flush."""
+        return self.end_date or self.implied_end_date or self.date
 
 
 class ItemSource(Base):
@@ -78,6 +106,8 @@ class ItemSource(Base):
     source_id: Mapped[UUID] = mapped_column(
         ForeignKey("sources.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+    # The sentence of this source that mentions the item.
+    source_excerpt: Mapped[str | None]
 
 
 class ItemChange(Base):
@@ -99,4 +129,32 @@ class ItemChange(Base):
     changed_by: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    is_parent_edit: Mapped[bool] = mapped_column(default=False)
     changed_at: Mapped[dt.datetime]
+
+
+class PendingChange(Base):
+    """A change that may concern several items, kept until a parent chooses one."""
+
+    __tablename__ = "pending_changes"
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[FamilyId] = mapped_column(index=True)
+    source_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sources.id", ondelete="CASCADE"), index=True
+    )
+    extracted_item: Mapped[dict[str, Any]]
+    candidate_item_ids: Mapped[list[UUID]]
+
+
+class SenderMapping(Base):
+    """The children that a sender's mail is about when it names nobody."""
+
+    __tablename__ = "sender_child_mappings"
+    __table_args__ = (UniqueConstraint("family_id", "sender_address"),)
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[FamilyId]
+    # Lower case.
+    sender_address: Mapped[str]
+    child_ids: Mapped[list[UUID]]

@@ -1,0 +1,148 @@
+"""Applies the mentions of one source to the family's items, history and tasks."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import insert, literal, select
+from sqlalchemy.orm import Session
+
+from gatepost.extractor.schema import Audience
+from gatepost.ingest import partial_changes
+from gatepost.ingest.item_matching import FINGERPRINT_WINDOW, find_duplicate, match_item
+from gatepost.ingest.item_merging import initialize_item, merge_mention
+from gatepost.ingest.mentions import Mention, SourceContext
+from gatepost.ingest.review_reasons import describe_status_conflict
+from gatepost.ingest.stated_values import is_older_mention
+from gatepost.items.changes import Snapshot, list_changes, take_snapshot
+from gatepost.items.models import Item, ItemSource, PendingChange
+from gatepost.items.storage import build_item, link_source, save_item, select_items_from
+from gatepost.sources.models import ReviewReason
+
+
+class ItemWriter:
+    def __init__(self, session: Session, context: SourceContext) -> None:
+        self.session = session
+        self.context = context
+        self.created_items: list[Item] = []
+        self.changed_items: list[Item] = []
+        self.linked_items: dict[UUID, Item] = {}
+        self.review_reasons: list[ReviewReason] = []
+
+    def apply_mentions(self, mentions: Sequence[Mention]) -> None:
+        recent_items = self._load_recent_items()
+        # A known occurrence is claimed first, so that one listed beside it cannot move it.
+        for mention in sorted(mentions, key=lambda entry: not find_duplicate(entry, recent_items)):
+            items = list(dict.fromkeys([*recent_items, *self.linked_items.values()]))
+            match = match_item(mention, items, self.linked_items)
+            if match.item:
+                self.update_item(match.item, mention)
+            elif match.candidates:
+                self._defer_mention(mention, match.candidates)
+            else:
+                self.create_item(mention)
+
+    def create_item(self, mention: Mention) -> None:
+        item = build_item(self.context.family, mention.extracted.title, self.context.now)
+        initialize_item(item, mention)
+        self.created_items.append(item)
+        self._save_item(item, mention, take_snapshot(item))
+
+    def update_item(self, item: Item, mention: Mention) -> None:
+        if mention.digest in item.mention_digests:
+            self._link_item(item, mention)
+            return
+        previous = take_snapshot(item)
+        if is_older_mention(item, mention):
+            merge_mention(item, mention)
+        elif (excluded_dates := partial_changes.find_excluded_dates(item, mention)) is not None:
+            item.excluded_dates = excluded_dates
+        elif self._split_session(item, mention) or self._split_children(item, mention):
+            # The history of a split belongs to the copy.
+            previous = take_snapshot(item)
+        else:
+            self._update_whole_item(item, mention)
+        self._save_item(item, mention, previous)
+
+    def _update_whole_item(self, item: Item, mention: Mention) -> None:
+        old_date = item.date
+        merge_mention(item, mention)
+        if item.visibility == "deleted" and old_date not in (None, item.date):
+            item.visibility = "visible"
+        is_relisted = (
+            mention.extracted.date and not mention.is_update and item.id not in self.linked_items
+        )
+        if is_relisted and item.status != "scheduled" and item.visibility == "visible":
+            self.review_reasons.append(describe_status_conflict(item, mention))
+
+    def _split_session(self, series: Item, mention: Mention) -> bool:
+        date = partial_changes.find_changed_session(series, mention)
+        if date is None:
+            return False
+        if self._save_copy(partial_changes.copy_session(series, date), series, mention):
+            series.excluded_dates = sorted([*series.excluded_dates, date])
+        return True
+
+    def _split_children(self, item: Item, mention: Mention) -> bool:
+        if not partial_changes.concerns_some_children(item, mention):
+            return False
+        copy = partial_changes.copy_for_children(item, mention)
+        if not self._save_copy(copy, item, mention):
+            return False
+        item.child_ids = [child_id for child_id in item.child_ids if child_id not in copy.child_ids]
+        # A rematch of the original audience would bring back the children that left.
+        names = [child.name for child in self.context.children if child.id in item.child_ids]
+        item.audience = Audience(child_names=names).model_dump()
+        return True
+
+    def _save_copy(self, copy: Item, origin: Item, mention: Mention) -> bool:
+        """Merge `mention` into `copy`, and save it only if that makes a difference."""
+        previous, previous_requests = take_snapshot(copy), copy.requests
+        merge_mention(copy, mention)
+        if take_snapshot(copy) == previous and copy.requests == previous_requests:
+            return False
+        if origin in self.created_items:
+            self.created_items.append(copy)
+        self._save_item(copy, mention, previous, origin)
+        links = select(literal(copy.id), ItemSource.source_id, ItemSource.source_excerpt).where(
+            ItemSource.item_id == origin.id, ItemSource.source_id != self.context.source.id
+        )
+        column_names = ["item_id", "source_id", "source_excerpt"]
+        self.session.execute(insert(ItemSource).from_select(column_names, links))
+        return True
+
+    def _save_item(
+        self, item: Item, mention: Mention, previous: Snapshot, origin: Item | None = None
+    ) -> None:
+        context = self.context
+        item.mention_digests = [*item.mention_digests, mention.digest]
+        save_item(self.session, context.family, item, context.now, origin)
+        self._link_item(item, mention)
+        changes = list_changes(item, previous, context.now, source_id=context.source.id)
+        # A correction within the source that created the item is not a change.
+        if changes and item not in self.created_items:
+            self.session.add_all(changes)
+            if item not in self.changed_items:
+                self.changed_items.append(item)
+
+    def _link_item(self, item: Item, mention: Mention) -> None:
+        link_source(self.session, item, self.context.source, mention.extracted.source_excerpt)
+        self.linked_items[item.id] = item
+
+    def _defer_mention(self, mention: Mention, candidates: list[Item]) -> None:
+        self.session.add(
+            PendingChange(
+                family_id=self.context.family.id,
+                source_id=self.context.source.id,
+                extracted_item=mention.extracted.model_dump(mode="json"),
+                candidate_item_ids=[item.id for item in candidates],
+            )
+        )
+
+    def _load_recent_items(self) -> Sequence[Item]:
+        context = self.context
+        query = select_items_from(
+            context.family,
+            context.received_date - FINGERPRINT_WINDOW,
+            context.source.received_at - FINGERPRINT_WINDOW,
+        )
+        return self.session.scalars(query).all()

@@ -1,0 +1,120 @@
+"""Merges the requests of a mention into those of its item. Pure functions."""
+
+from collections.abc import Sequence
+
+from gatepost.extractor.schema import ExtractedItem, ExtractedRequest
+from gatepost.items.models import Item
+from gatepost.items.requests import (
+    ItemRequest,
+    find_instalment_label,
+    load_requests,
+    store_requests,
+)
+from gatepost.items.titles import extract_keywords
+
+# A reminder may swap any of these for another and still mean the same request.
+ACTION_WORDS = extract_keywords(
+    "book booking bring complete confirm fill give hand know let named note online order pack "
+    "place register reply respond return rsvp send sign signed slot submit them up us wear"
+)
+
+RequestPair = tuple[ExtractedRequest, ItemRequest | None]
+
+
+def pair_requests(item: Item, extracted: ExtractedItem) -> list[RequestPair]:
+    """Pair each extracted request with the existing request that it restates, if any."""
+    unpaired = load_requests(item)
+    pairs: list[RequestPair] = []
+    for request in extracted.requests:
+        same_type = [existing for existing in unpaired if existing.type == request.type]
+        if request.type == "payment":
+            existing = _find_payment(request, same_type)
+        else:
+            keywords = _get_object_keywords(request.title, item, extracted)
+            existing = next((r for r in same_type if keywords <= extract_keywords(r.title)), None)
+        if existing and request.type != "bring":
+            unpaired.remove(existing)
+        pairs.append((request, existing))
+    return pairs
+
+
+def merge_requests(
+    item: Item, extracted: ExtractedItem, pairs: Sequence[RequestPair], *, is_older: bool
+) -> None:
+    """Add the unpaired requests. Unless `is_older`, update the paired ones."""
+    requests = {request.id: request for request in load_requests(item)}
+    for request, paired in pairs:
+        if paired is None:
+            if _is_new_request(request, item, extracted):
+                added = _create_request(request, item, extracted)
+                requests[added.id] = added
+        elif paired.id in requests and not is_older:
+            _update_request(requests[paired.id], request, item)
+    store_requests(item, list(requests.values()))
+
+
+def states_total_cost(item: Item, extracted: ExtractedItem) -> bool:
+    """A reminder of one instalment gives its amount, which is not the cost of the item."""
+    amounts = [r.amount_minor for r in load_requests(item) if find_instalment_label(r.title)]
+    amounts += [r.amount_minor for r in extracted.requests if find_instalment_label(r.title)]
+    return item.cost_minor is None or extracted.cost_minor not in amounts
+
+
+def states_item_deadline(item: Item, pairs: Sequence[RequestPair]) -> bool:
+    """The deadline of a balance or of an added form does not move that of the other requests."""
+    paired = [existing for request, existing in pairs if request.type != "bring"]
+    return (
+        item.deadline is None
+        or not paired
+        or any(existing and existing.due_date in (None, item.deadline) for existing in paired)
+    )
+
+
+def _find_payment(request: ExtractedRequest, payments: list[ItemRequest]) -> ItemRequest | None:
+    label = find_instalment_label(request.title)
+    candidates = [
+        payment
+        for payment in payments
+        if label is None or find_instalment_label(payment.title) in (label, None)
+    ]
+    return max(
+        reversed(candidates),
+        default=None,
+        key=lambda payment: (
+            payment.amount_minor == request.amount_minor,
+            payment.due_date == request.due_date,
+        ),
+    )
+
+
+def _get_object_keywords(title: str, item: Item, extracted: ExtractedItem) -> frozenset[str]:
+    event_keywords = extract_keywords(f"{item.title} {extracted.title}")
+    return extract_keywords(title) - ACTION_WORDS - event_keywords
+
+
+def _is_new_request(request: ExtractedRequest, item: Item, extracted: ExtractedItem) -> bool:
+    if request.type == "payment":
+        return "cost_minor" not in item.edited_fields
+    titles = [existing.title for existing in load_requests(item) if existing.type == "bring"]
+    if request.type == "form" or not titles:
+        return True
+    keywords = _get_object_keywords(request.title, item, extracted)
+    return not keywords <= extract_keywords(" ".join(titles))
+
+
+def _create_request(request: ExtractedRequest, item: Item, extracted: ExtractedItem) -> ItemRequest:
+    created = ItemRequest(**request.model_dump())
+    if request.type != "bring":
+        created.due_date = request.due_date or extracted.deadline
+    elif request.due_date in (None, extracted.date):
+        is_one_session = item.weekdays and not extracted.weekdays
+        created.due_date = extracted.date if is_one_session else None
+    return created
+
+
+def _update_request(existing: ItemRequest, request: ExtractedRequest, item: Item) -> None:
+    if existing.due_date not in (None, item.deadline):
+        existing.due_date = request.due_date or existing.due_date
+    is_instalment = request.amount_minor and find_instalment_label(request.title)
+    if is_instalment and "cost_minor" not in item.edited_fields:
+        existing.title, existing.amount_minor = request.title, request.amount_minor

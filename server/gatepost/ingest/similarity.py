@@ -1,0 +1,87 @@
+"""Compares a mention with an existing item by title, audience and date. Pure functions."""
+
+import datetime as dt
+import re
+from enum import IntEnum
+
+from gatepost.extractor.schema import Audience
+from gatepost.ingest.child_matching import list_groups
+from gatepost.ingest.mentions import Mention
+from gatepost.items.models import Item
+from gatepost.items.occurrences import occurs_on
+from gatepost.items.titles import (
+    EVENT_KIND_KEYWORDS,
+    QUALIFIER_KEYWORDS,
+    extract_keywords,
+    normalize_title,
+)
+
+# The extractor's title for a message that names no event.
+PLACEHOLDER_TITLE = "Event"
+PARTY_HOST = re.compile(r"(\w+)['’]s\b.*\b(?:party|birthday)\b")
+
+
+class Similarity(IntEnum):
+    NONE = 0
+    # "Zoo trip" and "Museum trip": the same item only if something else agrees.
+    RELATED = 1
+    # "Trip" and "Museum trip".
+    SIMILAR = 2
+    # "Visit to the museum" and "Museum trip".
+    EQUAL = 3
+
+
+def compare_titles(mention: Mention, item: Item) -> Similarity:
+    """Compare with the item's current title and with those that messages gave it."""
+    titles = {item.title, *item.stated_values.get("title", [])}
+    return max(_compare_title(mention, item, title) for title in titles)
+
+
+def has_compatible_audience(mention: Mention, item: Item) -> bool:
+    if set(mention.match.child_ids) & set(item.child_ids):
+        return True
+    audience, item_audience = mention.extracted.audience, Audience.model_validate(item.audience)
+    schools, item_schools = set(audience.school_names), set(item_audience.school_names)
+    if schools and item_schools and not schools & item_schools:
+        return False
+    has_matched_children = item.child_ids and "child_ids" not in item.edited_fields
+    if mention.match.child_ids and has_matched_children:
+        return False
+    if not mention.names_audience:
+        return item.visibility != "other_year_group" or mention.is_update
+    labels = {*audience.child_names, *list_groups(audience)}
+    item_labels = {*item_audience.child_names, *list_groups(item_audience)}
+    return bool(labels & item_labels) or not (item_labels or item.child_ids)
+
+
+def is_known_date(item: Item, date: dt.date | None) -> bool:
+    """Return whether `item` is or ever was due to take place on `date`."""
+    return date is not None and (
+        occurs_on(item, date)
+        or date in item.excluded_dates
+        or str(date) in item.stated_values.get("date", [])
+    )
+
+
+def _compare_title(mention: Mention, item: Item, title: str) -> Similarity:
+    mention_title = mention.extracted.title
+    if normalize_title(mention_title) == normalize_title(title) and title != PLACEHOLDER_TITLE:
+        return Similarity.EQUAL
+    hosts = [PARTY_HOST.search(text.casefold()) for text in (mention_title, title)]
+    if hosts[0] and hosts[1] and hosts[0][1] != hosts[1][1]:
+        return Similarity.NONE
+
+    keywords, item_keywords = mention.title_keywords, extract_keywords(title)
+    item_context = item_keywords | extract_keywords(
+        f"{item.location or ''} {item.source_excerpt or ''}"
+    )
+    mention_context = keywords | mention.excerpt_keywords
+    if (keywords & item_keywords) - QUALIFIER_KEYWORDS:
+        is_contained = keywords <= item_keywords or item_keywords <= keywords
+        is_quoted = keywords <= item_context or item_keywords <= mention_context
+        is_similar = is_contained or (is_quoted and mention.is_update)
+        return Similarity.SIMILAR if is_similar else Similarity.RELATED
+    quoted_keywords = (keywords & item_context) | (item_keywords & mention_context)
+    if keywords:
+        quoted_keywords -= EVENT_KIND_KEYWORDS
+    return Similarity.RELATED if quoted_keywords - QUALIFIER_KEYWORDS else Similarity.NONE
