@@ -1,9 +1,10 @@
 """The real extractor and SMTP sender, with stand-ins for push, weather and billing."""
 
-from gatepost.extractor.grammar import GrammarExtractor
-
+from dev.fake_push import FakePushSender
+from dev.fake_weather import FakeWeatherProvider
 from gatepost.adapters.smtp_sender import SmtpMailSender
 from gatepost.config import Config
+from gatepost.extractor.grammar import GrammarExtractor
 from gatepost.services import Clock, Services
 
 
@@ -12,4 +13,6 @@ def create_dev_services(config: Config, clock: Clock) -> Services:
         clock=clock,
         extractor=GrammarExtractor(),
         mail_sender=SmtpMailSender(config),
+        push_sender=FakePushSender(),
+        weather_provider=FakeWeatherProvider(),
     )

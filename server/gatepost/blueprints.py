@@ -9,6 +9,7 @@ from gatepost.sources import routes as source_routes
 from gatepost.subscriptions import routes as subscription_routes
 from gatepost.tasks import routes as task_routes
 from gatepost.today import routes as today_routes
+from gatepost.weather import routes as weather_routes
 
 BLUEPRINTS = (
     account_routes.blueprint,
@@ -20,4 +21,5 @@ BLUEPRINTS = (
     subscription_routes.blueprint,
     task_routes.blueprint,
     today_routes.blueprint,
+    weather_routes.blueprint,
 )

@@ -2,6 +2,7 @@
 
 import click
 
+from gatepost.notices.commands import NOTICE_COMMANDS
 from gatepost.production import create_production_runtime
 from gatepost.worker import CONCURRENCY_BY_QUEUE, run_worker
 
@@ -16,3 +17,10 @@ def main() -> None:
 def start_worker(queue_name: str) -> None:
     """Run the jobs of one queue."""
     run_worker(create_production_runtime(), queue_name)
+
+
+@main.group("notice", commands=NOTICE_COMMANDS)
+@click.pass_context
+def manage_notices(context: click.Context) -> None:
+    """Publish, end and list in-app notices."""
+    context.obj = create_production_runtime()

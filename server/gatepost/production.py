@@ -5,6 +5,8 @@ import sys
 from flask import Flask
 from pydantic import ValidationError
 
+from gatepost.adapters.gorush import GorushPushSender
+from gatepost.adapters.open_meteo import OpenMeteoWeatherProvider
 from gatepost.adapters.smtp_sender import SmtpMailSender
 from gatepost.adapters.system_clock import SystemClock
 from gatepost.app import create_app
@@ -28,10 +30,13 @@ def load_config() -> Config:
 
 
 def create_services(config: Config) -> Services:
+    gorush_url, open_meteo_url = config.gorush_url, config.open_meteo_url
     return Services(
         clock=SystemClock(),
         extractor=GrammarExtractor(),
         mail_sender=SmtpMailSender(config),
+        push_sender=GorushPushSender(gorush_url, config.ios_bundle_id) if gorush_url else None,
+        weather_provider=OpenMeteoWeatherProvider(open_meteo_url) if open_meteo_url else None,
     )
 
 

@@ -12,7 +12,9 @@ from gatepost.runtime import Runtime
 JOB_MODULES = (
     "gatepost.accounts.jobs",
     "gatepost.briefs.jobs",
+    "gatepost.notices.jobs",
     "gatepost.sources.jobs",
+    "gatepost.weather.jobs",
 )
 CONCURRENCY_BY_QUEUE = {"ocr": 2, "ingest": 4, "briefs": 8}
 # Every worker also serves this queue, which holds only short periodic jobs.

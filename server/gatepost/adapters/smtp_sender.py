@@ -1,7 +1,9 @@
 """Sends mail through the operator's SMTP relay."""
 
 import smtplib
+import socket
 import ssl
+from contextlib import closing, suppress
 from email.message import EmailMessage
 
 from gatepost.config import Config
@@ -14,6 +16,8 @@ class SmtpMailSender:
     def __init__(self, config: Config) -> None:
         self._config = config
         self._tls_context = ssl.create_default_context()
+        # smtplib would otherwise resolve this name for every message.
+        self._local_hostname = socket.getfqdn()
 
     def send_message(self, message: EmailMessage) -> None:
         try:
@@ -28,18 +32,23 @@ class SmtpMailSender:
 
     def _transmit_message(self, message: EmailMessage) -> None:
         config = self._config
-        with self._open_connection() as connection:
+        with closing(self._open_connection()) as connection:
             if config.smtp_security == "starttls":
                 connection.starttls(context=self._tls_context)
             if config.smtp_username:
                 connection.login(config.smtp_username, config.smtp_password.get_secret_value())
             connection.send_message(message)
+            # The relay has accepted the message. A failure raised now would cause a repeat.
+            with suppress(OSError):
+                connection.quit()
 
     def _open_connection(self) -> smtplib.SMTP:
         host, port = self._config.smtp_host, self._config.smtp_port
         if self._config.smtp_security == "tls":
-            return smtplib.SMTP_SSL(host, port, timeout=TIMEOUT_SECONDS, context=self._tls_context)
-        return smtplib.SMTP(host, port, timeout=TIMEOUT_SECONDS)
+            return smtplib.SMTP_SSL(
+                host, port, self._local_hostname, timeout=TIMEOUT_SECONDS, context=self._tls_context
+            )
+        return smtplib.SMTP(host, port, self._local_hostname, timeout=TIMEOUT_SECONDS)
 
 
 def _create_refusal_error(reply_code: int) -> Exception:

@@ -1,0 +1,1 @@
+"""Turns an agenda into words. Everything here is pure."""

@@ -1,0 +1,213 @@
+"""The sentences of each topic. Each function returns its wordings from longest to shortest.
+
+The shortest wording holds no title or name, so its length is bounded. An empty topic has none.
+"""
+
+from collections import defaultdict
+from collections.abc import Iterable
+
+from gatepost.briefs.composition.changes import describe_changes, summarize_changes
+from gatepost.briefs.composition.item_phrases import append_time, describe_doubt, name_with_dates
+from gatepost.briefs.composition.outline import ChildDay, Outline, get_confirmed_child_ids
+from gatepost.briefs.composition.task_groups import TaskGroup
+from gatepost.briefs.wording import (
+    capitalize_first,
+    format_count,
+    format_day,
+    format_day_adverb,
+    join_first_words,
+    join_words,
+    lowercase_first,
+)
+from gatepost.today.records import AgendaItem
+
+GENERIC_CLOSURE_TITLES = ("school closed", "school closure", "no school")
+
+
+def describe_closure(outline: Outline, item: AgendaItem) -> str:
+    """Return "No school for Maya today (INSET day)"."""
+    days = format_day(outline.agenda.date, outline.today)
+    if item.end_date and item.end_date > outline.agenda.date:
+        days = f"from {days} to {format_day(item.end_date, outline.today)}"
+    # A closure with a time covers only part of the day.
+    if item.start_time or item.end_time:
+        return outline.append_children(append_time(f"{item.title} {days}", item), item.child_ids)
+    names = outline.name_children(item.child_ids)
+    statement = f"No school for {names} {days}" if names else f"No school {days}"
+    is_generic = item.title.casefold() in GENERIC_CLOSURE_TITLES
+    return statement if is_generic else f"{statement} ({item.title})"
+
+
+def describe_due_date(outline: Outline, group: TaskGroup) -> str:
+    if group.due_date is None:
+        return "Still to do"
+    if group.due_date < outline.today:
+        return "Overdue"
+    return f"Due {format_day(group.due_date, outline.today)}"
+
+
+def describe_unresolved_sources(source_count: int) -> str:
+    return f"{format_count(source_count, 'message')} in Gatepost's Inbox may need a look"
+
+
+def word_closures(outline: Outline) -> list[str]:
+    if not outline.closures:
+        return []
+    day = format_day(outline.agenda.date, outline.today)
+    return [
+        _join_sentences(describe_closure(outline, item) for item in outline.closures),
+        f"{format_count(len(outline.closures), 'school closure')} {day}.",
+    ]
+
+
+def word_changes(outline: Outline) -> list[str]:
+    items = outline.changed_items
+    if not items:
+        return []
+    summaries = [summarize_changes(item) for item in items]
+    count = format_count(len(items), "change")
+    return [
+        _join_sentences(
+            outline.append_children(statement, get_confirmed_child_ids(item))
+            for item in items
+            for statement in describe_changes(item, outline.today)
+        ),
+        f"{join_words(summaries)}.",
+        f"{count}: {join_first_words(summaries, 2)}.",
+        f"{count} to read.",
+    ]
+
+
+def word_day(outline: Outline) -> list[str]:
+    if not outline.child_days:
+        return []
+    day = format_day(outline.agenda.date, outline.today)
+    sentences = [_describe_child_day(outline, child_day) for child_day in outline.child_days]
+    # After a change about some other date, the reader needs to be told which day this is.
+    if outline.agenda.date != outline.today or outline.changed_items:
+        sentences[0] = f"{day}, {sentences[0]}"
+    titles = [item.title for child_day in outline.child_days for item in child_day.items]
+    return [
+        _join_sentences(sentences),
+        f"{capitalize_first(day)}: {join_first_words(titles, 3)}.",
+        f"{format_count(len(titles), 'thing')} on {day}.",
+    ]
+
+
+def word_bring_tasks(outline: Outline) -> list[str]:
+    if not outline.bring_groups:
+        return []
+    actions_by_label: dict[str, list[str]] = defaultdict(list)
+    for group in outline.bring_groups:
+        actions_by_label[_label_bring_group(outline, group)] += group.actions
+    sentences = [
+        f"{label}, {join_words(actions)}" if label else join_words(actions)
+        for label, actions in actions_by_label.items()
+    ]
+    count = format_count(_count_actions(outline.bring_groups), "thing")
+    return [_join_sentences(sentences), f"{count} to get ready."]
+
+
+def word_due_tasks(outline: Outline) -> list[str]:
+    groups = outline.due_groups
+    if not groups:
+        return []
+    groups_by_label: dict[str, list[TaskGroup]] = defaultdict(list)
+    for group in groups:
+        groups_by_label[describe_due_date(outline, group)].append(group)
+    sentences = [
+        f"{label}: {'; '.join(_describe_due_group(outline, group) for group in label_groups)}"
+        for label, label_groups in groups_by_label.items()
+    ]
+    first_label, first_groups = next(iter(groups_by_label.items()))
+    first_count = _count_actions(first_groups)
+    other_count = _count_actions(groups) - first_count
+    first_summary = f"{format_count(first_count, 'task')} {lowercase_first(first_label)}"
+    remainder = [f"{other_count} more to do"] if other_count else []
+    return [
+        _join_sentences(sentences),
+        _join_sentences([sentences[0], *remainder]),
+        f"{join_words([first_summary, *remainder])}.",
+    ]
+
+
+def word_doubts(outline: Outline) -> list[str]:
+    items = outline.agenda.uncertain_items
+    source_count = outline.agenda.unresolved_source_count
+    if not items and not source_count:
+        return []
+    names_by_doubt: dict[str, list[str]] = defaultdict(list)
+    for item in items:
+        name = append_time(name_with_dates(item, outline.today), item)
+        names_by_doubt[describe_doubt(item)].append(name)
+    sentences = [f"{doubt}: {join_words(names)}" for doubt, names in names_by_doubt.items()]
+    titles = [item.title for item in items]
+    item_counts = [format_count(len(items), "item")] if items else []
+    source_counts = [format_count(source_count, "message")] if source_count else []
+    if source_count:
+        sentences.append(describe_unresolved_sources(source_count))
+    return [
+        _join_sentences(sentences),
+        f"Check {join_words(titles + source_counts)}.",
+        f"{join_words(item_counts + source_counts)} to check.",
+    ]
+
+
+def word_new_items(outline: Outline) -> list[str]:
+    items = outline.new_items
+    if not items:
+        return []
+    names = [
+        outline.append_children(
+            append_time(name_with_dates(item, outline.today), item), item.child_ids
+        )
+        for item in items
+    ]
+    return [
+        f"New: {'; '.join(names)}.",
+        f"New: {join_first_words([item.title for item in items], 3)}.",
+        f"{format_count(len(items), 'new item')}.",
+    ]
+
+
+def word_news(outline: Outline) -> list[str]:
+    headlines = [headline.text for headline in outline.agenda.news]
+    if not headlines:
+        return []
+    return [
+        _join_sentences([f"Also from school: {'; '.join(headlines)}"]),
+        f"{format_count(len(headlines), 'note')} from school.",
+    ]
+
+
+def _join_sentences(sentences: Iterable[str]) -> str:
+    return " ".join(
+        capitalize_first(sentence) + ("" if sentence.endswith((".", "!", "?")) else ".")
+        for sentence in sentences
+    )
+
+
+def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
+    items = join_words([append_time(item.title, item) for item in child_day.items])
+    if not child_day.children:
+        return f"there is {items}"
+    names = outline.name_children([child.id for child in child_day.children])
+    is_singular = len(child_day.children) == 1 or names == "everyone"
+    return f"{names} {'has' if is_singular else 'have'} {items}"
+
+
+def _label_bring_group(outline: Outline, group: TaskGroup) -> str:
+    """Return "for Leo on Friday", without what the reader can assume."""
+    names = outline.distinguish_children(group.child_ids)
+    words = [f"for {names}"] if names else []
+    if group.due_date and group.due_date != outline.agenda.date:
+        words.append(format_day_adverb(group.due_date, outline.today))
+    return " ".join(words)
+
+
+def _describe_due_group(outline: Outline, group: TaskGroup) -> str:
+    return outline.append_children(group.describe_actions_with_item(), group.child_ids)
+
+
+def _count_actions(groups: Iterable[TaskGroup]) -> int:
+    return sum(len(group.actions) for group in groups)

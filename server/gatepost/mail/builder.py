@@ -1,0 +1,89 @@
+"""Builds a mail with an HTML part and a text part from plain text."""
+
+import email.policy
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from email.message import EmailMessage
+from email.utils import parseaddr
+from typing import Literal
+from uuid import UUID, uuid4
+
+from gatepost.config import Config
+from gatepost.mail.rendering import render_template
+from gatepost.text import collapse_whitespace, sanitize_text
+
+# At the default of 78, a long List-Unsubscribe URL becomes encoded words, which clients ignore.
+HEADER_POLICY = email.policy.SMTP.clone(max_line_length=998)
+
+MailTone = Literal["error", "info", "warning", "neutral"]
+
+
+@dataclass(frozen=True)
+class MailLink:
+    label: str
+    url: str
+
+
+@dataclass(frozen=True)
+class MailLine:
+    text: str
+    detail: str | None = None
+    link: MailLink | None = None
+
+
+@dataclass(frozen=True)
+class MailSection:
+    heading: str
+    lines: Sequence[MailLine]
+    # A section with a tone is drawn as a tinted box.
+    tone: MailTone | None = None
+
+
+@dataclass(frozen=True)
+class MailContent:
+    subject: str
+    heading: str
+    paragraphs: Sequence[str] = ()
+    code: str | None = None
+    # Drawn as a button.
+    link: MailLink | None = None
+    footer: str = ""
+    # A short label above the heading.
+    overline: str | None = None
+    sections: Sequence[MailSection] = ()
+    unsubscribe_url: str | None = None
+
+
+def build_mail(
+    config: Config,
+    recipient: str,
+    content: MailContent,
+    now: datetime,
+    message_id: UUID | None = None,
+) -> EmailMessage:
+    """Pass the same `message_id` on every attempt, so that a mailbox can discard a repeat."""
+    message = EmailMessage()
+    text = sanitize_text(render_template("mail.txt", content=content))
+    html = sanitize_text(render_template("mail.html", content=content))
+    # Quoted-printable passes through relays that lack 8BITMIME.
+    message.set_content(text, cte="quoted-printable")
+    message.add_alternative(html, subtype="html", cte="quoted-printable")
+
+    sender_domain = parseaddr(config.mail_from)[1].rpartition("@")[2]
+    message.policy = HEADER_POLICY
+    message["From"] = config.mail_from
+    message["To"] = recipient
+    message["Subject"] = _clean_subject(content.subject)
+    message["Date"] = now
+    message["Message-ID"] = f"<{message_id or uuid4()}@{sender_domain}>"
+    message["Auto-Submitted"] = "auto-generated"
+    if content.unsubscribe_url:
+        message["List-Unsubscribe"] = f"<{content.unsubscribe_url}>"
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    return message
+
+
+def _clean_subject(subject: str) -> str:
+    # `email` decodes an RFC 2047 encoded word on assignment, and one can hide a line break.
+    return collapse_whitespace(sanitize_text(subject)).replace("=?", "= ?")

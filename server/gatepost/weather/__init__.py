@@ -1,0 +1,1 @@
+"""Cached forecasts and the suggestions made from them."""
