@@ -1,0 +1,1 @@
+"""Converts each draft to an item: its schedule, cost, tasks, location and title."""

@@ -1,0 +1,42 @@
+"""Chooses the total cost of one child's place from the amounts in a draft."""
+
+from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.roles.model import AmountRole, Statement
+from gatepost.extractor.schema import MAX_AMOUNT_MINOR
+from gatepost.extractor.spans.model import MoneySpan
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+_FREE_CUES = load_phrases("money", "free_cues")
+
+
+def choose_cost(draft: Draft) -> MoneySpan | None:
+    changed_statements = [s for s in draft.statements if s.change.is_move or s.is_correction]
+    if new_cost := find_amount(changed_statements[::-1], "total", "cost", "unspecified"):
+        return new_cost
+    statements = [draft.anchor, *draft.statements]
+    if draft.anchor.clause.message.is_chat:
+        # In a chat, a later answer corrects an earlier guess.
+        statements.sort(key=lambda statement: "think" in statement.clause.text.word_set)
+    if cost := find_amount(statements, "total") or find_amount(
+        [draft.anchor], "cost", "unspecified"
+    ):
+        return cost
+    if cost := find_amount(statements, "cost"):
+        return cost
+    deposit, balance = find_amount(statements, "deposit"), find_amount(statements, "balance")
+    if deposit and balance:
+        total_minor = min(deposit.amount_minor + balance.amount_minor, MAX_AMOUNT_MINOR)
+        return MoneySpan(total_minor, deposit.currency)
+    if any(_FREE_CUES.search(statement.clause.text) for statement in statements):
+        return None
+    return (
+        find_amount(statements, "unspecified")
+        or balance
+        or deposit
+        or find_amount(statements, "rate")
+    )
+
+
+def find_amount(statements: list[Statement], *roles: AmountRole) -> MoneySpan | None:
+    amounts = (amount for statement in statements for amount in statement.amounts)
+    return next((amount.span for amount in amounts if amount.role in roles), None)

@@ -1,0 +1,125 @@
+"""Builds the items of one draft."""
+
+import datetime as dt
+from typing import get_args
+
+from gatepost.extractor.assembly.costs import choose_cost
+from gatepost.extractor.assembly.deadlines import choose_deadline, find_due_dates
+from gatepost.extractor.assembly.links import find_action_url
+from gatepost.extractor.assembly.locations import find_location, is_outdoor_event
+from gatepost.extractor.assembly.schedules import Schedule, collect_dates, create_schedules
+from gatepost.extractor.assembly.tasks import create_tasks
+from gatepost.extractor.assembly.times import choose_times
+from gatepost.extractor.assembly.titles import choose_title
+from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.locales import Locale
+from gatepost.extractor.schema import Audience, ExtractedItem, ItemStatus, Weekday
+from gatepost.extractor.spans.scanner import scan_line
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+# A yearless date further away than this gets a note.
+_DISTANT_FUTURE = dt.timedelta(days=304)
+_WEEKDAY_NAMES: tuple[Weekday, ...] = get_args(Weekday)
+_CLOSURE_TITLES = load_phrases("events", "closure_titles")
+_ADDITION_CUES = load_phrases("changes", "addition_cues")
+
+
+def create_items(
+    draft: Draft, audience: Audience, today: dt.date, locale: Locale
+) -> list[ExtractedItem]:
+    """Return the items of `draft`, without those that ended before `today`."""
+    items = [
+        _create_item(draft, schedule, audience, today, locale)
+        for schedule in create_schedules(draft, today)
+    ]
+    return [
+        item
+        for item in items
+        if item.has_change_wording or (item.end_date or item.date or today) >= today
+    ]
+
+
+def _create_item(
+    draft: Draft, schedule: Schedule, audience: Audience, today: dt.date, locale: Locale
+) -> ExtractedItem:
+    anchor_clause = draft.anchor.clause
+    cost = choose_cost(draft)
+    due_dates = find_due_dates(draft, schedule)
+    tasks = create_tasks(draft, cost, due_dates)
+    title, location = choose_title(draft, tasks), find_location(draft)
+    title_text = scan_line(title, locale)
+    changes = [statement.change for statement in draft.statements if statement.change]
+    is_multi_day = schedule.end_date is not None and not schedule.weekdays
+    start_time, end_time = (
+        choose_times(draft, is_multi_day) if schedule.date or changes else (None, None)
+    )
+    shifts = [change.shift_days for change in changes if change.shift_days]
+    return ExtractedItem(
+        title=title,
+        source_excerpt=anchor_clause.get_excerpt(),
+        date=schedule.date,
+        end_date=schedule.end_date,
+        weekdays=[_WEEKDAY_NAMES[weekday] for weekday in schedule.weekdays],
+        excluded_dates=schedule.excluded_dates,
+        start_time=start_time,
+        end_time=end_time,
+        location=location,
+        cost_minor=cost.amount_minor if cost else None,
+        currency=cost.currency if cost else None,
+        deadline=choose_deadline(due_dates, today),
+        action_url=find_action_url(draft),
+        audience=audience,
+        requests=tasks,
+        status=_get_status(draft),
+        is_outdoor=is_outdoor_event(draft, title_text, scan_line(location or "", locale)),
+        is_closure=_is_closure(draft, title_text),
+        has_change_wording=bool(changes),
+        previous_date=draft.previous_date or next(iter(collect_dates(draft, "previous")), None),
+        date_shift_days=shifts[-1] if shifts and schedule.date is None else None,
+        is_additional=bool(_ADDITION_CUES.search(anchor_clause.text)) and not changes,
+        is_date_uncertain=bool(draft.date and draft.date.is_uncertain),
+        notes=_collect_notes(draft, schedule, today),
+        message_sent_at=draft.statements[-1].clause.message.sent_at,
+    )
+
+
+def _is_closure(draft: Draft, title_text: TokenSequence) -> bool:
+    closure_titles = ("School closed", "No school")
+    is_stated = any(name.title in closure_titles for name in draft.anchor.names)
+    return "early" not in title_text.word_set and (
+        is_stated or bool(_CLOSURE_TITLES.search(title_text))
+    )
+
+
+def _get_status(draft: Draft) -> ItemStatus:
+    """Apply the changes in order. A postponement with a new date is a move."""
+    status: ItemStatus = "scheduled"
+    for statement in draft.statements:
+        change, date = statement.change, statement.get_date("event")
+        is_new_date = date is not None and (
+            date.is_new or (date is draft.date and draft.previous_date)
+        )
+        if is_new_date or change.is_reinstatement or change.shift_days:
+            status = "scheduled"
+        elif change.status != "scheduled":
+            status = change.status
+    return "scheduled" if status == "postponed" and draft.date and draft.date.is_new else status
+
+
+def _collect_notes(draft: Draft, schedule: Schedule, today: dt.date) -> list[str]:
+    notes = [
+        note
+        for statement in draft.statements
+        for mention in statement.dates
+        if mention.role in ("event", "deadline", "end")
+        for note in mention.describe_weekday_mismatches()
+    ]
+    is_yearless = draft.date is not None and draft.date.span.parts[-1].year is None
+    if schedule.date and is_yearless and schedule.date - today > _DISTANT_FUTURE:
+        notes.append(f"The message gives no year, so this is shown in {schedule.date.year}.")
+    notes += [
+        f"Backup date: {date:%a} {date.day} {date:%b}."
+        for date in collect_dates(draft, "fallback")[:1]
+    ]
+    return list(dict.fromkeys(notes))

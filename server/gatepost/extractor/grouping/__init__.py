@@ -1,0 +1,1 @@
+"""Groups statements into drafts, each of which becomes one item."""

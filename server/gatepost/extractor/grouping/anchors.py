@@ -1,0 +1,153 @@
+"""Creates one draft per dated event, merging the statements that repeat or correct a date."""
+
+from gatepost.extractor.grouping.inheritance import resolve_audience, resolve_event_name
+from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
+from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
+from gatepost.extractor.roles.model import DateMention, Statement
+
+
+def create_event_drafts(outline: Outline) -> list[Draft]:
+    """Return the drafts in document order."""
+    dated = [
+        (statement, date)
+        for statement in outline.statements
+        if (date := statement.get_date("event"))
+    ]
+    drafts: list[Draft] = []
+    # Full dates come first, so that "on Friday" can refer to a date that is stated later.
+    for statement, date in sorted(dated, key=lambda pair: not pair[1].has_day_number):
+        _add_statement(statement, date, drafts, outline)
+    return sorted(drafts, key=lambda draft: draft.anchor.position)
+
+
+def _add_statement(
+    statement: Statement, date: DateMention, drafts: list[Draft], outline: Outline
+) -> None:
+    name, audience = resolve_event_name(statement, outline), resolve_audience(statement, outline)
+    candidate = Draft(statement, name, audience, date, statements=[statement])
+    nearby_drafts = sorted(
+        (
+            draft
+            for draft in drafts[-MAX_SEARCH_COUNT:]
+            if not draft.audience.excludes_audience(audience)
+        ),
+        key=lambda draft: abs(draft.anchor.position - statement.position),
+    )
+    for draft in nearby_drafts:
+        if _repeats_event(candidate, date, draft, outline):
+            _merge_repeat(candidate, date, draft)
+            return
+    for draft in nearby_drafts:
+        if draft.date and _corrects_date(candidate, draft):
+            draft.previous_date = draft.previous_date or draft.date.dates[0]
+            draft.date = date
+            draft.statements.append(statement)
+            return
+    if _is_due_date(statement, date, nearby_drafts):
+        date.role = "deadline"
+    elif _announces_event(candidate, date, nearby_drafts):
+        drafts.append(candidate)
+
+
+def _has_own_name(statement: Statement) -> bool:
+    name = statement.event_name
+    if name is None or name.is_generic:
+        return False
+    return name.kind in ("event", "calendar") or (name.kind == "inferred" and is_row(statement))
+
+
+def _repeats_event(candidate: Draft, date: DateMention, draft: Draft, outline: Outline) -> bool:
+    statement = candidate.anchor
+    if not _refers_to_date(statement, date, draft):
+        return False
+    if candidate.name is None or draft.name is None:
+        return True
+    if draft.matches_name(candidate.name):
+        return not (
+            is_row(statement) and is_row(draft.anchor) and _differs_in_audience(candidate, draft)
+        )
+    if not _has_own_name(statement) or not _has_own_name(draft.anchor):
+        return is_same_section(statement, draft.anchor) or not outline.is_newsletter
+    if outline.is_newsletter or (statement.times and draft.anchor.times):
+        return False
+    is_calendar_event = candidate.name.kind == "calendar"
+    return is_calendar_event == (draft.name.kind == "calendar") and not (
+        draft.date and draft.date.is_range
+    )
+
+
+def _differs_in_audience(first: Draft, second: Draft) -> bool:
+    return (
+        bool(first.audience.labels and second.audience.labels) and first.audience != second.audience
+    )
+
+
+def _refers_to_date(statement: Statement, date: DateMention, draft: Draft) -> bool:
+    if draft.date is None:
+        return False
+    if draft.covers_date(date.dates[0]) or draft.date.dates[0] in date.dates:
+        return True
+    # "Come to the hall on the Monday" names a day of the event, not the next Monday.
+    weekdays = {draft.date.dates[0].weekday(), draft.date.dates[-1].weekday()}
+    is_same_topic = not _has_own_name(statement) or draft.matches_name(statement.event_name)
+    return date.is_bare_weekday and date.dates[0].weekday() in weekdays and is_same_topic
+
+
+def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
+    draft.statements.append(candidate.anchor)
+    if draft.date and date.has_day_number and len(date.dates) > len(draft.date.dates):
+        draft.date = date
+    if not draft.anchor.audience and candidate.anchor.audience:
+        draft.audience = candidate.audience
+    is_weak_name = draft.name is None or draft.name.is_generic or draft.name.kind == "implied"
+    if is_weak_name and _has_own_name(candidate.anchor):
+        draft.name = candidate.name
+
+
+def _corrects_date(candidate: Draft, draft: Draft) -> bool:
+    statement = candidate.anchor
+    if draft.anchor.position > statement.position:
+        return False
+    is_same_topic = not _has_own_name(statement) or draft.matches_name(candidate.name)
+    if previous := statement.get_date("previous"):
+        return is_same_topic and draft.covers_date(previous.dates[0])
+    if not is_same_topic or (candidate.name and not draft.matches_name(candidate.name)):
+        return False
+    follows_postponement = draft.anchor.change.status == "postponed" and not is_row(statement)
+    return statement.change.is_move or statement.is_correction or follows_postponement
+
+
+def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Draft]) -> bool:
+    """Return True for "please return the slip on Friday", which has no word such as "by"."""
+    request_types = {request.type for request in statement.requests}
+    if not request_types or statement.times or len(date.dates) > 1:
+        return False
+    if _has_own_name(statement) or is_row(statement):
+        return False
+    precedes_event = any(
+        draft.date
+        and date.dates[0] < draft.date.dates[0]
+        and is_same_section(statement, draft.anchor)
+        for draft in nearby_drafts[:1]
+    )
+    return precedes_event or ("bring" not in request_types and statement.event_name is None)
+
+
+def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Draft]) -> bool:
+    statement = candidate.anchor
+    has_details = bool(statement.times or statement.requests or statement.change)
+    if date.has_day_number:
+        return candidate.name is not None or has_details
+    is_today = date.dates[0] == statement.clause.message.reference.date()
+    if _has_own_name(statement):
+        return not is_today or has_details or not statement.is_past_tense
+    if any(
+        draft.name is candidate.name or draft.matches_name(candidate.name)
+        for draft in nearby_drafts
+    ):
+        return is_row(statement) or any(
+            is_same_line(statement, draft.anchor) and statement.audience for draft in nearby_drafts
+        )
+    if statement.event_name and not is_today:
+        return True
+    return has_details or (candidate.name is not None and not is_today and not nearby_drafts)

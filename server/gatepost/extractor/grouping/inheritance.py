@@ -1,0 +1,120 @@
+"""Supplies the name and the audience that a statement leaves to its context."""
+
+from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
+from gatepost.extractor.naming.model import Name
+from gatepost.extractor.roles.model import AudienceMention, Statement
+
+_QUALITY_BY_KIND = {"event": 6.0, "calendar": 3.0, "inferred": 3.0, "implied": 2.5, "action": 3.5}
+_GENERIC_QUALITY = 2.0
+_OWN_NAME_PROXIMITY = 4.5
+
+
+def resolve_event_name(statement: Statement, outline: Outline) -> Name | None:
+    """Return the name of the event in `statement`, weighing each candidate by its distance."""
+    own_name = statement.event_name
+    if own_name and not own_name.is_generic:
+        is_known = own_name.kind in ("event", "calendar")
+        if is_known or (is_row(statement) and outline.is_newsletter):
+            return own_name
+    candidates = [
+        (_get_quality(name, other) + proximity, name)
+        for other, proximity in _rank_context(statement, outline)
+        for name in other.names
+        if name.kind != "action" and _can_replace(name, own_name, other)
+    ]
+    if own_name:
+        proximity = 2 if own_name.is_generic else _OWN_NAME_PROXIMITY
+        candidates.append((_get_quality(own_name, statement) + proximity, own_name))
+    return max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
+
+
+def resolve_action_name(statement: Statement, outline: Outline) -> Name | None:
+    """Return the topic of a request that belongs to no dated event."""
+    candidates = [
+        (
+            _get_quality(name, other)
+            + proximity
+            + 2 * (name.kind == "action" and not name.is_generic),
+            name,
+        )
+        for other, proximity in [(statement, 3.5), *_rank_context(statement, outline)]
+        if other is statement or not other.get_date("event")
+        for name in other.names
+    ]
+    return max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
+
+
+def resolve_audience(statement: Statement, outline: Outline) -> AudienceMention:
+    """Return the nearest audience that applies to `statement`."""
+    line = outline.get_line(statement)
+    earlier = [other for other in reversed(line) if other.position < statement.position]
+    later = [other for other in line if other.position > statement.position]
+    sources = [
+        statement,
+        *(other for other in earlier if _is_about_upcoming_event(other)),
+        outline.get_list_introduction(statement),
+        outline.get_heading(statement),
+    ]
+    if not (outline.is_newsletter and is_row(statement)):
+        sources += [
+            other
+            for other in outline.get_preceding(statement)
+            if not outline.is_newsletter and _is_about_upcoming_event(other) and not is_row(other)
+        ]
+    titles = [title for title in outline.titles if not (outline.is_newsletter and is_row(title))]
+    sources += [*titles, *(other for other in later if not other.dates)]
+    sources += [s for s in outline.get_preceding(statement) if s.clause.kind == "salutation"]
+    return next(
+        (source.audience for source in sources if source and source.audience), AudienceMention()
+    )
+
+
+def _is_about_upcoming_event(statement: Statement) -> bool:
+    return bool(statement.audience) and (
+        bool(statement.audience.child_names) or not statement.is_past_tense
+    )
+
+
+def _get_quality(name: Name, statement: Statement) -> float:
+    if name.is_generic:
+        return _GENERIC_QUALITY
+    is_heading = statement.clause.kind == "heading" or (name.start == 0 and name.kind == "inferred")
+    rank_penalty = 0.3 * statement.names.index(name)
+    return _QUALITY_BY_KIND[name.kind] + is_heading * (name.kind == "inferred") - rank_penalty
+
+
+def _can_replace(name: Name, own_name: Name | None, statement: Statement) -> bool:
+    if own_name is None or not own_name.is_generic:
+        return True
+    is_heading = statement.clause.kind == "heading" and name.kind == "inferred"
+    return (
+        is_heading or own_name.head in ("event", "session", "lesson") or name.matches_name(own_name)
+    )
+
+
+def _rank_context(statement: Statement, outline: Outline) -> list[tuple[Statement, float]]:
+    """Return the statements that can name the topic of `statement`, with their proximity."""
+    ranked: list[tuple[Statement, float]] = []
+    for other in (*outline.get_preceding(statement), *outline.get_following(statement)):
+        proximity = _get_proximity(statement, other, outline) if other.names else None
+        if proximity is not None:
+            distance = abs(other.position - statement.position)
+            ranked.append((other, proximity - distance / 20 - 2 * other.is_past_tense))
+    return ranked
+
+
+def _get_proximity(statement: Statement, other: Statement, outline: Outline) -> float | None:
+    is_before = other.position < statement.position
+    if other is outline.get_list_introduction(statement):
+        return 3.2
+    if is_same_line(statement, other):
+        return 3.0 if is_before else 1.5
+    if not outline.is_newsletter and other in outline.titles:
+        return 1.8 + min(other.clause.line.relative_font_size, 2.5)
+    if other is outline.get_heading(statement):
+        return 4.0 if outline.is_newsletter else 2.8
+    if is_row(other) and is_row(statement) and outline.is_newsletter:
+        return None
+    if is_same_section(statement, other):
+        return 1.5 if is_before else 1.0
+    return None if outline.is_newsletter else 0.5

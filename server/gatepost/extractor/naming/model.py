@@ -1,0 +1,50 @@
+"""A candidate title, with the words that decide whether two names mean the same thing."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+from gatepost.extractor.vocabulary.phrases import load_table, load_words
+
+# calendar: a closure or term date. event: has a known event noun. inferred: named by its position
+# in the sentence or on the page. implied: suggested by other words. action: a form, order or fee.
+NameKind = Literal["calendar", "event", "inferred", "implied", "action"]
+
+_COMMON_MODIFIERS = load_words("common_modifiers", "events")
+_FUNCTION_WORDS = load_words("function_words")
+_SYNONYMS: dict[str, str] = {
+    word: standard
+    for standard, words in load_table("events")["synonyms"].items()
+    for word in words.split()
+}
+
+
+@dataclass(frozen=True)
+class Name:
+    title: str
+    kind: NameKind
+    # Token indexes in the clause.
+    start: int
+    end: int
+    # The stem of the head noun, and the stems of the modifiers that distinguish this event.
+    head: str
+    modifiers: frozenset[str]
+    # True for "the trip" or "the session", which refer to something named elsewhere.
+    is_generic: bool = False
+
+    def matches_name(self, other: "Name") -> bool:
+        """Return whether both names can mean the same event."""
+        if self.modifiers & other.modifiers:
+            return True
+        if self.head in other.modifiers or other.head in self.modifiers:
+            return True
+        return self.head == other.head and not (self.modifiers and other.modifiers)
+
+
+def get_stem(word: str) -> str:
+    singular = word if word.endswith(("ss", "mas")) else word.removesuffix("s")
+    return _SYNONYMS.get(singular, singular)
+
+
+def get_modifier_stems(words: list[str]) -> frozenset[str]:
+    stems = {get_stem(word) for word in words if word.isalpha() and word not in _FUNCTION_WORDS}
+    return frozenset(stems - _COMMON_MODIFIERS)

@@ -1,0 +1,93 @@
+"""Collects and ranks the candidate names of one clause."""
+
+from dataclasses import replace
+
+from gatepost.extractor.naming.event_nouns import add_opponent, find_action_names, find_event_names
+from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
+from gatepost.extractor.naming.structure import find_cell_names, find_frame_names
+from gatepost.extractor.segmentation.layout import get_label
+from gatepost.extractor.segmentation.model import Clause
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_phrases
+
+_MAX_WHOLE_CELL_LENGTH = 6
+_FIXED_TITLES: dict[NameKind, LabelledPhrases] = {
+    "calendar": LabelledPhrases("events", "calendar_events"),
+    "implied": LabelledPhrases("events", "implied_events"),
+}
+_BACKGROUND_PREFIXES = load_phrases("events", "background_prefixes")
+_SCORES_BY_KIND = {"calendar": 10, "event": 10, "inferred": 6, "implied": 4, "action": 0}
+
+
+def find_names(clause: Clause) -> list[Name]:
+    """Return the names in `clause`, the most likely title first."""
+    text = clause.text
+    names = [*_find_fixed_names(text), *find_event_names(text)]
+    if clause.kind != "heading":
+        names += [name for name in find_frame_names(text) if not _find_overlap(name, names)]
+    cells = _get_cells(clause)
+    for cell_name in find_cell_names(cells) if cells else []:
+        _add_cell_name(cell_name, names, text)
+    names.sort(key=lambda name: -_score_name(name, text))
+    return names + find_action_names(text)
+
+
+def _find_fixed_names(text: TokenSequence) -> list[Name]:
+    names: list[Name] = []
+    for kind, phrases in _FIXED_TITLES.items():
+        for title, match in phrases.find_all(text):
+            *modifiers, head = title.lower().split()
+            name = Name(title, kind, *match, get_stem(head), get_modifier_stems(modifiers))
+            names.append(add_opponent(text, name) if name.head == "match" else name)
+    return names
+
+
+def _get_cells(clause: Clause) -> TokenSequence | None:
+    """Return the leading part of `clause` that is laid out as a title, not as a sentence."""
+    text = clause.text
+    if clause.kind == "heading" or (clause.kind == "fragment" and "<date>" in text.word_set):
+        return text
+    if (
+        clause.is_line_start
+        and text.words[0] == "<date>"
+        and text.get_word(1) in ("-", ":", "<cell>")
+    ):
+        ends = (index for index in range(3, len(text)) if text.words[index] in "-(,:<cell>")
+        end = next(ends, len(text))
+        return text.get_slice(0, end) if end <= _MAX_WHOLE_CELL_LENGTH + 2 else None
+    return get_label(clause)
+
+
+def _find_overlap(name: Name, names: list[Name]) -> Name | None:
+    overlaps = (other for other in names if other.start < name.end and name.start < other.end)
+    return next((other for other in overlaps if other.kind != "implied"), None)
+
+
+def _add_cell_name(cell_name: Name, names: list[Name], text: TokenSequence) -> None:
+    """A short cell is a better title than the noun phrase inside it: "Come and Sing Day"."""
+    overlap = _find_overlap(cell_name, names)
+    if overlap is None:
+        names.append(cell_name)
+        return
+    words = text.words[cell_name.start : cell_name.end]
+    is_short = len(words) <= _MAX_WHOLE_CELL_LENGTH and {"at", "in", "on", "for"}.isdisjoint(words)
+    if overlap.kind == "event" and is_short and overlap.head not in ("trip", "match"):
+        names[names.index(overlap)] = replace(
+            overlap,
+            title=cell_name.title,
+            modifiers=get_modifier_stems(words) - {overlap.head},
+            is_generic=cell_name.is_generic,
+        )
+
+
+def _score_name(name: Name, text: TokenSequence) -> float:
+    score = float(_SCORES_BY_KIND[name.kind]) - 3 * name.is_generic
+    if _BACKGROUND_PREFIXES.match_before(text, name.start):
+        score -= 5
+    if "(" in text.words[: name.start] and ")" in text.words[name.end :]:
+        score -= 2
+    if "<date>" in text.word_set:
+        date_index = text.words.index("<date>")
+        distance = date_index - name.end if name.end <= date_index else name.start - date_index + 2
+        score -= min(distance, 20) / 8
+    return score

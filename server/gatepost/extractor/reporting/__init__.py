@@ -1,0 +1,1 @@
+"""Reports what the items do not cover: unresolved text and undated news."""

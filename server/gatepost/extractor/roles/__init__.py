@@ -1,0 +1,1 @@
+"""Gives each span its role in its clause, and finds requests, audiences and changes."""

@@ -1,0 +1,89 @@
+"""Reads the list of things after a verb such as "bring" or "wear"."""
+
+from gatepost.extractor.naming.formatting import format_phrase
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
+
+CLOTHING = load_words("clothing", "belongings")
+BELONGINGS = CLOTHING | load_words("equipment", "belongings")
+
+_MAX_OBJECT_LENGTH = 9
+_SEPARATORS = (",", "and", "plus")
+_LEADING_WORDS = load_phrases("belongings", "leading_words")
+_INNER_PHRASES = load_phrases("belongings", "inner_phrases")
+_NON_OBJECTS = load_words("non_objects", "belongings") | load_words("pupils") | load_words("adults")
+_FUNCTION_WORDS = load_words("function_words")
+_VERBS = load_words("verbs")
+_LIST_TERMINATORS = (
+    load_words("subordinators") | load_words("auxiliaries") | {";", "-", "no", "not", "please"}
+)
+
+
+def read_objects(text: TokenSequence, start: int, end: int) -> list[PhraseMatch]:
+    """Return the noun phrases of the list that starts at token `start` and ends by `end`."""
+    objects: list[PhraseMatch] = []
+    index, is_direct = start, True
+    while index < end:
+        phrase = _read_object(text, index, end)
+        words = text.words[phrase.start : phrase.end]
+        is_subject = objects and text.get_word(phrase.end) in load_words("auxiliaries")
+        is_known = not BELONGINGS.isdisjoint(words)
+        if words and words[-1] not in _NON_OBJECTS and (is_direct or is_known) and not is_subject:
+            objects.append(phrase)
+        index = _find_next_object(text, phrase.end, end)
+        # After "in a named bag and...", only a known belonging continues the list.
+        is_direct = is_direct and bool(words) and index == phrase.end + 1
+    return objects
+
+
+def find_belongings(text: TokenSequence, end: int) -> list[PhraseMatch]:
+    """Return the known belongings before token `end`, each with its modifiers."""
+    objects: list[PhraseMatch] = []
+    for index, word in enumerate(text.words[:end]):
+        if word in BELONGINGS and not _is_content_word(text.get_word(index + 1)):
+            start = index
+            while index - start < 3 and _is_content_word(text.get_word(start - 1)):
+                start -= 1
+            if text.get_word(start - 1) != "no":
+                objects.append(PhraseMatch(start, index + 1))
+    return objects
+
+
+def format_objects(text: TokenSequence, objects: list[PhraseMatch]) -> tuple[str, ...]:
+    return tuple(format_phrase(text, *phrase, is_lowercase=True) for phrase in objects)
+
+
+def _is_content_word(word: str) -> bool:
+    return word.isalnum() and word not in _FUNCTION_WORDS and word not in _VERBS
+
+
+def _read_object(text: TokenSequence, start: int, end: int) -> PhraseMatch:
+    while start < end and (leading := _LEADING_WORDS.match_at(text, start)):
+        start = leading.end
+    index = start
+    while index < min(end, start + _MAX_OBJECT_LENGTH):
+        if inner := _INNER_PHRASES.match_at(text, index):
+            index = inner.end
+        elif _is_content_word(text.words[index]) or text.is_hyphenated(index):
+            index += 1
+        elif text.is_hyphenated(index + 1):
+            index += 2
+        else:
+            break
+    while index > start and text.words[index - 1] in _FUNCTION_WORDS:
+        index -= 1
+    return PhraseMatch(start, index)
+
+
+def _find_next_object(text: TokenSequence, start: int, end: int) -> int:
+    bracket_depth = 0
+    for index in range(start, end):
+        word = text.words[index]
+        bracket_depth += (word == "(") - (word == ")")
+        if bracket_depth > 0:
+            continue
+        if word in _LIST_TERMINATORS and text.get_word(index + 1) not in ("day", "morning"):
+            break
+        if word in _SEPARATORS or word in ("with", "including", ":"):
+            return index + 1
+    return end

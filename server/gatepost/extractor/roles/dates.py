@@ -1,0 +1,150 @@
+"""Resolves the dates of a clause and gives each one its role."""
+
+import datetime as dt
+import re
+from dataclasses import dataclass
+
+from gatepost.extractor.roles.model import Change, DateMention, DateRole
+from gatepost.extractor.segmentation.model import Clause
+from gatepost.extractor.spans.calendar_names import MONTH, parse_month
+from gatepost.extractor.spans.date_resolution import resolve_span
+from gatepost.extractor.spans.model import DateSpan, PartialDate
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+_WEEK = dt.timedelta(days=7)
+_MONTH_NAME = re.compile(MONTH)
+_PREFIX_ROLES: tuple[DateRole, ...] = ("excluded", "previous", "deadline", "notice", "end")
+_PREFIXES = {role: load_phrases("dates", f"{role}_prefixes") for role in _PREFIX_ROLES}
+_DEADLINE_SUFFIXES = load_phrases("dates", "deadline_suffixes")
+_CLOSING_PREMISES = load_phrases("dates", "closing_premises")
+_PLANNED_PREFIXES = load_phrases("dates", "planned_prefixes")
+_NEW_PREFIXES = load_phrases("dates", "new_prefixes")
+_FALLBACK_CUES = load_phrases("dates", "fallback_cues")
+_WEEK_PREFIXES = load_phrases("dates", "week_prefixes")
+_PAST_CUES = load_phrases("dates", "past_cues")
+_FUTURE_CUES = load_phrases("dates", "future_cues")
+_MOVE_CUES = load_phrases("changes", "move_cues")
+
+
+@dataclass
+class DateContext:
+    """What earlier clauses supply to a date that omits its month or its week."""
+
+    last_date: dt.date | None = None
+    # Set by a heading such as "October".
+    heading_month: int | None = None
+    # Set by "next week" or "week beginning 7 June".
+    week_start: dt.date | None = None
+
+
+def find_dates(clause: Clause, change: Change, context: DateContext) -> list[DateMention]:
+    """Return the date mentions of `clause`, and update `context` for the next clause."""
+    _read_context(clause, context)
+    mentions: list[DateMention] = []
+    for index, span in clause.text.iterate_spans(DateSpan):
+        dates = _resolve_in_context(span, clause, context)
+        if not dates:
+            continue
+        has_day_number = any(part.day for part in span.parts)
+        role = _get_role(clause, index, span, dates)
+        is_week = bool(_WEEK_PREFIXES.match_before(clause.text, index)) and has_day_number
+        mentions.append(DateMention(index, dates, role, span, is_week))
+        if has_day_number and role != "past":
+            context.last_date = dates[0]
+        if is_week and clause.kind != "prose":
+            context.week_start = dates[0] - dt.timedelta(days=dates[0].weekday())
+    if change.is_move:
+        _mark_previous_date(clause.text, mentions)
+    return mentions
+
+
+def is_past_tense(text: TokenSequence) -> bool:
+    return bool(_PAST_CUES.search(text)) and not _FUTURE_CUES.search(text)
+
+
+def _read_context(clause: Clause, context: DateContext) -> None:
+    words = clause.text.words
+    if len(words) <= 2 and clause.is_line_start and _MONTH_NAME.fullmatch(words[0]):
+        context.heading_month = parse_month(words[0])
+    elif clause.kind == "prose" and clause.is_line_start and words[0] != "<date>":
+        context.heading_month = None
+    if "next week " in clause.text.joined_words:
+        today = clause.message.reference.date()
+        context.week_start = today + dt.timedelta(days=7 - today.weekday())
+    elif "this week " in clause.text.joined_words or (
+        clause.is_line_start and clause.kind == "prose" and "<date>" not in words[:2]
+    ):
+        context.week_start = None
+
+
+def _resolve_in_context(span: DateSpan, clause: Clause, context: DateContext) -> list[dt.date]:
+    first = span.parts[0]
+    if context.heading_month and all(part.day and not part.month for part in span.parts):
+        span = DateSpan(
+            tuple(PartialDate(month=context.heading_month, day=part.day) for part in span.parts)
+        )
+    reference = clause.message.reference
+    if context.week_start and first == PartialDate(weekday=first.weekday):
+        reference = max(reference, dt.datetime.combine(context.week_start, dt.time()))
+    return resolve_span(span, reference, context.last_date)
+
+
+def _get_role(clause: Clause, index: int, span: DateSpan, dates: list[dt.date]) -> DateRole:
+    text = clause.text
+    weekdays = [part.weekday for part in span.parts if part.day is None]
+    is_office_hours = weekdays == [0, 4] and not text.word_set.isdisjoint(("<phone>", "office"))
+    if clause.kind in ("dateline", "footer", "signature") or is_office_hours:
+        return "notice"
+    if _FALLBACK_CUES.search(text, 0, index) or (
+        text is not clause.sentence and _FALLBACK_CUES.search(text)
+    ):
+        return "fallback"
+    role = _get_cued_role(text, index)
+    if role in ("event", "end") and _is_past(clause, span, dates):
+        return "past"
+    return role
+
+
+def _get_cued_role(text: TokenSequence, index: int) -> DateRole:
+    if _DEADLINE_SUFFIXES.match_at(text, index + 1):
+        return "deadline"
+    for role, prefixes in _PREFIXES.items():
+        if prefixes.match_before(text, index):
+            is_closure = role == "deadline" and _CLOSING_PREMISES.search(text, index - 8, index)
+            return "event" if is_closure else role
+    return "event"
+
+
+def _is_past(clause: Clause, span: DateSpan, dates: list[dt.date]) -> bool:
+    if span.parts[0].week_offset == -1:
+        return True
+    if clause.kind in ("heading", "fragment") and span.parts[0].day:
+        return False
+    days_ahead = (dates[-1] - clause.message.reference.date()).days
+    is_certainly_ahead = (
+        0 < days_ahead < 150 if span.parts[0].day else span.parts[0].week_offset is not None
+    ) or bool(span.parts[0].day_offset)
+    return not is_certainly_ahead and is_past_tense(clause.text)
+
+
+def _mark_previous_date(text: TokenSequence, mentions: list[DateMention]) -> None:
+    """In "Friday's trip has moved to Monday", give "Friday" the role of the previous date."""
+    candidates = [mention for mention in mentions if mention.role in ("event", "end", "past")]
+    cue = _MOVE_CUES.search(text)
+    if cue is None or not candidates:
+        return
+    new_mentions = [
+        mention
+        for mention in candidates
+        if mention.index > cue.start
+        and _NEW_PREFIXES.match_before(text, mention.index)
+        and not _PLANNED_PREFIXES.match_before(text, mention.index)
+        and text.get_word(mention.index + 1) != "'s"
+    ]
+    if not new_mentions:
+        return
+    new_mentions[0].role, new_mentions[0].is_new = "event", True
+    for mention in candidates:
+        if mention.index < new_mentions[0].index:
+            mention.role = "previous"

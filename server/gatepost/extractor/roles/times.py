@@ -1,0 +1,60 @@
+"""Gives each time its role. A deadline's time or a superseded time yields no mention."""
+
+from gatepost.extractor.roles.model import Change, DateMention, TimeMention, TimeRole
+from gatepost.extractor.spans.model import TimeSpan
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+_MAX_CUE_DISTANCE = 10
+_END_CUES = load_phrases("times", "end_cues")
+_START_CUES = load_phrases("times", "start_cues")
+_RETURN_CUES = load_phrases("times", "return_cues")
+_PREVIOUS_PREFIXES = load_phrases("times", "previous_prefixes")
+_OTHER_PREFIXES = load_phrases("times", "other_prefixes")
+
+
+def find_times(text: TokenSequence, dates: list[DateMention], change: Change) -> list[TimeMention]:
+    return [
+        TimeMention(index, _drop_previous_time(text, index, span, change), _get_role(text, index))
+        for index, span in text.iterate_spans(TimeSpan)
+        if not _is_irrelevant(text, index, dates)
+    ]
+
+
+def _is_irrelevant(text: TokenSequence, index: int, dates: list[DateMention]) -> bool:
+    if _PREVIOUS_PREFIXES.match_before(text, index):
+        return True
+    nearest_date = min(dates, key=lambda mention: abs(mention.index - index), default=None)
+    if nearest_date and nearest_date.role in ("event", "end"):
+        return False
+    if nearest_date and nearest_date.role != "previous" and abs(nearest_date.index - index) <= 2:
+        return True
+    return bool(_OTHER_PREFIXES.match_before(text, index)) and text.words.count("<time>") == 1
+
+
+def _drop_previous_time(
+    text: TokenSequence, index: int, span: TimeSpan, change: Change
+) -> TimeSpan:
+    """Read "moved from 2pm to 3pm" as a new time rather than a range."""
+    has_move_verb = not {"moved", "changed", "forward", "back", "moving", "switched"}.isdisjoint(
+        text.words[max(0, index - 4) : index]
+    )
+    if change.is_move and span.end and has_move_verb and text.get_word(index - 1) == "from":
+        return TimeSpan(span.end, None, span.has_meridiem)
+    return span
+
+
+def _get_role(text: TokenSequence, index: int) -> TimeRole:
+    if text.get_word(index + 1) in ("start", "kick", "sharp"):
+        return "start"
+    if text.get_word(index + 1) in ("finish", "pick") and "<time>" not in text.words[index + 1 :]:
+        return "end"
+    start = max(0, index - _MAX_CUE_DISTANCE)
+    for cue_index in range(index - 1, start - 1, -1):
+        if text.words[cue_index] in ("<time>", "<date>") and cue_index < index - 2:
+            break
+        if _END_CUES.match_at(text, cue_index) or _RETURN_CUES.match_before(text, cue_index + 1):
+            return "end"
+        if _START_CUES.match_at(text, cue_index):
+            return "start"
+    return "end" if index == 0 and _END_CUES.search(text, 1, 4) else "unspecified"

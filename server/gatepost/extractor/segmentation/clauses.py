@@ -1,0 +1,68 @@
+"""Splits a sentence that announces several events into one clause per event."""
+
+from itertools import pairwise
+
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
+
+_NON_EVENT_PREFIXES = [
+    load_phrases("dates", key)
+    for key in ("deadline_prefixes", "end_prefixes", "previous_prefixes", "excluded_prefixes")
+]
+_MOVE_CUES = load_phrases("changes", "move_cues")
+_STRONG_SEPARATORS = load_phrases("layout", "clause_separators")
+_WEAK_SEPARATORS = (",", "and", "<cell>", "/")
+_FUNCTION_WORDS = load_words("function_words")
+
+
+def split_clauses(sentence: TokenSequence) -> list[TokenSequence]:
+    indexes = _find_event_dates(sentence)
+    if len(indexes) < 2:
+        indexes = _find_group_times(sentence)
+    boundaries = [
+        boundary
+        for left, right in pairwise(indexes)
+        if (boundary := _find_boundary(sentence, left, right))
+    ]
+    if not boundaries:
+        return [sentence]
+    return [
+        sentence.get_slice(start + 1, end)
+        for start, end in pairwise([-1, *boundaries, len(sentence)])
+    ]
+
+
+def _find_event_dates(sentence: TokenSequence) -> list[int]:
+    if sentence.words.count("<date>") < 2 or _MOVE_CUES.search(sentence):
+        return []
+    return [
+        index
+        for index, word in enumerate(sentence.words)
+        if word == "<date>"
+        and not any(prefixes.match_before(sentence, index) for prefixes in _NON_EVENT_PREFIXES)
+    ]
+
+
+def _find_group_times(sentence: TokenSequence) -> list[int]:
+    """Return the indexes of the times in "KS1 at 4.30 and KS2 at 6"."""
+    if not 2 <= sentence.words.count("<time>") <= sentence.words.count("<group>"):
+        return []
+    indexes = [index for index, word in enumerate(sentence.words) if word == "<time>"]
+    alternates = all("<group>" in sentence.words[left:right] for left, right in pairwise(indexes))
+    return indexes if alternates else []
+
+
+def _find_boundary(sentence: TokenSequence, left: int, right: int) -> int | None:
+    """Return the index of the separator between the spans at `left` and `right`."""
+    words = sentence.words
+    if ";" in words[left:right]:
+        return words.index(";", left)
+    if separator := _STRONG_SEPARATORS.search(sentence, left + 1, right):
+        return min(separator.end, right) - 1
+    indexes = [index for index in range(left + 1, right) if words[index] in _WEAK_SEPARATORS]
+    for index in indexes:
+        next_word = words[index + 1]
+        is_detail = next_word in ("<time>", "<money>", "at", "from", "in")
+        if not is_detail and not _FUNCTION_WORDS.issuperset(words[index + 1 : right]):
+            return index
+    return indexes[-1] if indexes else None

@@ -1,0 +1,110 @@
+"""Classifies clauses by their function on the page, and numbers the sections."""
+
+from gatepost.extractor.segmentation.model import Clause, ClauseKind
+from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
+
+_MAX_HEADING_LENGTH = 14
+_MAX_LABEL_LENGTH = 6
+_MAX_LIST_ENTRY_LENGTH = 12
+_MAX_SIGNATURE_LINE_COUNT = 4
+_SENTENCE_MARKERS = load_words("sentence_markers")
+_SALUTATIONS = load_phrases("layout", "salutations")
+_SIGN_OFFS = load_phrases("layout", "sign_offs")
+_FOOTERS = load_phrases("layout", "footers")
+_SLIP_OPENINGS = load_phrases("layout", "slip_openings")
+_FIELD_LABELS = load_phrases("layout", "field_labels")
+
+
+def classify_clauses(clauses: list[Clause]) -> None:
+    """Set `kind` and `list_introduction` on the `clauses` of one message."""
+    for index, clause in enumerate(clauses):
+        is_line_end = index + 1 == len(clauses) or clauses[index + 1].is_line_start
+        clause.kind = _get_kind(clause, is_whole_line=clause.is_line_start and is_line_end)
+    _mark_lists(clauses)
+    _mark_closing_text(clauses)
+
+
+def number_sections(clauses: list[Clause]) -> None:
+    """Start a section at each heading or label that names a topic rather than a field."""
+    section_index = 0
+    for clause in clauses:
+        label = get_label(clause)
+        if label and not _FIELD_LABELS.match_at(label, 0):
+            section_index += 1
+        clause.section_index = section_index
+
+
+def get_label(clause: Clause) -> TokenSequence | None:
+    """Return the text of a heading, or the run-in heading of "Welly Walk - our walk is on..."."""
+    if clause.kind == "heading":
+        return clause.text
+    if not clause.is_line_start or clause.kind not in ("prose", "fragment"):
+        return None
+    for index, word in enumerate(clause.text.words[: _MAX_LABEL_LENGTH + 1]):
+        if word in _SENTENCE_MARKERS or word in ("<date>", "<time>"):
+            break
+        if word in ("-", ":") and any(map(str.isalpha, clause.text.words[:index])):
+            return clause.text.get_slice(0, index)
+    return None
+
+
+def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
+    text = clause.text
+    if _FOOTERS.search(text):
+        return "footer"
+    has_details = not text.word_set.isdisjoint(("<date>", "<time>", "<money>", "<link>", "<phone>"))
+    has_verb = not _SENTENCE_MARKERS.isdisjoint(text.word_set)
+    if _SALUTATIONS.match_at(text, 0) and not (has_details or has_verb):
+        return "salutation"
+    has_words = any(map(str.isalpha, text.words))
+    if clause.line.is_heading and has_words and len(text) <= _MAX_HEADING_LENGTH:
+        return "heading"
+    if has_verb:
+        return "prose"
+    is_title = is_whole_line and clause.terminator != "." and not clause.line.is_bullet
+    is_field = ":" in text.words[:-1] and _FIELD_LABELS.match_at(text, 0)
+    if is_title and has_words and len(text) <= _MAX_HEADING_LENGTH:
+        return "fragment" if has_details or is_field else "heading"
+    return "fragment"
+
+
+def _mark_lists(clauses: list[Clause]) -> None:
+    introduction: Clause | None = None
+    previous: Clause | None = None
+    for clause in clauses:
+        if previous and clause.is_line_start:
+            starts_bullets = clause.line.is_bullet and not previous.line.is_bullet
+            is_entry = clause.kind != "prose" and len(clause.text) <= _MAX_LIST_ENTRY_LENGTH
+            if (
+                ":" in previous.text.words[-2:] and previous.text.words[-1] in ":-"
+            ) or starts_bullets:
+                introduction = previous
+            elif not clause.line.is_bullet and (previous.line.is_bullet or not is_entry):
+                introduction = None
+        if clause.line.is_heading or _SIGN_OFFS.match_at(clause.text, 0):
+            introduction = None
+        clause.list_introduction = introduction
+        if introduction and clause.kind == "heading" and clause.text.words[-1] != ":":
+            clause.kind = "fragment"
+        previous = clause
+
+
+def _mark_closing_text(clauses: list[Clause]) -> None:
+    sign_off_line_index: int | None = None
+    is_in_slip = False
+    for index, clause in enumerate(clauses):
+        is_in_slip = is_in_slip or (index > 2 and bool(_SLIP_OPENINGS.match_at(clause.text, 0)))
+        if index > 1 and _SIGN_OFFS.match_at(clause.text, 0):
+            sign_off_line_index = clause.line_index
+        elif clause.kind == "prose" or ("<date>" in clause.text.word_set and len(clause.text) > 1):
+            sign_off_line_index = None
+        if is_in_slip:
+            clause.kind = "slip"
+        elif (
+            sign_off_line_index is not None
+            and clause.line_index - sign_off_line_index <= _MAX_SIGNATURE_LINE_COUNT
+            and clause.text.word_set.isdisjoint(("<link>", "<money>"))
+            and not (clause.line.is_heading or _FIELD_LABELS.match_at(clause.text, 0))
+        ):
+            clause.kind = "signature"

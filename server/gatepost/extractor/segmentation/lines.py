@@ -1,0 +1,100 @@
+"""Joins hard-wrapped lines and removes list markers."""
+
+import re
+from dataclasses import replace
+
+from gatepost.extractor.segmentation.model import Line
+from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
+from gatepost.extractor.vocabulary.phrases import load_words
+
+_MIN_WRAP_WIDTH = 36
+_MAX_WRAP_WIDTH = 125
+# In a proportional font, a full line can have this fraction of the longest line's characters.
+_FULL_LINE_RATIO = 0.85
+
+_BULLET = re.compile(r"(?:[•·▪◦●○■□►▶➢➤✓✔»]|[-*+](?= |$)|-(?=[^\W\d])|\d\d?[.)](?= [^\W\d]))\s*")
+_DATE = rf"(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:st|nd|rd|th)?(?: ?- ?\d\d?\w*)? {MONTH}\b|\d\d?/\d)"
+_DATE_PATTERN = re.compile(rf"\b{_DATE}")
+_ROW_START = re.compile(rf"[^\w(\"'£$€&-]|[a-z' ]{{2,20}}: |{_DATE}[^.]{{0,24}}(?: -|:) ")
+_SENTENCE_END = re.compile(r"(?<![ .][ap]\.m)(?<!\bmr)(?<!\bmrs)(?<!\bst)[.!?:][\"')*]*$")
+_SENTENCE_BOUNDARY = re.compile(r"[a-z)\d][.!?](?: |$)")
+# A line break, written as "\n", inside a date, a time or a year group.
+_SPLIT_SPAN = re.compile(
+    rf"""
+      \b{WEEKDAY},?\n(?:\d\d?(?:st|nd|rd|th|[ ]{MONTH})|{MONTH}\.?[ ]\d)
+    | (?<!year)[ ]\d\d?(?:st|nd|rd|th)?\n{MONTH}\b(?![ ]\d\d?\b|$)
+    | \b(?:on|by|day,?)[ ]{MONTH}\n\d
+    | \d\n[ap]\.?m\b
+    | \b(?:years?|grades?)\n\d\d?\b(?![ ]{MONTH}|[./])
+    """,
+    re.VERBOSE,
+)
+_WORD = re.compile(r"[a-z]+")
+_OPEN_ENDINGS = load_words("open_line_endings", "layout")
+_CONTINUATIONS = load_words("line_continuations", "layout")
+_GREETINGS = load_words("greeting_words", "layout")
+_SENTENCE_MARKERS = load_words("sentence_markers")
+
+
+def unwrap_lines(lines: list[Line]) -> list[Line]:
+    """Return one line per paragraph, list row or heading. Letter case is not used as evidence."""
+    # A link cannot be wrapped, so a line without spaces does not show the width.
+    width = max((len(line.text) for line in lines if " " in line.text), default=0)
+    groups: list[list[Line]] = []
+    previous_text = ""
+    for line in lines:
+        text = line.text.lower()
+        bullet = _BULLET.match(text)
+        if bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
+            groups.append([replace(line, text=line.text[bullet.end() :], is_bullet=True)])
+        elif previous_text and text and _is_continuation(groups[-1], previous_text, text, width):
+            groups[-1].append(line)
+        elif text:
+            groups.append([line])
+        previous_text = text
+    return [
+        replace(group[0], text=" ".join(line.text for line in group).strip()) for group in groups
+    ]
+
+
+def _is_date_only(text: str) -> bool:
+    """Return whether `text` lists several dates and nothing else, so that its name must follow."""
+    remainder = re.sub(rf"\b(?:{WEEKDAY}|{MONTH}|and)\b|\d+\w*|\W", "", text)
+    return not remainder and len(text) >= _MIN_WRAP_WIDTH
+
+
+def _is_continuation(group: list[Line], previous_text: str, text: str, width: int) -> bool:
+    if not group[-1].text or _SPLIT_SPAN.search(f"{previous_text[-20:]}\n{text[:20]}"):
+        return True
+    if "\t" in previous_text or "\t" in text:
+        return False
+    previous_words, first_word = previous_text.split(), text.split()[0]
+    if previous_words[0].strip(",") in _GREETINGS and len(previous_words) < 8 and len(group) == 1:
+        return False
+    if _ROW_START.match(text) and previous_words[-1] not in ("the", "a", "and", "of", "to"):
+        return False
+    is_full = (
+        _MIN_WRAP_WIDTH <= width <= _MAX_WRAP_WIDTH
+        and len(previous_text) + 1 + len(first_word) > width * _FULL_LINE_RATIO
+    )
+    continues_as_prose = len(text) > width * 0.7 or bool(_SENTENCE_BOUNDARY.search(text))
+    if _SENTENCE_END.search(previous_text[-12:]):
+        return is_full and continues_as_prose and len(previous_text) + len(first_word) >= width
+    if previous_words[-1] in _OPEN_ENDINGS or first_word in _CONTINUATIONS:
+        return True
+    if previous_text.endswith(",") or previous_text.count("(") > previous_text.count(")"):
+        return len(previous_words) > 3
+    return is_full and _is_wrapped_text(group, previous_text, text, continues_as_prose)
+
+
+def _is_wrapped_text(
+    group: list[Line], previous_text: str, text: str, continues_as_prose: bool
+) -> bool:
+    """Distinguish a wrapped line from the longest row of a list."""
+    first_text = group[0].text.lower()
+    if _DATE_PATTERN.match(first_text) and _DATE_PATTERN.match(text):
+        return False
+    is_prose = len(group) > 1 or not _SENTENCE_MARKERS.isdisjoint(_WORD.findall(previous_text))
+    if is_prose:
+        return continues_as_prose or not _DATE_PATTERN.search(text)
+    return continues_as_prose and text.split()[0] in load_words("auxiliaries")

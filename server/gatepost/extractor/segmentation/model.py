@@ -1,0 +1,61 @@
+"""The units that segmentation produces."""
+
+import datetime as dt
+from dataclasses import dataclass, field
+from typing import Literal
+
+from gatepost.extractor.tokens import TokenSequence
+
+MAX_EXCERPT_LENGTH = 500
+
+# heading: names the text below it. fragment: has no finite verb, like a diary row.
+# signature: follows a sign-off. slip: belongs to a reply slip. footer: legal or app boilerplate.
+ClauseKind = Literal[
+    "prose", "heading", "fragment", "salutation", "dateline", "signature", "slip", "footer"
+]
+
+
+@dataclass
+class Line:
+    """An empty `text` separates paragraphs."""
+
+    text: str
+    is_heading: bool = False
+    is_subject: bool = False
+    is_bullet: bool = False
+    relative_font_size: float = 1.0
+
+
+@dataclass(eq=False)
+class Message:
+    """Text written at one time: a mail, an attachment or one chat message."""
+
+    # Relative dates count from this instant: `sent_at` when known, else the time of receipt.
+    reference: dt.datetime
+    sent_at: dt.datetime | None = None
+    sender: str = ""
+    is_chat: bool = False
+    lines: list[Line] = field(default_factory=list)
+
+
+@dataclass(eq=False)
+class Clause:
+    text: TokenSequence
+    # The whole sentence, of which `text` may be a part.
+    sentence: TokenSequence
+    message: Message
+    line: Line
+    # Counts unwrapped lines across the document, so that one paragraph has one index.
+    line_index: int
+    is_line_start: bool = True
+    # The punctuation mark that ended the sentence, or "".
+    terminator: str = ""
+    kind: ClauseKind = "prose"
+    section_index: int = 0
+    # The clause that introduces the list to which this one belongs: "Please pack:".
+    list_introduction: "Clause | None" = None
+
+    def get_excerpt(self) -> str:
+        """Return the sentence as it is shown to the parent."""
+        text = " ".join(self.sentence.get_text().replace("\t", " · ").replace("*", "").split())
+        return text[:MAX_EXCERPT_LENGTH] + self.terminator.replace("<emoji>", "")

@@ -1,0 +1,30 @@
+"""Removes the differences between texts that a reader does not notice."""
+
+import re
+import unicodedata
+
+_REPLACEMENTS = str.maketrans(
+    {
+        **dict.fromkeys("‘’‚‛ʼ`´′", "'"),
+        **dict.fromkeys("“”„‟", '"'),
+        **dict.fromkeys("‐‑‒–−", "-"),
+        **dict.fromkeys("—―→", " - "),
+        **dict.fromkeys("[{", "("),
+        **dict.fromkeys("]}", ")"),
+        **dict.fromkeys("\r\v\f\x85\u2028\u2029", "\n"),
+        "📍": " Venue: ",
+    }
+)
+_INVISIBLE_CHARACTERS = re.compile(
+    r"[\x00-\x08\x0e-\x1f\x7f\xad\u034f\u200b-\u200f\u202a-\u202e\u2060-\u2069\u20e3"
+    r"\ud800-\udfff\ufe00-\ufe0f\ufeff]"
+)
+_REPEATED_SPACES = re.compile(r" {2,}")
+
+
+def normalize_text(text: str) -> str:
+    """Return `text` with "\\n" line endings, single spaces, and ASCII quotes and dashes."""
+    text = _INVISIBLE_CHARACTERS.sub("", text.replace("\r\n", "\n")).translate(_REPLACEMENTS)
+    # "İ" is the only character whose lowercase form is longer, which would shift token offsets.
+    text = unicodedata.normalize("NFKC", text).replace("İ", "I")
+    return _REPEATED_SPACES.sub(" ", text)

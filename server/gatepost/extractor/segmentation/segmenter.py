@@ -1,0 +1,37 @@
+"""Runs the segmentation steps in order."""
+
+from gatepost.extractor.interface import ExtractionRequest
+from gatepost.extractor.locales import Locale
+from gatepost.extractor.segmentation.clauses import split_clauses
+from gatepost.extractor.segmentation.datelines import apply_dateline
+from gatepost.extractor.segmentation.layout import classify_clauses, number_sections
+from gatepost.extractor.segmentation.lines import unwrap_lines
+from gatepost.extractor.segmentation.messages import split_messages
+from gatepost.extractor.segmentation.model import Clause, Message
+from gatepost.extractor.segmentation.sentences import split_sentences
+from gatepost.extractor.spans.scanner import scan_tokens
+
+
+def segment_document(request: ExtractionRequest, locale: Locale) -> list[Clause]:
+    clauses: list[Clause] = []
+    for message in split_messages(request, locale):
+        first_line_index = clauses[-1].line_index + 1 if clauses else 0
+        message_clauses = _split_message(message, first_line_index, locale)
+        classify_clauses(message_clauses)
+        apply_dateline(message_clauses)
+        clauses += message_clauses
+    number_sections(clauses)
+    return clauses
+
+
+def _split_message(message: Message, first_line_index: int, locale: Locale) -> list[Clause]:
+    clauses: list[Clause] = []
+    for line_index, line in enumerate(unwrap_lines(message.lines), first_line_index):
+        is_line_start = True
+        for sentence, terminator in split_sentences(line.text, scan_tokens(line.text, locale)):
+            for text in split_clauses(sentence):
+                clauses.append(
+                    Clause(text, sentence, message, line, line_index, is_line_start, terminator)
+                )
+                is_line_start = False
+    return clauses

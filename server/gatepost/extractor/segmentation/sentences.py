@@ -1,0 +1,60 @@
+"""Splits the tokens of one line into sentences."""
+
+from collections.abc import Iterator
+
+from gatepost.extractor.tokens import Token, TokenSequence
+from gatepost.extractor.vocabulary.phrases import load_words
+
+# Bounds the work per sentence, which keeps the total time linear in text without punctuation.
+MAX_SENTENCE_LENGTH = 100
+_MAX_SALUTATION_LENGTH = 9
+_TERMINATORS = frozenset((".", "!", "?", "<emoji>"))
+_ABBREVIATIONS = load_words("abbreviations", "layout")
+_SENTENCE_STARTERS = load_words("sentence_starters", "layout")
+_OPEN_ENDINGS = load_words("open_line_endings", "layout")
+
+
+def split_sentences(line_text: str, tokens: list[Token]) -> Iterator[tuple[TokenSequence, str]]:
+    """Yield each sentence without its final punctuation, and that punctuation mark."""
+    sentence: list[Token] = []
+    for index, token in enumerate(tokens):
+        terminator = None
+        if token.word not in _TERMINATORS:
+            sentence.append(token)
+            terminator = "" if _ends_without_punctuation(sentence, tokens, index) else None
+        elif line_text.startswith("..", token.start_offset) or line_text.endswith(
+            "..", 0, token.end_offset
+        ):
+            # An ellipsis or a row of leader dots separates like a dash.
+            if sentence and sentence[-1].word != "-":
+                sentence.append(Token("-", token.start_offset, token.end_offset))
+        elif sentence and _is_boundary(line_text, tokens, index):
+            terminator = token.word
+        if terminator is not None:
+            yield TokenSequence(line_text, sentence), terminator
+            sentence = []
+    if sentence:
+        yield TokenSequence(line_text, sentence), ""
+
+
+def _ends_without_punctuation(sentence: list[Token], tokens: list[Token], index: int) -> bool:
+    """Separate "Dear Parents," from the text around it when the line breaks were lost."""
+    if len(sentence) >= MAX_SENTENCE_LENGTH:
+        return True
+    if tokens[index].word == "," and sentence[0].word == "dear":
+        return len(sentence) <= _MAX_SALUTATION_LENGTH
+    return index + 1 < len(tokens) and tokens[index + 1].word == "dear"
+
+
+def _is_boundary(line_text: str, tokens: list[Token], index: int) -> bool:
+    token, previous_token = tokens[index], tokens[index - 1]
+    next_word = tokens[index + 1].word if index + 1 < len(tokens) else ""
+    if token.word == "<emoji>":
+        return previous_token.word not in _OPEN_ENDINGS and next_word not in ("is", "on", "and")
+    if token.word != "." or not next_word:
+        return True
+    is_initial = len(previous_token.word) == 1 and previous_token.word.isalpha()
+    ending = line_text[max(0, token.start_offset - 2) : token.start_offset].lower()
+    if is_initial or previous_token.word in _ABBREVIATIONS or ending == ".m":
+        return next_word in _SENTENCE_STARTERS
+    return not (previous_token.word == "<date>" and next_word in ("at", "from", ",", "-", "<time>"))

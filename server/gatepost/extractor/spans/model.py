@@ -1,0 +1,72 @@
+"""Typed spans hold what the text states. Later stages infer what it omits."""
+
+import datetime as dt
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from gatepost.extractor.locales import Locale
+
+
+class Cursor(NamedTuple):
+    """The position in a lowercase line at which a matcher is tried."""
+
+    text: str
+    offset: int
+    previous_word: str
+    locale: Locale
+
+
+class SpanMatch(NamedTuple):
+    placeholder: str
+    end_offset: int
+    span: object = None
+
+
+@dataclass(frozen=True)
+class LinkSpan:
+    has_scheme: bool
+
+
+@dataclass(frozen=True)
+class MoneySpan:
+    amount_minor: int
+    currency: str
+
+
+@dataclass(frozen=True)
+class GroupSpan:
+    year_groups: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class TimeSpan:
+    start: dt.time
+    end: dt.time | None
+    # False when neither "am", "pm" nor the 24-hour clock fixes the half of the day.
+    has_meridiem: bool
+
+
+@dataclass(frozen=True)
+class PartialDate:
+    year: int | None = None
+    month: int | None = None
+    day: int | None = None
+    # Monday is 0.
+    weekday: int | None = None
+    # Calendar weeks from the reference date: 0 for "this Friday", 1 for "next Friday".
+    week_offset: int | None = None
+    # Days added last: 1 for "tomorrow", 7 for "a week on Friday".
+    day_offset: int | None = None
+
+
+@dataclass(frozen=True)
+class DateSpan:
+    """One date, a list of dates, or the two ends of a range."""
+
+    parts: tuple[PartialDate, ...]
+    is_range: bool = False
+
+
+@dataclass(frozen=True)
+class RecurrenceSpan:
+    weekdays: tuple[int, ...]

@@ -1,0 +1,155 @@
+"""Loads vocabulary tables and matches their phrases against tokens.
+
+Phrases are separated by line breaks or " ; ". A phrase is a sequence of elements:
+
+    word       one lowercase word, punctuation mark or placeholder, such as <date>
+    a|b_c      "a", or "b" followed by "c"
+    a?         an optional element
+    @name      any word of the list `name` in words.toml
+    *          up to five tokens
+    ^ and $    the start and the end of the clause
+"""
+
+import re
+import tomllib
+from collections import defaultdict
+from collections.abc import Iterable
+from functools import cache
+from importlib.resources import files
+from typing import Any, NamedTuple
+
+from gatepost.extractor.tokens import TokenSequence
+
+MAX_PHRASE_LENGTH = 12
+_SPECIAL_ELEMENTS = {"*": r"(?:[^ ;]+ ){0,5}?", "^": "^", "$": "$"}
+
+
+class PhraseMatch(NamedTuple):
+    start: int
+    end: int
+
+
+class PhraseSet:
+    """Phrases indexed by first word, so that matching time does not grow with the vocabulary."""
+
+    def __init__(self, phrases: Iterable[str]) -> None:
+        self._sources: dict[str, list[str]] = defaultdict(list)
+        self._patterns: dict[str, re.Pattern[str]] = {}
+        # Longer phrases come first, because a regular expression takes its first alternative.
+        for elements in sorted((phrase.split() for phrase in phrases), key=len, reverse=True):
+            self._add_phrase(elements)
+        self._first_words = frozenset(self._sources)
+
+    def match_at(self, text: TokenSequence, index: int) -> PhraseMatch | None:
+        """Return the phrase that starts at token `index`."""
+        word = text.get_word(index)
+        if word not in self._first_words:
+            return None
+        match = self._get_pattern(word).match(text.joined_words, text.word_offsets[index])
+        return PhraseMatch(index, index + match[0].count(" ")) if match else None
+
+    def match_before(self, text: TokenSequence, index: int) -> PhraseMatch | None:
+        """Return the longest phrase that ends immediately before token `index`."""
+        offsets = text.word_offsets
+        for start in range(max(0, index - MAX_PHRASE_LENGTH), index):
+            word = text.words[start]
+            if word in self._first_words and self._get_pattern(word).fullmatch(
+                text.joined_words, offsets[start], offsets[index]
+            ):
+                return PhraseMatch(start, index)
+        return None
+
+    def search(
+        self, text: TokenSequence, start: int = 0, end: int | None = None
+    ) -> PhraseMatch | None:
+        """Return the first phrase that starts at a token from `start` up to `end`."""
+        if self._first_words.isdisjoint(text.word_set):
+            return None
+        start = max(0, start)
+        for index, word in enumerate(text.words[start:end], start):
+            if word in self._first_words and (match := self.match_at(text, index)):
+                return match
+        return None
+
+    def find_all(self, text: TokenSequence) -> list[PhraseMatch]:
+        """Return every non-overlapping phrase."""
+        matches: list[PhraseMatch] = []
+        while match := self.search(text, matches[-1].end if matches else 0):
+            matches.append(match)
+        return matches
+
+    def _add_phrase(self, elements: list[str], anchor: str = "") -> None:
+        first_element, *other_elements = elements
+        if first_element == "^":
+            self._add_phrase(other_elements, anchor="^")
+            return
+        if _is_optional(first_element):
+            self._add_phrase(other_elements, anchor)
+        suffix = "".join(map(_translate_element, other_elements))
+        for alternative in _get_alternatives(first_element):
+            source = f"{anchor}{re.escape(alternative)} {suffix}"
+            self._sources[alternative.split()[0]].append(source)
+
+    def _get_pattern(self, first_word: str) -> re.Pattern[str]:
+        if first_word not in self._patterns:
+            self._patterns[first_word] = re.compile("|".join(self._sources[first_word]))
+        return self._patterns[first_word]
+
+
+def _is_optional(element: str) -> bool:
+    return len(element) > 1 and element.endswith("?")
+
+
+def _get_alternatives(element: str) -> list[str]:
+    alternatives: list[str] = []
+    for name in (element[:-1] if _is_optional(element) else element).split("|"):
+        is_list = name.startswith("@")
+        alternatives += sorted(load_words(name[1:])) if is_list else [name.replace("_", " ")]
+    return sorted(alternatives, key=len, reverse=True)
+
+
+@cache
+def _translate_element(element: str) -> str:
+    if element in _SPECIAL_ELEMENTS:
+        return _SPECIAL_ELEMENTS[element]
+    alternatives = "|".join(map(re.escape, _get_alternatives(element)))
+    return f"(?:(?:{alternatives}) ){'?' if _is_optional(element) else ''}"
+
+
+@cache
+def load_table(topic: str) -> dict[str, Any]:
+    return tomllib.loads(files(__package__).joinpath(f"{topic}.toml").read_text("utf-8"))
+
+
+def _parse_phrases(source: str) -> PhraseSet:
+    return PhraseSet(phrase for phrase in re.split(r"\n| ; ", source) if phrase.strip())
+
+
+@cache
+def load_phrases(topic: str, key: str) -> PhraseSet:
+    return _parse_phrases(load_table(topic)[key])
+
+
+class LabelledPhrases:
+    """A TOML table whose keys are labels and whose values are the phrases that imply them."""
+
+    def __init__(self, topic: str, key: str) -> None:
+        sources: dict[str, str] = load_table(topic)[key]
+        self._phrase_sets = {label: _parse_phrases(source) for label, source in sources.items()}
+        self._all_phrases = _parse_phrases("\n".join(sources.values()))
+
+    def find_all(self, text: TokenSequence) -> list[tuple[str, PhraseMatch]]:
+        """Return every non-overlapping phrase, with the first label that lists it."""
+        return [self._get_label(text, match.start) for match in self._all_phrases.find_all(text)]
+
+    def _get_label(self, text: TokenSequence, index: int) -> tuple[str, PhraseMatch]:
+        return next(
+            (label, match)
+            for label, phrases in self._phrase_sets.items()
+            if (match := phrases.match_at(text, index))
+        )
+
+
+@cache
+def load_words(key: str, topic: str = "words") -> frozenset[str]:
+    return frozenset(load_table(topic)[key].split())
