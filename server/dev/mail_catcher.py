@@ -1,5 +1,9 @@
-"""An SMTP server that prints and keeps outgoing mail instead of delivering it."""
+"""An SMTP server that prints and keeps outgoing mail instead of delivering it.
 
+Mail for the forward domain is the exception: it goes on to the development SMTP listener.
+"""
+
+import asyncio
 import email.policy
 from collections import deque
 from dataclasses import dataclass
@@ -8,6 +12,9 @@ from email.parser import BytesParser
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from dev.smtp_client import send_to_listener
+from gatepost.config import Config
 
 MAX_MAIL_COUNT = 200
 
@@ -21,14 +28,22 @@ class CaughtMail:
 
 
 class MailCatcher:
-    def __init__(self, port: int) -> None:
+    def __init__(self, config: Config) -> None:
+        self._config = config
         # Newest first.
         self.mails: deque[CaughtMail] = deque(maxlen=MAX_MAIL_COUNT)
-        self.controller = Controller(self, hostname="127.0.0.1", port=port, ready_timeout=60)
+        self.controller = Controller(
+            self, hostname="127.0.0.1", port=config.smtp_port, ready_timeout=60
+        )
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:
-        parser = BytesParser(EmailMessage, policy=email.policy.default)
-        message = parser.parsebytes(envelope.original_content or b"")
+        content = envelope.original_content or b""
+        domains = {address.rpartition("@")[2] for address in envelope.rcpt_tos}
+        if domains == {self._config.forward_domain}:
+            return await asyncio.to_thread(
+                send_to_listener, self._config.listener_port, envelope.rcpt_tos, content
+            )
+        message = BytesParser(EmailMessage, policy=email.policy.default).parsebytes(content)
         mail = CaughtMail(
             recipients=envelope.rcpt_tos,
             subject=str(message["Subject"]),

@@ -4,13 +4,13 @@ import logging
 
 from flask import Response, jsonify
 from flask_cors import CORS
-from gatepost.ingest.smtp_listener import run_listener
 from werkzeug.serving import make_server
 
 from dev.mail_catcher import MailCatcher
 from dev.services import create_dev_services
 from gatepost.app import create_app
 from gatepost.config import Config
+from gatepost.ingest.smtp_listener import run_listener
 from gatepost.logs import configure_logging
 from gatepost.runtime import Runtime
 from gatepost.services import Clock
@@ -24,7 +24,7 @@ def run_api_process(config: Config, clock: Clock, host: str, port: int) -> None:
     """Serve the API, plus the caught mail at `GET /dev/mail`."""
     configure_logging()
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    mail_catcher = MailCatcher(config.smtp_port)
+    mail_catcher = MailCatcher(config)
     mail_catcher.controller.start()
     app = create_app(config, create_dev_services(config, clock))
     CORS(app, origins=BROWSER_PREVIEW_ORIGIN, expose_headers=["ETag"])

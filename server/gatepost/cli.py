@@ -2,6 +2,7 @@
 
 import click
 
+from gatepost.ingest.smtp_listener import run_listener
 from gatepost.notices.commands import NOTICE_COMMANDS
 from gatepost.production import create_production_runtime
 from gatepost.worker import CONCURRENCY_BY_QUEUE, run_worker
@@ -17,6 +18,12 @@ def main() -> None:
 def start_worker(queue_name: str) -> None:
     """Run the jobs of one queue."""
     run_worker(create_production_runtime(), queue_name)
+
+
+@main.command("listener")
+def start_listener() -> None:
+    """Receive forwarded mail over SMTP."""
+    run_listener(create_production_runtime())
 
 
 @main.group("notice", commands=NOTICE_COMMANDS)

@@ -8,6 +8,7 @@ from procrastinate import App, JobContext, PsycopgConnector
 
 from gatepost.job_queue import job_queue
 from gatepost.runtime import Runtime
+from gatepost.sources.isolated_extractor import enable_process_isolation
 
 JOB_MODULES = (
     "gatepost.accounts.jobs",
@@ -17,6 +18,7 @@ JOB_MODULES = (
     "gatepost.weather.jobs",
 )
 CONCURRENCY_BY_QUEUE = {"ocr": 2, "ingest": 4, "briefs": 8}
+SOURCE_QUEUES = ("ocr", "ingest")
 # Every worker also serves this queue, which holds only short periodic jobs.
 MAINTENANCE_QUEUE = "maintenance"
 HEARTBEAT_INTERVAL_SECONDS = 5
@@ -47,6 +49,8 @@ def connect_job_queue(runtime: Runtime) -> Iterator[App]:
 
 def run_worker(runtime: Runtime, queue_name: str) -> None:
     """Run the jobs of `queue_name` until SIGINT or SIGTERM."""
+    if queue_name in SOURCE_QUEUES:
+        enable_process_isolation(runtime)
     with connect_job_queue(runtime) as connected_queue:
         connected_queue.run_worker(
             name=queue_name,

@@ -1,18 +1,21 @@
-"""Sources and their files."""
+"""Sources, their files, and the state of each forwarding address."""
 
 from datetime import datetime
-from typing import Literal, TypedDict
+from typing import Any, Literal, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from gatepost.database import Base, FamilyId, PrimaryKey
 
 SourceKind = Literal["email", "paste", "photo", "pdf"]
 SourceStatus = Literal["processing", "done", "needs_review", "failed"]
 FileRole = Literal["original", "attachment", "preview"]
+ForwardingTestStatus = Literal["none", "waiting", "received", "failed"]
+
+TEXT_PREFIX_LENGTH = 200
 
 
 class ReviewReason(TypedDict):
@@ -36,7 +39,13 @@ class Source(Base):
     kind: Mapped[SourceKind]
     # Identifies a repeated upload or a redelivered mail.
     idempotency_key: Mapped[str | None]
-    raw_text: Mapped[str | None]
+    raw_text: Mapped[str | None] = mapped_column()
+    # Lets a list show the start of `raw_text` without loading all of it.
+    text_prefix: Mapped[str | None] = column_property(
+        func.substr(raw_text, 1, TEXT_PREFIX_LENGTH), deferred=True
+    )
+    # The serialised `Document`, kept from the end of reading until ingest succeeds.
+    document: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True), deferred=True)
     from_address: Mapped[str | None]
     from_name: Mapped[str | None]
     subject: Mapped[str | None]
@@ -47,6 +56,7 @@ class Source(Base):
     )
     status: Mapped[SourceStatus] = mapped_column(default="processing")
     error: Mapped[str | None]
+    # Attempts started at the current stage: reading, then ingest.
     attempt_count: Mapped[int] = mapped_column(default=0)
     review_reasons: Mapped[list[ReviewReason]] = mapped_column(JSONB, default=list)
     # Headlines of undated news.
@@ -65,3 +75,23 @@ class SourceFile(Base):
     file_name: Mapped[str]
     content_type: Mapped[str]
     content: Mapped[bytes] = mapped_column(deferred=True)
+    byte_count: Mapped[int] = mapped_column(Computed("octet_length(content)", persisted=True))
+    # Set for previews only.
+    page_number: Mapped[int | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+
+
+class ForwardingState(Base):
+    """What has arrived at one address. A replacement address starts without a row."""
+
+    __tablename__ = "forwarding_states"
+
+    family_id: Mapped[FamilyId] = mapped_column(primary_key=True)
+    local_part: Mapped[str] = mapped_column(primary_key=True)
+    last_received_at: Mapped[datetime | None]
+    confirmation_url: Mapped[str | None]
+    confirmation_received_at: Mapped[datetime | None]
+    test_id: Mapped[UUID | None]
+    test_status: Mapped[ForwardingTestStatus] = mapped_column(default="none")
+    test_started_at: Mapped[datetime | None]
