@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewFileServices } from './previewFileServices';
 
 const TOKEN_KEY = 'gatepost.previewToken';
 
@@ -12,6 +13,7 @@ export const previewServices = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
   DateTimePicker: PreviewDateTimePicker,
+  ...previewFileServices,
 };
 
 export function installPreviewPolyfills() {

@@ -1,4 +1,10 @@
+import { appendFilePart } from './appendFilePart';
+import { choosePdf } from './choosePdf';
+import { clearCachedFiles } from './clearCachedFiles';
 import { DateTimePicker } from './DateTimePicker';
+import { photoPicker } from './photoPicker';
+import { resizePhoto } from './resizePhoto';
+import { shareFile } from './shareFile';
 import { tokenStorage } from './tokenStorage';
 
 /**
@@ -16,4 +22,10 @@ import { tokenStorage } from './tokenStorage';
 export const deviceServices = {
   tokenStorage,
   DateTimePicker,
+  photoPicker,
+  resizePhoto,
+  choosePdf,
+  appendFilePart,
+  shareFile,
+  clearCachedFiles,
 };

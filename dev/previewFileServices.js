@@ -1,0 +1,17 @@
+/** Browser stand-ins for the services that use the phone's file system. */
+export const previewFileServices = {
+  async appendFilePart(formData, fieldName, { uri, name }) {
+    const response = await fetch(uri);
+    formData.append(fieldName, await response.blob(), name);
+  },
+
+  async shareFile({ name, content, mimeType }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = name;
+    link.click();
+  },
+
+  // The browser holds picked files in memory only.
+  async clearCachedFiles() {},
+};

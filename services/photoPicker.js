@@ -1,0 +1,29 @@
+import * as ImagePicker from 'expo-image-picker';
+
+function getPickedUris({ assets }) {
+  return (assets ?? []).map((asset) => asset.uri);
+}
+
+/** `takePhoto` and `choosePhotos` resolve to local URIs, and to none if the user cancels. */
+export const photoPicker = {
+  async isCameraDenied() {
+    const { status } = await ImagePicker.getCameraPermissionsAsync();
+    return status === 'denied';
+  },
+
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return [];
+    return getPickedUris(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+  },
+
+  async choosePhotos(selectionLimit) {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    });
+    return getPickedUris(result);
+  },
+};
