@@ -1,5 +1,6 @@
 """The real extractor and SMTP sender, with stand-ins for push, weather and billing."""
 
+from dev.fake_billing import FakeBilling
 from dev.fake_push import FakePushSender
 from dev.fake_weather import FakeWeatherProvider
 from gatepost.adapters.smtp_sender import SmtpMailSender
@@ -15,4 +16,5 @@ def create_dev_services(config: Config, clock: Clock) -> Services:
         mail_sender=SmtpMailSender(config),
         push_sender=FakePushSender(),
         weather_provider=FakeWeatherProvider(),
+        billing=FakeBilling(clock),
     )

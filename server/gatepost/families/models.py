@@ -61,3 +61,19 @@ class Child(Base):
     class_names: Mapped[list[str]] = mapped_column(default=list)
     colour: Mapped[ChildColour]
     created_at: Mapped[dt.datetime]
+
+
+class Invite(Base):
+    """A single-use code. It is deleted with its creator's membership."""
+
+    __tablename__ = "invites"
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[FamilyId] = mapped_column(index=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    # None when the code was shared from the phone instead of mailed.
+    email: Mapped[str | None]
+    created_by: Mapped[UUID] = mapped_column(
+        ForeignKey("members.user_id", ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[dt.datetime]

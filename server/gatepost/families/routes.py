@@ -1,5 +1,0 @@
-"""Routes."""
-
-from flask_smorest import Blueprint
-
-blueprint = Blueprint("families", __name__)
