@@ -1,0 +1,59 @@
+"""A task as Today, Tasks and briefs list it, and the query that selects it."""
+
+import datetime as dt
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import select
+
+from gatepost.accounts.models import User
+from gatepost.extractor.schema import RequestType
+from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item
+from gatepost.tasks.models import Task
+
+
+@dataclass(kw_only=True)
+class ListedTask:
+    id: UUID
+    item_id: UUID
+    item_title: str
+    item_date: dt.date | None = None
+    type: RequestType
+    title: str
+    child_ids: list[UUID] = field(default_factory=list)
+    is_child_uncertain: bool = False
+    amount_minor: int | None = None
+    currency: str | None = None
+    action_url: str | None = None
+    due_date: dt.date | None = None
+    done: bool = False
+    done_by: UUID | None = None
+    done_by_name: str | None = None
+    done_at: dt.datetime | None = None
+
+    def is_due_by(self, date: dt.date) -> bool:
+        """An undated task is always due."""
+        return self.due_date is None or self.due_date <= date
+
+
+DONE_BY_NAME = select(User.display_name).where(User.id == Task.done_by).scalar_subquery()
+
+# One column per field of `ListedTask`.
+TASK_QUERY = select(
+    Task.id,
+    Task.item_id,
+    Item.title.label("item_title"),
+    Item.date.label("item_date"),
+    Task.type,
+    Task.title,
+    Task.child_ids,
+    (Item.match_confidence < MIN_MATCH_CONFIDENCE).label("is_child_uncertain"),
+    Task.amount_minor,
+    Item.currency,
+    Item.action_url,
+    Task.due_date,
+    Task.done,
+    Task.done_by,
+    DONE_BY_NAME.label("done_by_name"),
+    Task.done_at,
+).join_from(Task, Item)

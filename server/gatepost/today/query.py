@@ -1,0 +1,151 @@
+"""Loads a family's current records with one statement, whose result is one JSON document.
+
+Every part reads an index range that starts near `first_date` or `since`, so history adds no cost.
+"""
+
+import datetime as dt
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    Date,
+    DateTime,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
+
+from gatepost.families.models import Child
+from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item, ItemChange
+from gatepost.sources.models import Source
+from gatepost.tasks.listing import TASK_QUERY
+from gatepost.tasks.models import Task
+from gatepost.today.records import FamilyRecords
+
+# How long after its arrival a past or undated item still asks "Check child" or "Check date".
+UNCERTAIN_ITEM_RETENTION = dt.timedelta(days=30)
+
+FAMILY_ID = bindparam("family_id", type_=Uuid())
+FIRST_DATE = bindparam("first_date", type_=Date())
+LAST_DATE = bindparam("last_date", type_=Date())
+SINCE = bindparam("since", type_=DateTime(timezone=True))
+UNCERTAIN_SINCE = bindparam("uncertain_since", type_=DateTime(timezone=True))
+
+IS_CHILD_UNCERTAIN = Item.match_confidence < MIN_MATCH_CONFIDENCE
+IS_UNCERTAIN = IS_CHILD_UNCERTAIN | Item.is_date_uncertain
+
+CHILDREN = (
+    select(Child.id, Child.name, Child.year_group, Child.colour, Child.school)
+    .where(Child.family_id == FAMILY_ID)
+    .order_by(Child.created_at, Child.name)
+)
+CHANGES = select(
+    ItemChange.item_id,
+    ItemChange.field,
+    ItemChange.old_value,
+    ItemChange.new_value,
+    ItemChange.changed_at,
+).where(
+    ItemChange.family_id == FAMILY_ID, ItemChange.changed_at >= SINCE, ~ItemChange.is_parent_edit
+)
+ITEM_IDS = union_all(
+    select(Item.id).where(
+        Item.family_id == FAMILY_ID,
+        Item.last_date >= FIRST_DATE,
+        (func.coalesce(Item.date, Item.deadline) <= LAST_DATE) | IS_UNCERTAIN,
+    ),
+    select(Item.id).where(
+        Item.family_id == FAMILY_ID,
+        Item.created_at >= func.least(SINCE, UNCERTAIN_SINCE),
+        (Item.created_at >= SINCE) | IS_UNCERTAIN,
+    ),
+    CHANGES.with_only_columns(ItemChange.item_id),
+)
+ITEMS = select(
+    Item.id,
+    Item.title,
+    Item.status,
+    Item.date,
+    Item.end_date,
+    Item.start_time,
+    Item.end_time,
+    Item.deadline,
+    Item.weekdays,
+    Item.location,
+    Item.cost_minor,
+    Item.currency,
+    Item.is_outdoor,
+    Item.is_closure,
+    IS_CHILD_UNCERTAIN.label("is_child_uncertain"),
+    Item.is_date_uncertain,
+    Item.child_ids,
+    Item.school,
+    Item.excluded_dates,
+    Item.last_date,
+    Item.created_at,
+).where(Item.id == any_(func.array(ITEM_IDS.scalar_subquery())), Item.visibility == "visible")
+TASKS = TASK_QUERY.where(
+    Task.family_id == FAMILY_ID,
+    Task.last_listed_date >= FIRST_DATE,
+    Task.due_date.is_(None) | (Task.due_date <= LAST_DATE),
+    Item.visibility == "visible",
+    Item.status == "scheduled",
+)
+NEWS = (
+    select(Source.id.label("source_id"), func.unnest(Source.news).label("text"), Source.received_at)
+    .where(Source.family_id == FAMILY_ID, Source.received_at >= SINCE)
+    .order_by(Source.received_at)
+)
+# A bound parameter in place of the literal would not match the partial index.
+UNRESOLVED_SOURCE_COUNT = select(func.count()).where(
+    Source.family_id == FAMILY_ID, Source.status != literal_column("'done'")
+)
+
+
+def _collect_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Return an SQL array of the rows of `query`, in their order."""
+    return func.array(select(query.subquery().table_valued()).scalar_subquery())
+
+
+RECORDS = select(
+    _collect_rows(CHILDREN).label("children"),
+    _collect_rows(ITEMS).label("items"),
+    _collect_rows(CHANGES.order_by(ItemChange.id)).label("changes"),
+    _collect_rows(TASKS).label("tasks"),
+    _collect_rows(NEWS).label("news"),
+    UNRESOLVED_SOURCE_COUNT.label("unresolved_source_count"),
+    exists().where(Source.family_id == FAMILY_ID).label("has_sources"),
+).subquery()
+RECORDS_QUERY = select(cast(func.row_to_json(RECORDS.table_valued()), Text))
+RECORDS_ADAPTER = TypeAdapter(FamilyRecords)
+
+
+def load_family_records(
+    connection: Connection,
+    family_id: UUID,
+    first_date: dt.date,
+    last_date: dt.date,
+    since: dt.datetime,
+) -> FamilyRecords:
+    """Return what falls from `first_date` to `last_date`, is uncertain, or is new `since`."""
+    parameters = {
+        "family_id": family_id,
+        "first_date": first_date,
+        "last_date": last_date,
+        "since": since,
+        "uncertain_since": dt.datetime.combine(
+            first_date - UNCERTAIN_ITEM_RETENTION, dt.time.min, dt.UTC
+        ),
+    }
+    return RECORDS_ADAPTER.validate_json(connection.execute(RECORDS_QUERY, parameters).scalar_one())

@@ -1,0 +1,84 @@
+"""Arranges an agenda into the sections of the Today screen."""
+
+import datetime as dt
+from dataclasses import dataclass
+from typing import Annotated
+
+from gatepost.briefs.composer import compose_today_paragraph
+from gatepost.local_time import convert_to_instant
+from gatepost.notices.active import ActiveNotice
+from gatepost.notices.schemas import NoticeSchema
+from gatepost.tasks.listing import ListedTask
+from gatepost.today.agenda import DUE_SOON_DURATION, Agenda, Occurrence
+from gatepost.today.day import DayResponse, get_day_end
+from gatepost.today.records import AgendaItem, NewsHeadline
+from gatepost.today.serialization import serialize_with_schema
+from gatepost.weather.schemas import WeatherNoteSchema
+from gatepost.weather.suggestions import WeatherNote
+
+
+@dataclass
+class DatedItem:
+    date: dt.date | None
+    item: AgendaItem
+
+
+@dataclass(kw_only=True)
+class TodayResponse(DayResponse):
+    """An item is in at most one of `items`, `to_check` and `changed`, in that order of priority."""
+
+    summary: str
+    items: list[AgendaItem]
+    to_check: list[DatedItem]
+    changed: list[DatedItem]
+    coming_up: list[Occurrence]
+    news: list[NewsHeadline]
+    unresolved_source_count: int
+    has_sources: bool
+    weather: Annotated[WeatherNote, serialize_with_schema(WeatherNoteSchema())] | None
+    notices: list[Annotated[ActiveNotice, serialize_with_schema(NoticeSchema())]]
+
+
+def build_today_response(
+    agenda: Agenda, time_zone: str, weather: WeatherNote | None, notices: list[ActiveNotice]
+) -> TodayResponse:
+    # Ticks and news stay through the next day, so that the morning shows those of the evening.
+    yesterday_start = convert_to_instant(agenda.date - dt.timedelta(days=1), None, time_zone)
+    certain_changed_items = [item for item in agenda.changed_items if not item.is_uncertain]
+    return TodayResponse(
+        date=agenda.date,
+        day_ends_at=get_day_end(agenda.date, time_zone),
+        children=agenda.children,
+        tasks=_list_due_tasks(agenda, yesterday_start),
+        summary=compose_today_paragraph(agenda),
+        items=[occurrence.item for occurrence in agenda.occurrences],
+        to_check=_select_other_days(agenda, agenda.uncertain_items),
+        changed=_select_other_days(agenda, certain_changed_items),
+        coming_up=agenda.coming_up,
+        news=[headline for headline in agenda.news if headline.received_at >= yesterday_start],
+        unresolved_source_count=agenda.unresolved_source_count,
+        has_sources=agenda.has_sources,
+        weather=weather,
+        notices=notices,
+    )
+
+
+def _list_due_tasks(agenda: Agenda, done_since: dt.datetime) -> list[ListedTask]:
+    last_due_date = agenda.date + DUE_SOON_DURATION
+    return [
+        task
+        for task in agenda.tasks
+        if task.is_due_by(last_due_date) and (task.done_at is None or task.done_at >= done_since)
+    ]
+
+
+def _select_other_days(agenda: Agenda, items: list[AgendaItem]) -> list[DatedItem]:
+    """Return those of `items` that do not occur on `agenda.date`, each with its next date."""
+    next_date_by_id = {
+        occurrence.item.id: occurrence.date for occurrence in agenda.occurrences + agenda.coming_up
+    }
+    return [
+        DatedItem(next_date_by_id.get(item.id, item.date or item.deadline), item)
+        for item in items
+        if next_date_by_id.get(item.id) != agenda.date
+    ]

@@ -1,0 +1,58 @@
+"""The OpenAPI description of `TodayResponse`."""
+
+from typing import get_args
+
+from marshmallow import fields, validate
+
+from gatepost.extractor.schema import ItemStatus
+from gatepost.items.schemas import ItemChangeSchema
+from gatepost.notices.schemas import NoticeSchema
+from gatepost.today.day import DaySchema
+from gatepost.weather.schemas import WeatherNoteSchema
+from gatepost.web.schemas import ApiSchema, LocalDate, LocalTime
+
+
+class AgendaItemSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    title = fields.String(required=True)
+    status = fields.String(required=True, validate=validate.OneOf(get_args(ItemStatus)))
+    date = LocalDate(required=True, allow_none=True)
+    end_date = LocalDate(required=True, allow_none=True)
+    start_time = LocalTime(required=True, allow_none=True)
+    end_time = LocalTime(required=True, allow_none=True)
+    deadline = LocalDate(required=True, allow_none=True)
+    weekdays = fields.List(fields.String(), required=True)
+    location = fields.String(required=True, allow_none=True)
+    cost_minor = fields.Integer(required=True, allow_none=True)
+    currency = fields.String(required=True, allow_none=True)
+    is_outdoor = fields.Boolean(required=True)
+    is_closure = fields.Boolean(required=True)
+    is_child_uncertain = fields.Boolean(required=True)
+    is_date_uncertain = fields.Boolean(required=True)
+    child_ids = fields.List(fields.UUID(), required=True)
+    school = fields.String(required=True, allow_none=True)
+    changes = fields.List(fields.Nested(ItemChangeSchema), required=True)
+
+
+class OccurrenceSchema(ApiSchema):
+    date = LocalDate(required=True, allow_none=True)
+    item = fields.Nested(AgendaItemSchema, required=True)
+
+
+class NewsHeadlineSchema(ApiSchema):
+    source_id = fields.UUID(required=True)
+    text = fields.String(required=True)
+    received_at = fields.DateTime(required=True)
+
+
+class TodaySchema(DaySchema):
+    summary = fields.String(required=True)
+    items = fields.List(fields.Nested(AgendaItemSchema), required=True)
+    to_check = fields.List(fields.Nested(OccurrenceSchema), required=True)
+    changed = fields.List(fields.Nested(OccurrenceSchema), required=True)
+    coming_up = fields.List(fields.Nested(OccurrenceSchema), required=True)
+    news = fields.List(fields.Nested(NewsHeadlineSchema), required=True)
+    unresolved_source_count = fields.Integer(required=True)
+    has_sources = fields.Boolean(required=True)
+    weather = fields.Nested(WeatherNoteSchema, required=True, allow_none=True)
+    notices = fields.List(fields.Nested(NoticeSchema), required=True)
