@@ -1,7 +1,9 @@
 import { TextInput } from 'react-native';
 
+import { previewBriefServices } from './previewBriefServices';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewFileServices } from './previewFileServices';
+import { previewShareServices } from './previewShareServices';
 
 const TOKEN_KEY = 'gatepost.previewToken';
 
@@ -13,7 +15,9 @@ export const previewServices = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
   DateTimePicker: PreviewDateTimePicker,
+  ...previewBriefServices,
   ...previewFileServices,
+  ...previewShareServices,
 };
 
 export function installPreviewPolyfills() {

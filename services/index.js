@@ -2,9 +2,13 @@ import { appendFilePart } from './appendFilePart';
 import { choosePdf } from './choosePdf';
 import { clearCachedFiles } from './clearCachedFiles';
 import { DateTimePicker } from './DateTimePicker';
+import { locateWeatherArea } from './locateWeatherArea';
 import { photoPicker } from './photoPicker';
+import { pushNotifications } from './pushNotifications';
 import { resizePhoto } from './resizePhoto';
+import { shareDownload } from './shareDownload';
 import { shareFile } from './shareFile';
+import { shareText } from './shareText';
 import { tokenStorage } from './tokenStorage';
 
 /**
@@ -16,16 +20,20 @@ import { tokenStorage } from './tokenStorage';
  * @property {string} apiUrl
  * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces the default HTTP transport.
  * @property {import('react').ComponentType} [SignInAccessory] Rendered below the sign-in form.
- * @property {import('react').ComponentType} [CodeAccessory] Rendered below the code field.
+ * @property {import('react').ComponentType<{email: string}>} [CodeAccessory] Rendered below a code field.
  */
 
 export const deviceServices = {
   tokenStorage,
   DateTimePicker,
+  pushNotifications,
+  locateWeatherArea,
   photoPicker,
   resizePhoto,
   choosePdf,
   appendFilePart,
   shareFile,
+  shareDownload,
+  shareText,
   clearCachedFiles,
 };

@@ -1,5 +1,43 @@
-import { Header, Screen } from '../../components/ui';
+import { router } from 'expo-router';
+
+import { briefListQuery } from '../../api/briefs';
+import { BriefRow } from '../../components/briefs/BriefRow';
+import { EmptyState, Header, IconButton, PagedList, Screen } from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { getLocalDateTime } from '../../utils/dates';
+
+function openBriefSettings() {
+  router.push('/brief-settings');
+}
 
 export default function BriefsScreen() {
-  return <Screen header={<Header title="Briefs" backHref="/" />} />;
+  const query = usePagedQuery(briefListQuery);
+  const { family } = useAccount();
+  const today = getLocalDateTime(family?.timeZone).date;
+  const settingsButton = (
+    <IconButton icon="tune" label="Brief settings" onPress={openBriefSettings} />
+  );
+
+  return (
+    <Screen
+      query={query}
+      scrollable={false}
+      header={<Header title="Briefs" backHref="/" trailing={settingsButton} />}
+    >
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <BriefRow brief={item} today={today} />}
+        emptyState={
+          <EmptyState
+            icon="wb-twilight"
+            title="No briefs yet"
+            message="Your morning and evening briefs are kept here, to read again."
+            actionLabel="Choose your times"
+            onAction={openBriefSettings}
+          />
+        }
+      />
+    </Screen>
+  );
 }
