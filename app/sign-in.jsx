@@ -1,5 +1,11 @@
-import { Header, Screen } from '../components/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { SignInFlow } from '../components/signIn/SignInFlow';
 
 export default function SignInScreen() {
-  return <Screen header={<Header title="Sign in" />} />;
+  const { code } = useLocalSearchParams();
+
+  return (
+    <SignInFlow linkCode={code} onClearLinkCode={() => router.setParams({ code: undefined })} />
+  );
 }

@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 
 import { AppRoot } from '../components/AppRoot';
 import { deviceServices } from '../services';
+import { CaughtMail } from './CaughtMail';
 import { installPreviewPolyfills, previewServices } from './previewServices';
+import { TestLogins } from './TestLogins';
 
 const DEFAULT_API_PORT = '8400';
 const isPreview = Platform.OS === 'web';
@@ -24,6 +26,8 @@ const services = {
   ...deviceServices,
   ...(isPreview && previewServices),
   apiUrl: getApiUrl(),
+  SignInAccessory: TestLogins,
+  CodeAccessory: CaughtMail,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -7,6 +7,7 @@ import { AppState, Platform } from 'react-native';
 import { queryClient } from '../../api/queryClient';
 import { useConfirmationStore } from '../../stores/confirmationStore';
 import { useConnectivityStore } from '../../stores/connectivityStore';
+import { useInviteLinkStore } from '../../stores/inviteLinkStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useToastStore } from '../../stores/toastStore';
 
@@ -18,6 +19,7 @@ export function resetMemoryState() {
   for (const store of [
     useConfirmationStore,
     useConnectivityStore,
+    useInviteLinkStore,
     useSessionStore,
     useToastStore,
   ]) {

@@ -10,6 +10,7 @@ export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Field } from './Field';
 export { FormError } from './FormError';
+export { FormSheet } from './FormSheet';
 export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

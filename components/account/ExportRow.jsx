@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { ActivityIndicator } from 'react-native';
+
+import { getExportDownload } from '../../api/family';
+import { refreshAccount } from '../../api/session';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { showToast } from '../../stores/toastStore';
+import { SettingsRow } from '../ui';
+
+function handleExportError() {
+  showToast('Couldn’t download your data. Check your connection and try again.', 'error');
+  // The download bypasses the API client, which is what handles a 401 or a lost membership.
+  refreshAccount();
+}
+
+export function ExportRow() {
+  const { colors } = useTheme();
+  const { shareDownload } = useServices();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => shareDownload(getExportDownload()),
+    onError: handleExportError,
+  });
+
+  return (
+    <SettingsRow
+      icon="download"
+      tone="info"
+      title="Export data"
+      subtitle={isPending ? 'Preparing…' : 'All the family’s records and files, as a ZIP'}
+      trailing={isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+      aria-busy={isPending}
+      disabled={isPending}
+      onPress={() => mutate()}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { revokeInvite } from '../../api/members';
+import { useAccount } from '../../hooks/useAccount';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { confirmAction } from '../../stores/confirmationStore';
+import { formatDate } from '../../utils/dates';
+import { IconButton, SettingsRow } from '../ui';
+
+export function InviteRow({ invite }) {
+  const { user, isOwner } = useAccount();
+  const revocation = useApiMutation(revokeInvite, { successMessage: 'Invite revoked' });
+  const canRevoke = isOwner || invite.createdBy === user?.id;
+
+  async function confirmRevocation() {
+    const isConfirmed = await confirmAction({
+      icon: 'link-off',
+      title: 'Revoke this invite?',
+      message: 'Its code stops working at once.',
+      confirmLabel: 'Revoke',
+      destructive: true,
+    });
+    if (isConfirmed) revocation.mutate(invite.id);
+  }
+
+  return (
+    <SettingsRow
+      icon={invite.email ? 'mail-outline' : 'vpn-key'}
+      tone="neutral"
+      title={invite.email ?? 'Shared code'}
+      subtitle={`Expires ${formatDate(invite.expiryDate)}`}
+      trailing={
+        canRevoke && (
+          <IconButton
+            icon="close"
+            label={invite.email ? `Revoke invite to ${invite.email}` : 'Revoke shared code'}
+            disabled={revocation.isPending}
+            onPress={confirmRevocation}
+          />
+        )
+      }
+    />
+  );
+}

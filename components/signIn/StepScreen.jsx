@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+
+import { Header, Screen, Text } from '../ui';
+
+/** A step after Welcome. The arrow and Android's back button both call `onBack`. */
+export function StepScreen({ title, introduction, onBack, children }) {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Screen header={<Header title={title} onBack={onBack} />}>
+      <Text variant="bodyLarge" color="textSecondary">
+        {introduction}
+      </Text>
+      {children}
+    </Screen>
+  );
+}
