@@ -7,9 +7,9 @@ import { countDaysBetween, formatRelativeDate } from './dates';
  */
 
 export const TASK_TYPES = {
-  form: { label: 'Form', icon: 'edit-note', linkLabel: 'Open link' },
-  payment: { label: 'Payment', icon: 'payments', linkLabel: 'Pay online' },
-  bring: { label: 'Bring', icon: 'backpack', linkLabel: null },
+  form: { label: 'Form', icon: 'edit-note', linkPrefix: 'Open' },
+  payment: { label: 'Payment', icon: 'payments', linkPrefix: 'Pay at' },
+  bring: { label: 'Bring', icon: 'backpack', linkPrefix: null },
 };
 
 const DAYS_PER_WEEK = 7;
