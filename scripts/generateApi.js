@@ -29,7 +29,11 @@ function collectFieldLimits(specification) {
 }
 
 async function generateFileContents() {
-  const { default: generateTypes, astToString, COMMENT_HEADER } = await import('openapi-typescript');
+  const {
+    default: generateTypes,
+    astToString,
+    COMMENT_HEADER,
+  } = await import('openapi-typescript');
   const openApiJson = execFileSync(PYTHON_PATH, ['-m', 'dev.openapi'], {
     cwd: SERVER_DIRECTORY,
     encoding: 'utf8',
