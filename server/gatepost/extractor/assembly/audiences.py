@@ -1,10 +1,24 @@
 """Completes the audience of an item with the schools that its message names."""
 
+from dataclasses import replace
+
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.grouping.outline import Outline
 from gatepost.extractor.roles.audiences import AudienceMatcher
-from gatepost.extractor.roles.model import AudienceMention
+from gatepost.extractor.roles.model import AudienceMention, Statement
 from gatepost.extractor.schema import Audience
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+_INVITATIONS = load_phrases("audiences", "invitations")
+
+
+def _states_audience(statement: Statement) -> bool:
+    is_addressed = statement.requests or statement.audience.child_names
+    return bool(
+        is_addressed
+        or statement.clause.kind != "prose"
+        or _INVITATIONS.search(statement.clause.text)
+    )
 
 
 class AudienceResolver:
@@ -30,8 +44,13 @@ class AudienceResolver:
     def create_audience(self, draft: Draft) -> Audience:
         mention = draft.audience
         if not mention and not self._is_newsletter:
-            mentions = (s.audience for s in draft.statements if not s.is_past_tense)
-            mention = next(filter(None, mentions), self._signed_audience)
+            mentions = [s.audience for s in draft.statements if s.audience and _states_audience(s)]
+            year_groups = dict.fromkeys(label for other in mentions for label in other.year_groups)
+            mention = (
+                replace(mentions[0], year_groups=tuple(year_groups))
+                if mentions
+                else self._signed_audience
+            )
         return Audience(
             year_groups=list(mention.year_groups),
             child_names=list(mention.child_names),

@@ -13,6 +13,7 @@ from gatepost.extractor.assembly.times import choose_times
 from gatepost.extractor.assembly.titles import choose_title
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.locales import Locale
+from gatepost.extractor.naming.names import CLOSURE_TITLES
 from gatepost.extractor.schema import Audience, ExtractedItem, ItemStatus, Weekday
 from gatepost.extractor.spans.scanner import scan_line
 from gatepost.extractor.tokens import TokenSequence
@@ -85,8 +86,7 @@ def _create_item(
 
 
 def _is_closure(draft: Draft, title_text: TokenSequence) -> bool:
-    closure_titles = ("School closed", "No school")
-    is_stated = any(name.title in closure_titles for name in draft.anchor.names)
+    is_stated = any(name.title in CLOSURE_TITLES for name in draft.anchor.names)
     return "early" not in title_text.word_set and (
         is_stated or bool(_CLOSURE_TITLES.search(title_text))
     )
@@ -104,7 +104,8 @@ def _get_status(draft: Draft) -> ItemStatus:
             status = "scheduled"
         elif change.status != "scheduled":
             status = change.status
-    return "scheduled" if status == "postponed" and draft.date and draft.date.is_new else status
+    is_moved = draft.date and (draft.date.is_new or collect_dates(draft, "previous"))
+    return "scheduled" if is_moved else status
 
 
 def _collect_notes(draft: Draft, schedule: Schedule, today: dt.date) -> list[str]:

@@ -29,11 +29,12 @@ def choose_times(draft: Draft, is_multi_day: bool) -> tuple[dt.time | None, dt.t
     end_times = [
         end_time
         for mention in mentions
+        if mention is start_mention or mention.role == "end" or not start_span.end
         if (end_time := _get_end_time(mention, start_span.start, is_evening, is_multi_day))
     ]
-    return start_span.start, end_times[0] if start_span.end or (
-        is_multi_day and end_times
-    ) else max(end_times, default=None)
+    if _is_pick_up(draft) and start_span.end is None:
+        return start_span.start, None
+    return start_span.start, max(end_times, default=None)
 
 
 def _rank_statement(statement: Statement, draft: Draft) -> tuple[int, int]:
@@ -51,11 +52,16 @@ def _place_single_time(
     draft: Draft, mentions: list[TimeMention]
 ) -> tuple[dt.time | None, dt.time | None]:
     """The closing time of an early finish is the time at which the parent acts."""
-    if not mentions:
+    if not mentions or draft.anchor.change.status != "scheduled":
         return None, None
     time = mentions[0].span.start
-    is_pick_up = draft.name and (draft.name.kind == "calendar" or draft.name.head == "pick-up")
-    return (time, None) if is_pick_up else (None, time)
+    return (time, None) if _is_pick_up(draft) else (None, time)
+
+
+def _is_pick_up(draft: Draft) -> bool:
+    return draft.name is not None and (
+        draft.name.kind == "calendar" or draft.name.head == "pick-up"
+    )
 
 
 def _is_evening_event(draft: Draft) -> bool:

@@ -1,9 +1,14 @@
 """Creates one draft per dated event, merging the statements that repeat or correct a date."""
 
+import datetime as dt
+
 from gatepost.extractor.grouping.inheritance import resolve_audience, resolve_event_name
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
+from gatepost.extractor.naming.structure import find_subject_name
 from gatepost.extractor.roles.model import DateMention, Statement
+
+_MAX_STAY_DURATION = dt.timedelta(days=14)
 
 
 def create_event_drafts(outline: Outline) -> list[Draft]:
@@ -37,16 +42,38 @@ def _add_statement(
         if _repeats_event(candidate, date, draft, outline):
             _merge_repeat(candidate, date, draft)
             return
+    if nearby_drafts and _ends_stay(candidate, date, nearby_drafts[0]):
+        date.role = "end"
+        return
     for draft in nearby_drafts:
         if draft.date and _corrects_date(candidate, draft):
             draft.previous_date = draft.previous_date or draft.date.dates[0]
             draft.date = date
             draft.statements.append(statement)
             return
-    if _is_due_date(statement, date, nearby_drafts):
+    if any(_states_previous_date(candidate, date, draft) for draft in nearby_drafts):
+        date.role = "previous"
+    elif _is_due_date(statement, date, nearby_drafts):
         date.role = "deadline"
     elif _announces_event(candidate, date, nearby_drafts):
+        candidate.name = name or find_subject_name(statement.clause.text)
         drafts.append(candidate)
+
+
+def _states_previous_date(candidate: Draft, date: DateMention, draft: Draft) -> bool:
+    """Return True for "today" in "Sports day is off today. It moves to 13 July."."""
+    statement = candidate.anchor
+    if _has_own_name(statement) and not draft.matches_name(candidate.name):
+        return False
+    mention = draft.anchor.get_date("previous")
+    if date.dates[0] in (draft.previous_date, *(mention.dates if mention else [])):
+        return True
+    is_superseded = (
+        draft.anchor.change.is_move
+        or draft.anchor.is_correction
+        or (statement.change.status == "postponed")
+    )
+    return is_superseded and statement.position < draft.anchor.position
 
 
 def _has_own_name(statement: Statement) -> bool:
@@ -69,6 +96,8 @@ def _repeats_event(candidate: Draft, date: DateMention, draft: Draft, outline: O
     if not _has_own_name(statement) or not _has_own_name(draft.anchor):
         return is_same_section(statement, draft.anchor) or not outline.is_newsletter
     if outline.is_newsletter or (statement.times and draft.anchor.times):
+        return False
+    if is_row(statement) and is_row(draft.anchor) and draft.anchor not in outline.titles:
         return False
     is_calendar_event = candidate.name.kind == "calendar"
     return is_calendar_event == (draft.name.kind == "calendar") and not (
@@ -100,6 +129,7 @@ def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
     if not draft.anchor.audience and candidate.anchor.audience:
         draft.audience = candidate.audience
     is_weak_name = draft.name is None or draft.name.is_generic or draft.name.kind == "implied"
+    is_weak_name |= is_row(draft.anchor) and date is draft.date and not _has_own_name(draft.anchor)
     if is_weak_name and _has_own_name(candidate.anchor):
         draft.name = candidate.name
 
@@ -115,6 +145,15 @@ def _corrects_date(candidate: Draft, draft: Draft) -> bool:
         return False
     follows_postponement = draft.anchor.change.status == "postponed" and not is_row(statement)
     return statement.change.is_move or statement.is_correction or follows_postponement
+
+
+def _ends_stay(candidate: Draft, date: DateMention, draft: Draft) -> bool:
+    """Return True for "on Friday we get back at 5pm" in a letter about a residential."""
+    statement = candidate.anchor
+    if draft.date is None or _has_own_name(statement) or not statement.times:
+        return False
+    is_later = dt.timedelta() < date.dates[0] - draft.date.dates[0] <= _MAX_STAY_DURATION
+    return is_later and all(time.role == "end" for time in statement.times)
 
 
 def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Draft]) -> bool:
@@ -140,7 +179,9 @@ def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Dr
         return candidate.name is not None or has_details
     is_today = date.dates[0] == statement.clause.message.reference.date()
     if _has_own_name(statement):
-        return not is_today or has_details or not statement.is_past_tense
+        return has_details or not statement.is_past_tense
+    if statement.clause.kind == "fragment" and not (has_details or is_row(statement)):
+        return False
     if any(
         draft.name is candidate.name or draft.matches_name(candidate.name)
         for draft in nearby_drafts

@@ -10,10 +10,12 @@ from gatepost.extractor.grouping.inheritance import (
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
 from gatepost.extractor.naming.model import Name
-from gatepost.extractor.roles.model import Statement
+from gatepost.extractor.roles.model import Change, Statement
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _TOPIC_SHIFTS = load_phrases("layout", "topic_shifts")
+_APOLOGIES = load_phrases("changes", "correction_cues")
+_COLLECTIVE_CUES = load_phrases("layout", "collective_cues")
 _OBLIGATIONS = load_phrases("requests", "obligations")
 
 
@@ -42,10 +44,13 @@ def _find_targets(statement: Statement, drafts: list[Draft], outline: Outline) -
         return []
     if is_row(target.anchor) and is_same_line(statement, target.anchor):
         return [target]
+    is_collective = bool(_COLLECTIVE_CUES.search(statement.clause.text))
     siblings = [
         draft
         for draft in drafts
-        if draft.is_sibling(target) or _shares_price_list(draft, target)
+        if draft.is_sibling(target)
+        or _shares_price_list(draft, target)
+        or (is_collective and is_same_section(draft.anchor, target.anchor))
         if not outline.is_newsletter or is_same_section(draft.anchor, target.anchor)
     ]
     addressed = [d for d in siblings if not d.audience.excludes_audience(statement.audience)]
@@ -151,13 +156,18 @@ def _shares_price_list(first: Draft, second: Draft) -> bool:
 
 
 def _create_undated_draft(statement: Statement, outline: Outline) -> Draft | None:
+    if _corrects_earlier_message(statement, outline):
+        statement.change = Change(is_move=True)
     if statement.change or (statement.weekdays and statement.times and statement.event_name):
         name = (
             resolve_event_name(statement, outline) if not statement.get_date("deadline") else None
         )
         name = name or resolve_action_name(statement, outline)
         has_update = statement.times or statement.has_action or statement.change.shift_days
-        if not (has_update or (name and name.kind != "action")):
+        is_named = name and name.kind != "action" and not statement.is_past_tense
+        if outline.is_newsletter and not (name and name.kind == "event"):
+            is_named = False
+        if not (has_update or is_named):
             return None
     elif _is_firm_request(statement):
         name = resolve_action_name(statement, outline)
@@ -175,6 +185,14 @@ def _create_undated_draft(statement: Statement, outline: Outline) -> Draft | Non
     ]
     audience = resolve_audience(statement, outline)
     return Draft(statement, name, audience, statements=[*reversed(earlier_statements), statement])
+
+
+def _corrects_earlier_message(statement: Statement, outline: Outline) -> bool:
+    """Return True for the second sentence of "Oops! Graduation is at 3.30pm."."""
+    if statement.change or not (statement.event_name and (statement.times or statement.amounts)):
+        return False
+    context = [statement, *outline.get_preceding(statement)[:3]]
+    return any(_APOLOGIES.search(other.clause.text) for other in context)
 
 
 def _is_firm_request(statement: Statement) -> bool:

@@ -44,7 +44,7 @@ def _has_names_above_dates(rows: list[Statement], statements: list[Statement]) -
 
 def _is_entry(statement: Statement, statements: list[Statement], is_last: bool) -> bool:
     clause = statement.clause
-    if statement.event_name is None or statement.get_date("event") or clause.line.is_heading:
+    if statement.event_name is None or statement.dates or clause.line.is_heading:
         return False
     follows_bare_date = statements[statement.position - 1].event_name is None
     if clause.line.is_bullet or follows_bare_date:

@@ -1,7 +1,10 @@
 """Supplies the name and the audience that a statement leaves to its context."""
 
+from dataclasses import replace
+
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
 from gatepost.extractor.naming.model import Name
+from gatepost.extractor.naming.names import is_background
 from gatepost.extractor.roles.model import AudienceMention, Statement
 
 _QUALITY_BY_KIND = {"event": 6.0, "calendar": 3.0, "inferred": 3.0, "implied": 2.5, "action": 3.5}
@@ -14,7 +17,10 @@ def resolve_event_name(statement: Statement, outline: Outline) -> Name | None:
     own_name = statement.event_name
     if own_name and not own_name.is_generic:
         is_known = own_name.kind in ("event", "calendar")
-        if is_known or (is_row(statement) and outline.is_newsletter):
+        is_doubtful = own_name.is_ambiguous and not own_name.modifiers
+        if (
+            is_known and not is_doubtful and not is_background(own_name, statement.clause.text)
+        ) or (is_row(statement) and outline.is_newsletter):
             return own_name
     candidates = [
         (_get_quality(name, other) + proximity, name)
@@ -23,7 +29,7 @@ def resolve_event_name(statement: Statement, outline: Outline) -> Name | None:
         if name.kind != "action" and _can_replace(name, own_name, other)
     ]
     if own_name:
-        proximity = 2 if own_name.is_generic else _OWN_NAME_PROXIMITY
+        proximity = 2 if own_name.is_generic or own_name.is_ambiguous else _OWN_NAME_PROXIMITY
         candidates.append((_get_quality(own_name, statement) + proximity, own_name))
     return max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
 
@@ -32,14 +38,16 @@ def resolve_action_name(statement: Statement, outline: Outline) -> Name | None:
     """Return the topic of a request that belongs to no dated event."""
     candidates = [
         (
-            _get_quality(name, other)
-            + proximity
-            + 2 * (name.kind == "action" and not name.is_generic),
+            _get_quality(name, other) + proximity + 2 * _is_topic(name),
             name,
         )
         for other, proximity in [(statement, 3.5), *_rank_context(statement, outline)]
         if other is statement or not other.get_date("event")
         for name in other.names
+        if name.kind == "action"
+        or other.clause.kind != "prose"
+        or is_same_line(statement, other)
+        or not outline.titles
     ]
     return max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
 
@@ -49,24 +57,47 @@ def resolve_audience(statement: Statement, outline: Outline) -> AudienceMention:
     line = outline.get_line(statement)
     earlier = [other for other in reversed(line) if other.position < statement.position]
     later = [other for other in line if other.position > statement.position]
+    preceding, heading = outline.get_preceding(statement), outline.get_heading(statement)
+    addressees = [
+        *(title for title in outline.titles if not (outline.is_newsletter and is_row(title))),
+        *(other for other in preceding if other.clause.kind == "salutation"),
+    ]
     sources = [
         statement,
-        *(other for other in earlier if _is_about_upcoming_event(other)),
+        *(other for other in earlier if _shares_audience(other, statement)),
         outline.get_list_introduction(statement),
-        outline.get_heading(statement),
+        heading
+        if heading and not (is_row(statement) and ":" in heading.clause.text.words[:-1])
+        else None,
+        *addressees,
+        *(other for other in later if not other.get_date("event") and other.has_action),
     ]
-    if not (outline.is_newsletter and is_row(statement)):
-        sources += [
-            other
-            for other in outline.get_preceding(statement)
-            if not outline.is_newsletter and _is_about_upcoming_event(other) and not is_row(other)
-        ]
-    titles = [title for title in outline.titles if not (outline.is_newsletter and is_row(title))]
-    sources += [*titles, *(other for other in later if not other.dates)]
-    sources += [s for s in outline.get_preceding(statement) if s.clause.kind == "salutation"]
-    return next(
-        (source.audience for source in sources if source and source.audience), AudienceMention()
-    )
+    if not outline.is_newsletter:
+        sources += [s for s in preceding if _is_about_upcoming_event(s) and not is_row(s)]
+    audience = _get_first_audience(sources)
+    addressed_audience = _get_first_audience([*addressees])
+    # A letter to Year 2 about watching Year 5's play concerns Year 2.
+    is_other_group = audience.excludes_audience(addressed_audience) and not outline.is_newsletter
+    if is_other_group and statement.clause.kind == "prose":
+        return replace(
+            audience, year_groups=addressed_audience.year_groups + statement.audience.year_groups
+        )
+    return audience
+
+
+def _is_topic(name: Name) -> bool:
+    """Prefer "leavers' hoodies" to "size form", which only names the paperwork."""
+    return name.kind == "action" and not name.is_generic and name.head not in ("form", "slip")
+
+
+def _get_first_audience(sources: list[Statement | None]) -> AudienceMention:
+    return next((s.audience for s in sources if s and s.audience), AudienceMention())
+
+
+def _shares_audience(earlier: Statement, statement: Statement) -> bool:
+    """A closure applies to the whole school, whoever the previous sentence was about."""
+    name = statement.event_name
+    return _is_about_upcoming_event(earlier) and not (name and name.kind == "calendar")
 
 
 def _is_about_upcoming_event(statement: Statement) -> bool:
@@ -79,8 +110,12 @@ def _get_quality(name: Name, statement: Statement) -> float:
     if name.is_generic:
         return _GENERIC_QUALITY
     is_heading = statement.clause.kind == "heading" or (name.start == 0 and name.kind == "inferred")
-    rank_penalty = 0.3 * statement.names.index(name)
-    return _QUALITY_BY_KIND[name.kind] + is_heading * (name.kind == "inferred") - rank_penalty
+    quality = _QUALITY_BY_KIND[name.kind] + is_heading * (name.kind == "inferred")
+    if name.is_ambiguous and statement.clause.kind == "prose" and not statement.dates:
+        quality -= 2.5
+    if is_background(name, statement.clause.text):
+        quality -= 2.5
+    return quality - 0.3 * statement.names.index(name)
 
 
 def _can_replace(name: Name, own_name: Name | None, statement: Statement) -> bool:

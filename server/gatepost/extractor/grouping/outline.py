@@ -74,7 +74,7 @@ def _find_titles(statements: list[Statement]) -> list[Statement]:
     for statement in statements:
         clause = statement.clause
         is_large = clause.line.relative_font_size > 1.5
-        if clause.kind == "prose" and not clause.line.is_heading:
+        if (clause.kind == "prose" or clause.terminator == ".") and not clause.line.is_heading:
             started_messages.add(clause.message)
         elif is_large or not (clause.message in started_messages or clause.message.is_chat):
             titles.append(statement)
@@ -84,10 +84,18 @@ def _find_titles(statements: list[Statement]) -> list[Statement]:
 
 
 def _count_topics(statements: list[Statement]) -> int:
+    """Count the differently named events, or the headed sections if two of them have dates."""
     heads_by_date = {
         date.dates[0]: (name.head, name.modifiers)
         for statement in statements
         if (name := statement.event_name) and (date := statement.get_date("event"))
         if not name.is_generic
     }
-    return len(set(heads_by_date.values()))
+    event_count = len(set(heads_by_date.values()))
+    prose = [statement for statement in statements if statement.clause.kind == "prose"]
+    section_count = len({statement.clause.section_index for statement in prose})
+    dated_sections = {
+        date.dates[0]: s.clause.section_index for s in prose if (date := s.get_date("event"))
+    }
+    has_topic_sections = event_count >= 2 or len(set(dated_sections.values())) >= 2
+    return max(event_count, section_count if has_topic_sections else 0)

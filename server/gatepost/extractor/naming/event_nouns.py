@@ -1,5 +1,7 @@
 """Names built around a noun from the vocabulary: "Spooky Disco", "Museum trip"."""
 
+from dataclasses import replace
+
 from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
 from gatepost.extractor.naming.noun_phrases import (
@@ -15,7 +17,7 @@ _AMBIGUOUS_NOUNS = load_phrases("events", "ambiguous_nouns")
 _PERIOD_NOUNS = load_phrases("events", "period_nouns")
 _ACTION_NOUNS = load_phrases("events", "action_nouns")
 _PERIOD_MODIFIERS = load_words("period_modifiers", "events")
-_GENERIC_NOUNS = load_words("generic_nouns", "events")
+_GENERIC_NOUNS = load_words("generic_nouns", "events") | load_words("verbs")
 _NON_DESTINATIONS = load_words("non_destinations", "locations")
 _NOUN_MARKERS = load_words("determiners") | load_words("filler_words") | {"<group>", "'s"}
 _COMPOUND_HEADS = (
@@ -51,8 +53,9 @@ def create_trip_name(text: TokenSequence, start: int, noun: str = "trip") -> Nam
 
 
 def find_event_names(text: TokenSequence) -> list[Name]:
+    known_heads = _NOUNS.find_all(text)
     heads = [
-        *_NOUNS.find_all(text),
+        *known_heads,
         *(head for head in _AMBIGUOUS_NOUNS.find_all(text) if _is_noun(text, head)),
         *(head for head in _PERIOD_NOUNS.find_all(text) if _has_event_modifier(text, head)),
     ]
@@ -65,7 +68,13 @@ def find_event_names(text: TokenSequence) -> list[Name]:
         elif not is_covered and text.get_word(head.end) not in _COMPOUND_HEADS:
             phrase = PhraseMatch(find_phrase_start(text, head.start), head.end)
             names.append(_create_event_name(text, phrase))
-    return names[::-1]
+    return [
+        replace(name, is_ambiguous=True)
+        if name.head != "trip"
+        and not any(name.start <= head.start < name.end for head in known_heads)
+        else name
+        for name in reversed(names)
+    ]
 
 
 def find_action_names(text: TokenSequence) -> list[Name]:
@@ -101,6 +110,8 @@ def _create_event_name(text: TokenSequence, phrase: PhraseMatch) -> Name:
 def _is_noun(text: TokenSequence, head: PhraseMatch) -> bool:
     previous_word, next_word = text.get_word(head.start - 1), text.get_word(head.end)
     if next_word in load_words("determiners") and next_word not in ("this", "that"):
+        return False
+    if is_content_word(next_word) and head.start > 0:
         return False
     if previous_word in _NOUN_MARKERS:
         return True

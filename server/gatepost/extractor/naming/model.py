@@ -7,7 +7,8 @@ from gatepost.extractor.vocabulary.phrases import load_table, load_words
 
 # calendar: a closure or term date. event: has a known event noun. inferred: named by its position
 # in the sentence or on the page. implied: suggested by other words. action: a form, order or fee.
-NameKind = Literal["calendar", "event", "inferred", "implied", "action"]
+# guessed: any noun phrase, when nothing else names the event.
+NameKind = Literal["calendar", "event", "inferred", "implied", "action", "guessed"]
 
 _COMMON_MODIFIERS = load_words("common_modifiers", "events")
 _FUNCTION_WORDS = load_words("function_words")
@@ -30,6 +31,8 @@ class Name:
     modifiers: frozenset[str]
     # True for "the trip" or "the session", which refer to something named elsewhere.
     is_generic: bool = False
+    # True when the noun also has everyday senses, as in "a calmer week".
+    is_ambiguous: bool = False
 
     def matches_name(self, other: "Name") -> bool:
         """Return whether both names can mean the same event."""

@@ -4,13 +4,20 @@ from dataclasses import replace
 
 from gatepost.extractor.naming.event_nouns import add_opponent, find_action_names, find_event_names
 from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
-from gatepost.extractor.naming.structure import find_cell_names, find_frame_names
+from gatepost.extractor.naming.structure import (
+    find_activity_names,
+    find_cell_names,
+    find_frame_names,
+)
 from gatepost.extractor.segmentation.layout import get_label
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_phrases
+from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_phrases, load_words
+
+CLOSURE_TITLES = ("School closed", "No school")
 
 _MAX_WHOLE_CELL_LENGTH = 6
+_CLOSURE_REASONS = load_words("closure_reasons", "events")
 _FIXED_TITLES: dict[NameKind, LabelledPhrases] = {
     "calendar": LabelledPhrases("events", "calendar_events"),
     "implied": LabelledPhrases("events", "implied_events"),
@@ -25,11 +32,43 @@ def find_names(clause: Clause) -> list[Name]:
     names = [*_find_fixed_names(text), *find_event_names(text)]
     if clause.kind != "heading":
         names += [name for name in find_frame_names(text) if not _find_overlap(name, names)]
+        names += [name for name in find_activity_names(text) if not _find_overlap(name, names)]
     cells = _get_cells(clause)
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)
     names.sort(key=lambda name: -_score_name(name, text))
-    return names + find_action_names(text)
+    return _name_closure(names) + find_action_names(text)
+
+
+def is_background(name: Name, text: TokenSequence) -> bool:
+    """Return whether `name` is an aside: in brackets, or after "as part of" or "due to"."""
+    preceding_words = text.words[: name.start]
+    is_bracketed = preceding_words.count("(") > preceding_words.count(")")
+    return is_bracketed or bool(_BACKGROUND_PREFIXES.match_before(text, name.start))
+
+
+def _name_closure(names: list[Name]) -> list[Name]:
+    """Combine a closure with its reason: "No school – Veterans Day"."""
+    closure = next((name for name in names if name.title in CLOSURE_TITLES), None)
+    reason = next(
+        (name for name in names if name.kind == "event" and name.head in _CLOSURE_REASONS), None
+    )
+    if closure is None or reason is None:
+        return names
+    title = f"{closure.title} – {reason.title}"
+    modifiers = reason.modifiers | {closure.head}
+    return [
+        replace(
+            reason,
+            title=title,
+            kind="calendar",
+            modifiers=modifiers,
+            start=closure.start,
+            is_ambiguous=False,
+            is_generic=False,
+        ),
+        *names,
+    ]
 
 
 def _find_fixed_names(text: TokenSequence) -> list[Name]:
@@ -81,11 +120,11 @@ def _add_cell_name(cell_name: Name, names: list[Name], text: TokenSequence) -> N
 
 
 def _score_name(name: Name, text: TokenSequence) -> float:
-    score = float(_SCORES_BY_KIND[name.kind]) - 3 * name.is_generic
-    if _BACKGROUND_PREFIXES.match_before(text, name.start):
-        score -= 5
-    if "(" in text.words[: name.start] and ")" in text.words[name.end :]:
-        score -= 2
+    score = float(_SCORES_BY_KIND[name.kind]) - 3 * name.is_generic - name.is_ambiguous
+    if name.kind == "inferred" and name.start > 1 and text.get_word(name.start - 1) == "have":
+        score -= 3
+    if is_background(name, text):
+        score -= 4.5
     if "<date>" in text.word_set:
         date_index = text.words.index("<date>")
         distance = date_index - name.end if name.end <= date_index else name.start - date_index + 2

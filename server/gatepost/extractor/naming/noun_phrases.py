@@ -7,6 +7,7 @@ MAX_MODIFIER_COUNT = 4
 
 _FILLER_WORDS = load_words("filler_words")
 _DETERMINERS = load_words("determiners")
+_LEADING_WORDS = _DETERMINERS | _FILLER_WORDS | {"own", "very", '"', "<group>", "<school>"}
 _BOUNDARY_WORDS = (
     load_words("function_words") | load_words("verbs") | load_words("pupils") | _FILLER_WORDS
 )
@@ -17,7 +18,7 @@ _NON_OWNERS = load_words("non_owners", "events")
 def is_content_word(word: str) -> bool:
     if word in _BOUNDARY_WORDS or not word[:1].isalnum() or word.isdigit():
         return False
-    is_inflected = len(word) > 5 and word.endswith(("ed", "ly"))
+    is_inflected = len(word) > 4 and word.endswith(("ed", "ly"))
     return not is_inflected or word in _PARTICIPLE_MODIFIERS
 
 
@@ -42,7 +43,7 @@ def find_phrase_start(text: TokenSequence, head_index: int) -> int:
 
 def read_noun_phrase(text: TokenSequence, start: int) -> PhraseMatch | None:
     """Return the noun phrase that starts at `start`, without its determiners."""
-    while text.get_word(start) in _DETERMINERS or text.get_word(start) in _FILLER_WORDS:
+    while text.get_word(start) in _LEADING_WORDS:
         start += 1
     end = start
     while end - start <= MAX_MODIFIER_COUNT:

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from gatepost.extractor.naming.event_nouns import create_name, create_trip_name
+from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.naming.noun_phrases import (
     find_phrase_start,
@@ -16,6 +17,9 @@ _MAX_CELL_LENGTH = 8
 _TRAVEL_VERBS = load_phrases("events", "travel_verbs")
 _HOSTING_VERBS = load_phrases("events", "hosting_verbs")
 _SCHEDULING_VERBS = load_phrases("events", "scheduling_verbs")
+_PROGRESSIVE_AUXILIARIES = load_phrases("events", "progressive_auxiliaries")
+_ATTRACTIONS = load_words("attractions", "locations")
+_PHRASE_OPENERS = load_words("determiners") | {"<group>", "for", "about", "have", "has"}
 _FIELD_LABELS = load_phrases("layout", "field_labels")
 _GENERIC_HEADINGS = load_phrases("layout", "generic_headings")
 _VENUE_NOUNS = load_words("venue_nouns", "locations")
@@ -42,11 +46,42 @@ def find_frame_names(text: TokenSequence) -> list[Name]:
         for verb in _SCHEDULING_VERBS.find_all(text)
         if is_content_word(text.get_word(verb.start - 1))
     ]
-    for verb in _HOSTING_VERBS.find_all(text):
+    for verb in _HOSTING_VERBS.find_all(text) if "<date>" in text.word_set else []:
         phrases += filter(None, [read_noun_phrase(text, verb.end)])
     return names + [
         create_name(text, phrase, "inferred") for phrase in phrases if _is_name(text, phrase)
     ]
+
+
+def find_activity_names(text: TokenSequence) -> list[Name]:
+    """Return "Pond dipping" for "will be pond dipping", and a trip for a venue such as a zoo."""
+    names: list[Name] = []
+    for verb in _PROGRESSIVE_AUXILIARIES.find_all(text) if "<date>" in text.word_set else []:
+        index = verb.end + (not text.get_word(verb.end).endswith("ing"))
+        gerund = text.get_word(index)
+        if gerund.endswith("ing") and all(map(_is_activity_word, text.words[verb.end : index + 1])):
+            phrases = [PhraseMatch(verb.end, index + 1), read_noun_phrase(text, index + 1)]
+            title = " ".join(format_phrase(text, *phrase) for phrase in phrases if phrase)
+            end = max(phrase.end for phrase in phrases if phrase)
+            names.append(create_name(text, PhraseMatch(verb.end, end), "implied", title))
+    for index, word in enumerate(text.words if _ATTRACTIONS & text.word_set else []):
+        if word in _ATTRACTIONS and not is_content_word(text.get_word(index + 1)):
+            trip = create_trip_name(text, find_phrase_start(text, index))
+            names += [replace(trip, kind="implied")] if trip else []
+    return names
+
+
+def find_subject_name(text: TokenSequence) -> Name | None:
+    """Return the first noun phrase that follows a determiner: the title of last resort."""
+    for index, word in enumerate(["the", *text.words]):
+        phrase = read_noun_phrase(text, index) if word in _PHRASE_OPENERS else None
+        if phrase and _is_name(text, phrase):
+            return create_name(text, phrase, "guessed")
+    return None
+
+
+def _is_activity_word(word: str) -> bool:
+    return word in ("making", "watching") or (is_content_word(word) and word not in _NON_NAMES)
 
 
 def find_cell_names(text: TokenSequence) -> list[Name]:
@@ -69,12 +104,18 @@ def find_cell_names(text: TokenSequence) -> list[Name]:
 
 def _is_name(text: TokenSequence, phrase: PhraseMatch) -> bool:
     words = text.words[phrase.start : phrase.end]
+    if words[-1] in _VENUE_NOUNS and not {"<date>", "<time>"}.isdisjoint(
+        text.words[: phrase.start]
+    ):
+        return "<time>" not in text.words[: phrase.start]
     return any(len(word) > 1 and word[0].isalpha() and word not in _NON_NAMES for word in words)
 
 
 def _is_field(text: TokenSequence, start: int, end: int) -> bool:
     """Return whether the cell is a label, a labelled value, a location or a generic heading."""
     if text.get_word(start) in ("at", "in", "on", "from", "by", "for", "with", "per", "to"):
+        return True
+    if text.get_word(start - 1) == "(":
         return True
     is_labelled = ":" in text.words[:4] and text.words[0] not in ("event", "what", "activity")
     if is_labelled and _FIELD_LABELS.match_at(text, 0):

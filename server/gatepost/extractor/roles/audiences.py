@@ -21,6 +21,8 @@ _NAME_PREFIXES = load_phrases("audiences", "name_prefixes")
 _NAME_SUFFIXES = load_phrases("audiences", "name_suffixes")
 _AMBIGUOUS_NAMES = load_words("ambiguous_names", "audiences")
 _SCHOOL_WORDS = load_words("school_words", "audiences")
+_SCHOOL_TYPES = load_words("school_types", "audiences")
+_SCHOOL_NAME_PREFIXES = ("st", "saint", "the", "our", "scoil", "ysgol")
 _SECTIONS = load_words("sections", "audiences")
 _EQUIVALENT_YEAR_GROUPS = (
     {"Reception", "Prep", "Kindergarten"},
@@ -47,8 +49,11 @@ class AudienceMatcher:
 
     def find_audience(self, clause: Clause) -> AudienceMention:
         text = clause.text
+        whole_school = _WHOLE_SCHOOL.search(text)
+        # "All classes in KS2" restricts the phrase; "Year 6 invite every class" does not.
+        group_words = text.words[whole_school.end :][:4] if whole_school else text.word_set
         return AudienceMention(
-            year_groups=self._find_year_groups(text) if "<group>" in text.word_set else (),
+            year_groups=self._find_year_groups(text) if "<group>" in group_words else (),
             child_names=tuple(
                 name
                 for name, stems in self._children.items()
@@ -60,19 +65,28 @@ class AudienceMatcher:
             unknown_group_labels=tuple(
                 f"{stem.title()}s" for stem in self._other_sections if _find_stems(text, [stem])
             ),
-            is_whole_school=bool(_WHOLE_SCHOOL.search(text)),
+            is_whole_school=bool(whole_school),
         )
 
     def find_schools(self, text: TokenSequence) -> tuple[str, ...]:
         """Return the schools with the longest match. A name may omit its later words."""
-        lengths = {
-            name: next(
-                (count for count in range(len(stems), 0, -1) if _find_stems(text, stems[:count])), 0
-            )
-            for name, stems in self._schools.items()
-        }
-        longest = max(lengths.values(), default=0)
-        return tuple(name for name, length in lengths.items() if length == longest > 0)
+        matches = {name: self._find_school(text, name) for name in self._schools}
+        lengths = {name: match.end - match.start for name, match in matches.items() if match}
+        return tuple(name for name, length in lengths.items() if length == max(lengths.values()))
+
+    def mask_school_name(self, text: TokenSequence, school_name: str) -> TokenSequence:
+        """Replace the name with "<school>", so that "Laurel Run" is not read as an event."""
+        match = self._find_school(text, school_name)
+        if match is None:
+            return text
+        start, end = match
+        while text.get_word(end) in _SCHOOL_TYPES:
+            end += 1
+        if end - start == 1 and text.get_word(end).isalpha():
+            return text
+        start -= text.get_word(start - 1) in _SCHOOL_NAME_PREFIXES
+        token = Token("<school>", text.tokens[start].start_offset, text.tokens[end - 1].end_offset)
+        return TokenSequence(text.line_text, [*text.tokens[:start], token, *text.tokens[end:]])
 
     def find_sender_schools(self, sender: str) -> tuple[str, ...]:
         """Also match a name inside a domain, such as "office@oakfieldprimary.example.org"."""
@@ -83,13 +97,22 @@ class AudienceMatcher:
             if stems and len(stems[0]) > 4 and stems[0] in letters
         )
 
+    def _find_school(self, text: TokenSequence, school_name: str) -> PhraseMatch | None:
+        stems = self._schools[school_name]
+        longest_match = None
+        for stem_count in range(1, len(stems) + 1):
+            if not (matches := _find_stems(text, stems[:stem_count])):
+                break
+            longest_match = matches[0]
+        return longest_match
+
     def _get_stems(self, name: str) -> list[str]:
         text = scan_line(normalize_text(name), self._locale)
         return [stem for index in range(len(text)) if (stem := _get_token_stem(text, index))]
 
     def _get_school_stems(self, name: str) -> list[str]:
         stems = self._get_stems(name)
-        while len(stems) > 1 and stems[0] in ("st", "saint", "the", "our", "scoil"):
+        while len(stems) > 1 and stems[0] in _SCHOOL_NAME_PREFIXES:
             stems = stems[1:]
         return [] if _SCHOOL_WORDS.issuperset(stems) else stems
 

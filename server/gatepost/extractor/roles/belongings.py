@@ -28,7 +28,8 @@ def read_objects(text: TokenSequence, start: int, end: int) -> list[PhraseMatch]
         words = text.words[phrase.start : phrase.end]
         is_subject = objects and text.get_word(phrase.end) in load_words("auxiliaries")
         is_known = not BELONGINGS.isdisjoint(words)
-        if words and words[-1] not in _NON_OBJECTS and (is_direct or is_known) and not is_subject:
+        is_object = words and (words[-1] in BELONGINGS or words[-1] not in _NON_OBJECTS)
+        if is_object and (is_direct or is_known) and not is_subject:
             objects.append(phrase)
         index = _find_next_object(text, phrase.end, end)
         # After "in a named bag and...", only a known belonging continues the list.

@@ -5,18 +5,19 @@ import re
 from dataclasses import dataclass
 
 from gatepost.extractor.roles.model import Change, DateMention, DateRole
+from gatepost.extractor.roles.requests import is_conditional
 from gatepost.extractor.segmentation.model import Clause
-from gatepost.extractor.spans.calendar_names import MONTH, parse_month
 from gatepost.extractor.spans.date_resolution import resolve_span
 from gatepost.extractor.spans.model import DateSpan, PartialDate
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import load_phrases
+from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases
 
-_WEEK = dt.timedelta(days=7)
-_MONTH_NAME = re.compile(MONTH)
+_PAST_VERB = re.compile(r"[a-z]{2}[^e ]ed (?:the|a|an|his|her|their|our|us) ")
 _PREFIX_ROLES: tuple[DateRole, ...] = ("excluded", "previous", "deadline", "notice", "end")
 _PREFIXES = {role: load_phrases("dates", f"{role}_prefixes") for role in _PREFIX_ROLES}
+_MASTHEAD_SUFFIXES = load_phrases("dates", "masthead_suffixes")
 _DEADLINE_SUFFIXES = load_phrases("dates", "deadline_suffixes")
+_ARRIVAL_CUES = load_phrases("dates", "arrival_cues")
 _CLOSING_PREMISES = load_phrases("dates", "closing_premises")
 _PLANNED_PREFIXES = load_phrases("dates", "planned_prefixes")
 _NEW_PREFIXES = load_phrases("dates", "new_prefixes")
@@ -32,8 +33,7 @@ class DateContext:
     """What earlier clauses supply to a date that omits its month or its week."""
 
     last_date: dt.date | None = None
-    # Set by a heading such as "October".
-    heading_month: int | None = None
+
     # Set by "next week" or "week beginning 7 June".
     week_start: dt.date | None = None
 
@@ -59,16 +59,14 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
     return mentions
 
 
-def is_past_tense(text: TokenSequence) -> bool:
-    return bool(_PAST_CUES.search(text)) and not _FUTURE_CUES.search(text)
+def is_past_tense(text: TokenSequence, end: int | None = None) -> bool:
+    """Return whether a past verb precedes token `end`, with no present or future verb in `text`."""
+    has_past_verb = _PAST_CUES.search(text, 0, end) or _PAST_VERB.search(" ".join(text.words[:end]))
+    return bool(has_past_verb) and not _FUTURE_CUES.search(text)
 
 
 def _read_context(clause: Clause, context: DateContext) -> None:
     words = clause.text.words
-    if len(words) <= 2 and clause.is_line_start and _MONTH_NAME.fullmatch(words[0]):
-        context.heading_month = parse_month(words[0])
-    elif clause.kind == "prose" and clause.is_line_start and words[0] != "<date>":
-        context.heading_month = None
     if "next week " in clause.text.joined_words:
         today = clause.message.reference.date()
         context.week_start = today + dt.timedelta(days=7 - today.weekday())
@@ -80,10 +78,6 @@ def _read_context(clause: Clause, context: DateContext) -> None:
 
 def _resolve_in_context(span: DateSpan, clause: Clause, context: DateContext) -> list[dt.date]:
     first = span.parts[0]
-    if context.heading_month and all(part.day and not part.month for part in span.parts):
-        span = DateSpan(
-            tuple(PartialDate(month=context.heading_month, day=part.day) for part in span.parts)
-        )
     reference = clause.message.reference
     if context.week_start and first == PartialDate(weekday=first.weekday):
         reference = max(reference, dt.datetime.combine(context.week_start, dt.time()))
@@ -94,14 +88,17 @@ def _get_role(clause: Clause, index: int, span: DateSpan, dates: list[dt.date]) 
     text = clause.text
     weekdays = [part.weekday for part in span.parts if part.day is None]
     is_office_hours = weekdays == [0, 4] and not text.word_set.isdisjoint(("<phone>", "office"))
-    if clause.kind in ("dateline", "footer", "signature") or is_office_hours:
+    is_masthead = not span.parts[0].day and _MASTHEAD_SUFFIXES.match_at(text, index + 1)
+    if clause.kind == "dateline" or is_office_hours or is_masthead:
         return "notice"
     if _FALLBACK_CUES.search(text, 0, index) or (
         text is not clause.sentence and _FALLBACK_CUES.search(text)
     ):
         return "fallback"
     role = _get_cued_role(text, index)
-    if role in ("event", "end") and _is_past(clause, span, dates):
+    if role == "deadline" and is_conditional(text, index - 4):
+        return "notice"
+    if role in ("event", "end") and not _MOVE_CUES.search(text) and _is_past(clause, span, dates):
         return "past"
     return role
 
@@ -110,10 +107,17 @@ def _get_cued_role(text: TokenSequence, index: int) -> DateRole:
     if _DEADLINE_SUFFIXES.match_at(text, index + 1):
         return "deadline"
     for role, prefixes in _PREFIXES.items():
-        if prefixes.match_before(text, index):
-            is_closure = role == "deadline" and _CLOSING_PREMISES.search(text, index - 8, index)
-            return "event" if is_closure else role
+        if prefix := prefixes.match_before(text, index):
+            return "event" if role == "deadline" and _is_event_time(text, prefix) else role
     return "event"
+
+
+def _is_event_time(text: TokenSequence, prefix: PhraseMatch) -> bool:
+    """Return True for "school closes at 1pm on..." and "be at school by 8am on..."."""
+    if _CLOSING_PREMISES.search(text, prefix.start - 4, prefix.start):
+        return True
+    has_time = "<time>" in text.words[prefix.start : prefix.end]
+    return has_time and bool(_ARRIVAL_CUES.search(text, 0, prefix.start))
 
 
 def _is_past(clause: Clause, span: DateSpan, dates: list[dt.date]) -> bool:

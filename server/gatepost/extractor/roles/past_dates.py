@@ -1,5 +1,6 @@
 """Decides whether a yearless date in the recent past means that day or its next occurrence."""
 
+from gatepost.extractor.roles.dates import is_past_tense
 from gatepost.extractor.roles.model import DateMention, Statement
 from gatepost.extractor.spans.date_resolution import add_years
 
@@ -30,7 +31,7 @@ def _means_next_year(statement: Statement, mention: DateMention, has_upcoming_ev
         return False
     if span.parts[0].weekday == add_years(mention.dates[0], 1).weekday():
         return True
-    if has_upcoming_event or statement.is_past_tense:
+    if has_upcoming_event or is_past_tense(statement.clause.sentence):
         return False
     if statement.change.status != "scheduled":
         return False

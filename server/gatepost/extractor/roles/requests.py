@@ -23,6 +23,8 @@ _NEGATION_DISTANCE = 5
 _FORM_CUES = LabelledPhrases("requests", "form_cues")
 _FORM_NOUNS = load_words("form_nouns", "requests")
 _PAYMENT_CUES = load_phrases("requests", "payment_cues")
+_KIT = load_phrases("belongings", "kit")
+_NON_REQUEST_CUES = load_phrases("belongings", "non_request_cues")
 _NEGATIONS = load_phrases("requests", "negations")
 _FALSE_NEGATIONS = load_phrases("requests", "false_negations")
 _NEGATION_SUFFIXES = load_phrases("requests", "negation_suffixes")
@@ -42,11 +44,13 @@ _BRING_VERBS = (
 def find_requests(clause: Clause) -> list[RequestMention]:
     text = clause.text
     requests = [*_find_forms(text), *_find_payments(text), *_find_bring_requests(clause)]
-    condition = _CONDITIONS.search(text) if requests else None
-    if condition is None:
-        return requests
-    # A condition that follows the request at a distance qualifies something else.
-    return [request for request in requests if request.index < condition.start - 4]
+    return [request for request in requests if not is_conditional(text, request.index)]
+
+
+def is_conditional(text: TokenSequence, index: int) -> bool:
+    """Return whether the request or deadline at token `index` concerns only some parents."""
+    # A condition that follows at a distance qualifies something else.
+    return _CONDITIONS.search(text, 0, index + _NEGATION_DISTANCE) is not None
 
 
 def _is_negated(text: TokenSequence, cue: PhraseMatch) -> bool:
@@ -94,7 +98,10 @@ def _find_bring_requests(clause: Clause) -> list[RequestMention]:
             requests.append(
                 RequestMention(cue.start, "bring", title, format_objects(text, objects))
             )
-    return requests or _find_passive_request(text) or _find_list_entry(clause)
+        elif text.get_word(cue.end) in ("them", "it", "these") and required_nouns is None:
+            antecedents = format_objects(text, find_belongings(text, cue.start))
+            requests += [RequestMention(cue.start, "bring", title, antecedents)] * bool(antecedents)
+    return requests or _find_passive_request(text) or _find_list_entry(clause) or _find_kit(text)
 
 
 def _find_bring_verbs(text: TokenSequence) -> list[tuple[PhraseMatch, str, frozenset[str] | None]]:
@@ -126,13 +133,24 @@ def _find_passive_request(text: TokenSequence) -> list[RequestMention]:
     return [RequestMention(cue.start, "bring", title, format_objects(text, objects))]
 
 
+def _find_kit(text: TokenSequence) -> list[RequestMention]:
+    """Match things that a message names only to ask for them, whatever its verb."""
+    kit = _KIT.search(text)
+    if kit is None or _NON_REQUEST_CUES.search(text):
+        return []
+    objects = format_objects(text, find_belongings(text, len(text)))
+    return [RequestMention(kit.start, "bring", "Bring", objects)] if objects else []
+
+
 def _find_list_entry(clause: Clause) -> list[RequestMention]:
     """Match an entry of a list under "Please pack:" or "What to bring"."""
     text, introduction = clause.text, clause.list_introduction
     if introduction is None or clause.kind == "prose" or "<date>" in text.word_set:
         return []
     verbs = _find_bring_verbs(introduction.text)
-    objects = read_objects(text, 0, len(text)) if verbs else []
-    if not verbs or not _has_required_noun(text, objects, verbs[-1][2]):
+    # A list of clothes is a kit list, whatever introduces it.
+    title, required_nouns = verbs[-1][1:] if verbs else ("Bring", CLOTHING)
+    objects = read_objects(text, text.words.index("=") + 1 if "=" in text.words else 0, len(text))
+    if "<money>" in text.word_set or not _has_required_noun(text, objects, required_nouns):
         return []
-    return [RequestMention(0, "bring", verbs[-1][1], format_objects(text, objects))]
+    return [RequestMention(0, "bring", title, format_objects(text, objects))]

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from gatepost.extractor.naming.names import find_names
 from gatepost.extractor.roles.amounts import find_amounts
+from gatepost.extractor.roles.answers import resolve_answers
 from gatepost.extractor.roles.audiences import AudienceMatcher
 from gatepost.extractor.roles.changes import find_change
 from gatepost.extractor.roles.dates import DateContext, find_dates, is_past_tense
@@ -17,6 +18,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _QUESTION_OPENINGS = load_phrases("requests", "question_openings")
 _CORRECTION_CUES = load_phrases("changes", "correction_cues")
+_INSTALMENT_CUES = load_phrases("money", "instalment_cues")
 _PROPOSALS = load_phrases("requests", "proposals")
 
 
@@ -26,11 +28,14 @@ def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) 
     for clause in clauses:
         statement = Statement(clause, position=len(statements))
         statement.school_names = audience_matcher.find_schools(clause.text)
+        if statement.school_names:
+            clause.text = audience_matcher.mask_school_name(clause.text, statement.school_names[0])
         if clause.kind != "footer":
             statement.audience = audience_matcher.find_audience(clause)
         if clause.kind not in ("footer", "signature", "salutation"):
             _read_content(statement, date_context)
         statements.append(statement)
+    resolve_answers(statements)
     resolve_past_dates(statements)
     return statements
 
@@ -46,11 +51,17 @@ def _read_content(statement: Statement, date_context: DateContext) -> None:
     _apply_name_roles(statement)
     statement.is_past_tense = is_past_tense(text)
     statement.is_correction = clause.message.is_chat and bool(_CORRECTION_CUES.search(text))
-    statement.requests = [] if statement.is_past_tense else find_requests(clause)
-    if "<time>" in text.word_set:
+    statement.requests = [
+        request for request in find_requests(clause) if not is_past_tense(text, request.index)
+    ]
+    if "<time>" in text.word_set and (statement.get_date("event") or not statement.is_past_tense):
         statement.times = find_times(text, statement.dates, statement.change)
-    if "<money>" in text.word_set and not statement.is_past_tense:
-        statement.amounts = find_amounts(text)
+    if "<money>" in text.word_set:
+        statement.amounts = [
+            amount
+            for amount in find_amounts(text)
+            if statement.change or not is_past_tense(text, amount.index + 3)
+        ]
     if "<weekly>" in text.word_set:
         spans = text.iterate_spans(RecurrenceSpan)
         statement.weekdays = tuple(sorted({day for _, span in spans for day in span.weekdays}))
@@ -67,6 +78,10 @@ def _is_question(clause: Clause) -> bool:
 def _apply_name_roles(statement: Statement) -> None:
     """Correct the roles that depend on what the clause names."""
     name, text = statement.event_name, statement.clause.text
+    if statement.dates and "<money>" in text.word_set and _INSTALMENT_CUES.search(text):
+        for mention in statement.dates:
+            if mention.role == "event" and (name is None or name.kind == "inferred"):
+                mention.role = "deadline"
     if name is None:
         return
     if name.kind == "calendar":

@@ -6,6 +6,7 @@ from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _MAX_CUE_DISTANCE = 10
+_OFFICE_HOURS_CUES = load_phrases("times", "office_hours_cues")
 _END_CUES = load_phrases("times", "end_cues")
 _START_CUES = load_phrases("times", "start_cues")
 _RETURN_CUES = load_phrases("times", "return_cues")
@@ -27,6 +28,8 @@ def _is_irrelevant(text: TokenSequence, index: int, dates: list[DateMention]) ->
     nearest_date = min(dates, key=lambda mention: abs(mention.index - index), default=None)
     if nearest_date and nearest_date.role in ("event", "end"):
         return False
+    if _OFFICE_HOURS_CUES.search(text):
+        return True
     if nearest_date and nearest_date.role != "previous" and abs(nearest_date.index - index) <= 2:
         return True
     return bool(_OTHER_PREFIXES.match_before(text, index)) and text.words.count("<time>") == 1

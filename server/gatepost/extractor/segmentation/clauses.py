@@ -2,12 +2,13 @@
 
 from itertools import pairwise
 
+from gatepost.extractor.spans.model import DateSpan
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
 
 _NON_EVENT_PREFIXES = [
     load_phrases("dates", key)
-    for key in ("deadline_prefixes", "end_prefixes", "previous_prefixes", "excluded_prefixes")
+    for key in ("deadline_prefixes", "previous_prefixes", "excluded_prefixes")
 ]
 _MOVE_CUES = load_phrases("changes", "move_cues")
 _STRONG_SEPARATORS = load_phrases("layout", "clause_separators")
@@ -33,12 +34,13 @@ def split_clauses(sentence: TokenSequence) -> list[TokenSequence]:
 
 
 def _find_event_dates(sentence: TokenSequence) -> list[int]:
-    if sentence.words.count("<date>") < 2 or _MOVE_CUES.search(sentence):
+    is_table_row = sentence.words.count("<cell>") > sentence.words.count("<date>")
+    if sentence.words.count("<date>") < 2 or is_table_row or _MOVE_CUES.search(sentence):
         return []
     return [
         index
-        for index, word in enumerate(sentence.words)
-        if word == "<date>"
+        for index, span in sentence.iterate_spans(DateSpan)
+        if (span.parts[-1].day or "<cell>" not in sentence.word_set)
         and not any(prefixes.match_before(sentence, index) for prefixes in _NON_EVENT_PREFIXES)
     ]
 

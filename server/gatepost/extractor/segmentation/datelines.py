@@ -23,15 +23,16 @@ def apply_dateline(clauses: list[Clause]) -> None:
         (index for index in range(salutation_index, len(kinds)) if kinds[index] == "prose"), 3
     )
     signature_clauses = [clause for clause in clauses[-3:] if clause.kind == "signature"]
+    is_dated = False
     for index, clause in enumerate([*leading_clauses[:body_index], *signature_clauses]):
         date = _get_letter_date(clause, is_in_letterhead=index < salutation_index)
         if date is None:
             continue
         message = clause.message
         clause.kind = "dateline"
-        if date < message.reference.date():
+        if date < message.reference.date() and not is_dated:
             message.reference = message.sent_at = dt.datetime.combine(date, dt.time(12))
-        return
+        is_dated = True
 
 
 def _get_letter_date(clause: Clause, is_in_letterhead: bool) -> dt.date | None:
@@ -47,6 +48,11 @@ def _get_letter_date(clause: Clause, is_in_letterhead: bool) -> dt.date | None:
         if has_cue and not _EVENT_NOUNS.search(text) and dt.timedelta(days=-7) <= age:
             return dates[0] if age <= _MAX_LETTER_AGE else None
         is_letterhead_date = is_in_letterhead and not clause.line.is_subject
-        if (len(text) == 1 or is_letterhead_date) and dt.timedelta() <= age <= _MAX_LETTER_AGE:
+        is_alone = {"term", "week", "date"}.issuperset(
+            word for word in text.words if word.isalpha()
+        )
+        if (
+            (is_alone and "<time>" not in text.word_set) or is_letterhead_date
+        ) and dt.timedelta() <= age <= _MAX_LETTER_AGE:
             return dates[0]
     return None

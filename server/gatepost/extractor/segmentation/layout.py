@@ -8,6 +8,8 @@ _MAX_HEADING_LENGTH = 14
 _MAX_LABEL_LENGTH = 6
 _MAX_LIST_ENTRY_LENGTH = 12
 _MAX_SIGNATURE_LINE_COUNT = 4
+_MIN_SENTENCE_WORD_COUNT = 9
+_DETERMINERS = load_words("determiners")
 _SENTENCE_MARKERS = load_words("sentence_markers")
 _SALUTATIONS = load_phrases("layout", "salutations")
 _SIGN_OFFS = load_phrases("layout", "sign_offs")
@@ -45,28 +47,40 @@ def get_label(clause: Clause) -> TokenSequence | None:
         if word in _SENTENCE_MARKERS or word in ("<date>", "<time>"):
             break
         if word in ("-", ":") and any(map(str.isalpha, clause.text.words[:index])):
-            return clause.text.get_slice(0, index)
+            is_price = clause.text.words[index + 1 :] == ["<money>"]
+            return None if is_price else clause.text.get_slice(0, index)
     return None
 
 
 def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
     text = clause.text
-    if _FOOTERS.search(text):
+    is_letterhead = "<phone>" in text.word_set and {"<postcode>", "<email>"} & text.word_set
+    if _FOOTERS.search(text) or (is_letterhead and "<date>" not in text.word_set):
         return "footer"
     has_details = not text.word_set.isdisjoint(("<date>", "<time>", "<money>", "<link>", "<phone>"))
     has_verb = not _SENTENCE_MARKERS.isdisjoint(text.word_set)
     if _SALUTATIONS.match_at(text, 0) and not (has_details or has_verb):
         return "salutation"
-    has_words = any(map(str.isalpha, text.words))
+    has_words = any(map(str.isalpha, text.words)) or text.words == ["<group>"]
     if clause.line.is_heading and has_words and len(text) <= _MAX_HEADING_LENGTH:
         return "heading"
-    if has_verb:
+    if has_verb or _reads_as_sentence(clause):
         return "prose"
     is_title = is_whole_line and clause.terminator != "." and not clause.line.is_bullet
+    is_title = is_title and not clause.message.is_chat
     is_field = ":" in text.words[:-1] and _FIELD_LABELS.match_at(text, 0)
     if is_title and has_words and len(text) <= _MAX_HEADING_LENGTH:
         return "fragment" if has_details or is_field else "heading"
     return "fragment"
+
+
+def _reads_as_sentence(clause: Clause) -> bool:
+    """Recognise a sentence that has no auxiliary or pronoun: "Our team came second of nine."."""
+    words = clause.sentence.words
+    if not clause.terminator or not {"-", ":", "<cell>"}.isdisjoint(words[:3]):
+        return False
+    word_count = sum(map(str.isalpha, words))
+    return word_count >= _MIN_SENTENCE_WORD_COUNT or (word_count > 3 and words[0] in _DETERMINERS)
 
 
 def _mark_lists(clauses: list[Clause]) -> None:
@@ -95,9 +109,13 @@ def _mark_closing_text(clauses: list[Clause]) -> None:
     is_in_slip = False
     for index, clause in enumerate(clauses):
         is_in_slip = is_in_slip or (index > 2 and bool(_SLIP_OPENINGS.match_at(clause.text, 0)))
-        if index > 1 and _SIGN_OFFS.match_at(clause.text, 0):
+        if index > 1 and clause.kind != "prose" and _SIGN_OFFS.match_at(clause.text, 0):
             sign_off_line_index = clause.line_index
-        elif clause.kind == "prose" or ("<date>" in clause.text.word_set and len(clause.text) > 1):
+        elif (
+            clause.kind == "prose"
+            or clause.line.is_bullet
+            or ("<date>" in clause.text.word_set and len(clause.text) > 1)
+        ):
             sign_off_line_index = None
         if is_in_slip:
             clause.kind = "slip"
@@ -105,6 +123,7 @@ def _mark_closing_text(clauses: list[Clause]) -> None:
             sign_off_line_index is not None
             and clause.line_index - sign_off_line_index <= _MAX_SIGNATURE_LINE_COUNT
             and clause.text.word_set.isdisjoint(("<link>", "<money>"))
-            and not (clause.line.is_heading or _FIELD_LABELS.match_at(clause.text, 0))
+            and not (clause.line.is_heading or clause.line.is_bullet)
+            and not _FIELD_LABELS.match_at(clause.text, 0)
         ):
             clause.kind = "signature"

@@ -11,6 +11,7 @@ _MIN_WRAP_WIDTH = 36
 _MAX_WRAP_WIDTH = 125
 # In a proportional font, a full line can have this fraction of the longest line's characters.
 _FULL_LINE_RATIO = 0.85
+_DISPLAY_FONT_SIZE = 2.2
 
 _BULLET = re.compile(r"(?:[•·▪◦●○■□►▶➢➤✓✔»]|[-*+](?= |$)|-(?=[^\W\d])|\d\d?[.)](?= [^\W\d]))\s*")
 _DATE = rf"(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:st|nd|rd|th)?(?: ?- ?\d\d?\w*)? {MONTH}\b|\d\d?/\d)"
@@ -43,11 +44,13 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     groups: list[list[Line]] = []
     previous_text = ""
     for line in lines:
-        text = line.text.lower()
+        text = line.text.lower() if line.text.strip() else ""
         bullet = _BULLET.match(text)
         if bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
             groups.append([replace(line, text=line.text[bullet.end() :], is_bullet=True)])
-        elif previous_text and text and _is_continuation(groups[-1], previous_text, text, width):
+        elif (groups and text and _continues_title(groups[-1][-1], line)) or (
+            previous_text and text and _is_continuation(groups[-1], previous_text, text, width)
+        ):
             groups[-1].append(line)
         elif text:
             groups.append([line])
@@ -55,6 +58,14 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     return [
         replace(group[0], text=" ".join(line.text for line in group).strip()) for group in groups
     ]
+
+
+def _continues_title(previous_line: Line, line: Line) -> bool:
+    """Return whether two short lines in display type are one title, as on a flyer."""
+    return all(
+        part.relative_font_size >= _DISPLAY_FONT_SIZE and len(part.text.split()) <= 2
+        for part in (previous_line, line)
+    )
 
 
 def _is_date_only(text: str) -> bool:

@@ -59,7 +59,11 @@ def _read_lines(part: DocumentPart) -> list[Line]:
         is_heading = block.kind == "heading"
         text = normalize_text(block.text)
         lines += [
-            Line(line.lstrip("> ").strip(), is_heading, relative_font_size=block.relative_font_size)
+            Line(
+                line.lstrip("> ").rstrip(" "),
+                is_heading,
+                relative_font_size=block.relative_font_size,
+            )
             for line in (text.split("\n") if block.kind == "text" else [text.replace("\n", " ")])
         ]
         lines.append(Line(""))
@@ -112,7 +116,7 @@ def _read_header_fields(lines: list[Line]) -> dict[str, str]:
 
 def _parse_timestamp(text: str, received_at: dt.datetime, locale: Locale) -> dt.datetime | None:
     """Return the instant in `text`, or None when it has no date up to `received_at`."""
-    candidates: list[dt.datetime] = []
+
     # The exporting device may order day and month differently from the family's region.
     for candidate_locale in (locale, Locale("GB" if locale.is_month_first else "US")):
         spans = [token.span for token in scan_tokens(text, candidate_locale)]
@@ -120,5 +124,5 @@ def _parse_timestamp(text: str, received_at: dt.datetime, locale: Locale) -> dt.
         date_span = next((span for span in spans if isinstance(span, DateSpan)), None)
         dates = resolve_span(date_span, received_at) if date_span else []
         if dates and dates[0] <= received_at.date():
-            candidates.append(dt.datetime.combine(dates[0], time))
-    return candidates[0] if candidates else None
+            return dt.datetime.combine(dates[0], time)
+    return None

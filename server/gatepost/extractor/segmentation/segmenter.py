@@ -8,7 +8,9 @@ from gatepost.extractor.segmentation.layout import classify_clauses, number_sect
 from gatepost.extractor.segmentation.lines import unwrap_lines
 from gatepost.extractor.segmentation.messages import split_messages
 from gatepost.extractor.segmentation.model import Clause, Message
+from gatepost.extractor.segmentation.month_headings import add_heading_months
 from gatepost.extractor.segmentation.sentences import split_sentences
+from gatepost.extractor.segmentation.tables import label_table_cells
 from gatepost.extractor.spans.scanner import scan_tokens
 
 
@@ -26,7 +28,9 @@ def segment_document(request: ExtractionRequest, locale: Locale) -> list[Clause]
 
 def _split_message(message: Message, first_line_index: int, locale: Locale) -> list[Clause]:
     clauses: list[Clause] = []
-    for line_index, line in enumerate(unwrap_lines(message.lines), first_line_index):
+    for line_index, line in enumerate(
+        unwrap_lines(label_table_cells(add_heading_months(message.lines))), first_line_index
+    ):
         is_line_start = True
         for sentence, terminator in split_sentences(line.text, scan_tokens(line.text, locale)):
             for text in split_clauses(sentence):

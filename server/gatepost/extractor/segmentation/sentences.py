@@ -19,6 +19,8 @@ def split_sentences(line_text: str, tokens: list[Token]) -> Iterator[tuple[Token
     sentence: list[Token] = []
     for index, token in enumerate(tokens):
         terminator = None
+        if not sentence and token.word in (":", ",", ")", '"'):
+            continue
         if token.word not in _TERMINATORS:
             sentence.append(token)
             terminator = "" if _ends_without_punctuation(sentence, tokens, index) else None

@@ -1,4 +1,4 @@
-"""Matches links, mail addresses and phone numbers, whose digits are not dates or times."""
+"""Matches links, addresses and phone numbers, whose digits are not dates or times."""
 
 import re
 
@@ -26,6 +26,7 @@ _PHONE_NUMBER = re.compile(
     re.VERBOSE,
 )
 _MIN_PHONE_NUMBER_LENGTH = 10
+_POSTCODE = re.compile(r"(?!ks|yr)[a-z]{1,2}\d[a-z\d]? \d(?!am|pm|st|nd|rd|th)[a-z]{2}\b")
 
 
 def match_address(cursor: Cursor) -> SpanMatch | None:
@@ -34,6 +35,11 @@ def match_address(cursor: Cursor) -> SpanMatch | None:
     if match := _LINK.match(cursor.text, cursor.offset):
         return SpanMatch("<link>", match.end(), LinkSpan(has_scheme=bool(match["scheme"])))
     return None
+
+
+def match_postcode(cursor: Cursor) -> SpanMatch | None:
+    match = _POSTCODE.match(cursor.text, cursor.offset)
+    return SpanMatch("<postcode>", match.end()) if match else None
 
 
 def match_phone_number(cursor: Cursor) -> SpanMatch | None:

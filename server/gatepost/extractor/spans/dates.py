@@ -38,6 +38,8 @@ _RECURRENCE = re.compile(
 )
 _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
 _NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
+_NUMBER_LABEL = re.compile(r"(?:\b(?:no|issue|term|week|newsletter|session|room|stage)\.? ?|#)$")
+_YOUTH_GROUP = re.compile(r"(?: [a-z]+){1,3} (?:beavers?|cubs?|scouts?|rainbows|brownies|guides)\b")
 _TIME_RANGE_END = re.compile(r" ?(?:-|to|till?|until) ?\d")
 _ORDINAL_PREFIXES = load_words("ordinal_prefixes", "dates")
 _HOMOGRAPH_PREFIXES = load_words("homograph_prefixes", "dates")
@@ -101,15 +103,23 @@ def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
     if match.form == "relative":
         is_after_number = index > 0 and parts[index - 1].match.form != "relative"
         return not is_after_number and (len(parts) > 1 or _is_day_name(match, next_word, cursor))
+    if index == 0 and match.form == "bare_number" and _follows_number_label(cursor):
+        return False
     if match.date.month or any(part.match.form == "day_month" for part in parts[index:]):
         return True
     if match.form == "bare_number":
         return next_word not in _UNIT_NOUNS and _is_day_number(parts, index, cursor)
-    has_context = index > 0 or cursor.previous_word in _ORDINAL_PREFIXES or not cursor.previous_word
+    is_row_start = not (cursor.previous_word or _YOUTH_GROUP.match(cursor.text, match.end_offset))
+    has_context = index > 0 or cursor.previous_word in _ORDINAL_PREFIXES or is_row_start
     is_grade = next_word in ("grade", "graders", "birthday")
     return not is_grade and (
         match.date.weekday is not None or (has_context and next_word not in _RANKED_NOUNS)
     )
+
+
+def _follows_number_label(cursor: Cursor) -> bool:
+    """Return True for the "5" of "Issue 5 - 3 November"."""
+    return bool(_NUMBER_LABEL.search(cursor.text, max(0, cursor.offset - 12), cursor.offset))
 
 
 def _is_day_name(match: DateMatch, next_word: str, cursor: Cursor) -> bool:

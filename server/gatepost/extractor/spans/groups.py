@@ -26,7 +26,7 @@ FIRST_WORD = (
 
 _ELEMENT = re.compile(
     rf"""
-    (?: (?P<prefix>year|yr|y|grade|gr|primary|p|s) (?:(?<=\w\w)s)? (?:(?<![ ][ps])\.?[ -]?)
+    (?: (?P<prefix>year|yr|y|grade|gr|primary|p|s) (?:(?<=\w\w)s)? (?:(?<=\w\w)\.?[ -]?|(?<=y)[ ])?
         (?P<number>\d\d?|(?<=[ -])(?:{_CARDINAL})) (?![:.]\d\d)
         (?:(?<=\d)(?!st|nd|rd|th|am|pm)[a-z]{{1,2}})?
       | (?P<name>reception|nursery|pre-?[ ]?(?:school|k|primary)|kindergarte?ners|kindergarten
@@ -36,7 +36,7 @@ _ELEMENT = re.compile(
       | (?P<ordinal>\d\d?(?:st|nd|rd|th)|{_ORDINAL})
         (?:[ -](?P<suffix>grade|class|year)(?:rs?|s|es)?)?
       | (?P<bare_number>\d\d?|{_CARDINAL}) s?
-        (?! [:.]\d | /\d\d | (?:-[\d.:]{{1,5}})?[ ]?[ap]m\b | [ ]{MONTH}\b(?![ ][a-z]{{2,}}) )
+        (?! [:.]\d | /\d\d | (?:-[\d.:]{{1,5}})?[ ]?[ap]m\b | [ ]{MONTH}\b(?<!may) )
     ) \b
     """,
     re.VERBOSE,
@@ -44,6 +44,7 @@ _ELEMENT = re.compile(
 _CONNECTOR = re.compile(
     r"(?P<range> ?- ?| (?:up to|through to|to|through|thru) )|,? (?:and|or) | ?[,/&+] ?"
 )
+_DAY_OF_MAY = re.compile(r" may\b(?! (?:be|come|wear|bring|not|also|need|have|wish|attend)\b)")
 _OPEN_RANGE = re.compile(r" (?:and (?:above|up|over|older)|upwards)\b|\+(?! ?\w)")
 _CLASS_CODE = re.compile(r"(\d\d?)(?:[/-](\d))?([a-z]{1,3})\b")
 _CLASS_NOUN = re.compile(r" (?:class|child|pupil|student|parent|famil|team|and year|to year)")
@@ -96,6 +97,8 @@ def _scan_elements(cursor: Cursor) -> list[_Element]:
     offset, ends_range = cursor.offset, False
     while len(elements) < _MAX_ELEMENT_COUNT and (match := _ELEMENT.match(cursor.text, offset)):
         if match["bare_number"] and not elements:
+            break
+        if match["bare_number"] and _DAY_OF_MAY.match(cursor.text, match.end()):
             break
         elements.append(_Element(match, ends_range))
         connector = _CONNECTOR.match(cursor.text, match.end())

@@ -17,6 +17,7 @@ Matcher = Callable[[Cursor], SpanMatch | None]
 _MATCHERS: tuple[tuple[re.Pattern[str], Matcher], ...] = (
     (re.compile(money.FIRST_WORD), money.match_money),
     (re.compile(r"[+(]|\d+"), contacts.match_phone_number),
+    (re.compile(r"[a-x][a-z]?\d\w?"), contacts.match_postcode),
     (re.compile(groups.FIRST_WORD), groups.match_year_groups),
     (re.compile(dates.FIRST_WORD), dates.match_recurrence),
     (re.compile(dates.FIRST_WORD), dates.match_dates),
@@ -24,7 +25,8 @@ _MATCHERS: tuple[tuple[re.Pattern[str], Matcher], ...] = (
 )
 _TOKEN = re.compile(
     r"""
-      (?P<word> [a-z]{1,2}&[a-z]\b | [^\W_]{1,60}(?:'t\b)? | (?<=\w)'(?:s|ll|re|ve|d|m)\b )
+      (?P<word> [a-z]{1,2}&[a-z]\b | \d{1,9}\.\d{1,9}
+              | [^\W_]{1,60}(?:'t\b)? | (?<=\w)'(?:s|ll|re|ve|d|m)\b )
     | (?P<emoji> [\u2190-\u2bff\U0001f000-\U0001faff]+ )
     | [-.,;:!?()/|\t£$€&+@="]
     """,

@@ -56,7 +56,10 @@ _NUMERIC_DATE = re.compile(
     """,
     re.VERBOSE,
 )
-_FRACTION = re.compile(r"24/7|[13]/[234] (?:term|day|hour|price|mile|cup|of|size|length|tsp|an?)\b")
+_FRACTION = re.compile(
+    r"24/7|[13]/[234] "
+    r"(?:term|day|hour|price|mile|cup|of|size|length|tsp|an?|seats|tickets)\b"
+)
 _DAY_NUMBER = re.compile(rf"(\d\d?){_NOT_A_TIME}(st|nd|rd|th)?\b")
 
 

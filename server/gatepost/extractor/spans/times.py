@@ -71,7 +71,7 @@ def _get_next_word(text: str, clock: _Clock) -> str:
 
 def _is_time_context(cursor: Cursor, start: _Clock, end: _Clock | None) -> bool:
     if end is not None:
-        is_compact = end.end_offset - cursor.offset > len("10 - 12")
+        is_compact = cursor.text[cursor.offset : cursor.offset + 3].isdigit()
         is_twelve_hour = not (start.has_meridiem or end.has_meridiem)
         return cursor.previous_word not in _QUANTITY_PREFIXES and (is_twelve_hour or is_compact)
     next_word = _get_next_word(cursor.text, start)

@@ -1,0 +1,29 @@
+"""Completes the day numbers listed under a heading such as "October"."""
+
+import re
+from dataclasses import replace
+
+from gatepost.extractor.segmentation.model import Line
+from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
+
+_MONTH_HEADING = re.compile(rf"\W{{0,4}}({MONTH})(?: 20\d\d)?\W{{0,4}}", re.IGNORECASE)
+_DAY = rf"(?:{WEEKDAY}\.?,?[ \t])?\d\d?(?:st|nd|rd|th)?\b"
+_LEADING_DAYS = re.compile(
+    rf"""
+    \W{{0,4}} (?> {_DAY} (?: (?:[ ]?[-&][ ]?|[ ](?:to|and)[ ]) {_DAY} (?![:.]\d|[ ]?[ap]m|[ ]grade) )? )
+    (?! [/.:]\d | [ ]?[ap]m\b | (?:[ ]of)?[ ]{MONTH}\b(?![ ]day) | [ ](?:grade|class\b(?<=[a-z][ ]class)) | [.)] )
+    """,
+    re.VERBOSE | re.IGNORECASE,
+)
+
+
+def add_heading_months(lines: list[Line]) -> list[Line]:
+    completed_lines: list[Line] = []
+    month = None
+    for line in lines:
+        days = _LEADING_DAYS.match(line.text) if month else None
+        if heading := _MONTH_HEADING.fullmatch(line.text):
+            month = heading[1]
+        text = f"{days[0]} {month}{line.text[days.end() :]}" if days else line.text
+        completed_lines.append(replace(line, text=text) if days else line)
+    return completed_lines
