@@ -14,6 +14,7 @@ from gatepost.ingest.similarity import (
     is_known_date,
 )
 from gatepost.items.models import Item
+from gatepost.items.requests import load_requests
 from gatepost.items.titles import EVENT_KIND_KEYWORDS, compute_fingerprint, extract_keywords
 
 FINGERPRINT_WINDOW = dt.timedelta(days=60)
@@ -100,7 +101,8 @@ def _is_same_occurrence(mention: Mention, item: Item, is_sibling: bool) -> bool:
     has_same_cost = bool(extracted.cost_minor) and extracted.cost_minor == item.cost_minor
     # A child goes on at most one trip a day.
     are_trips = extracted.date and "trip" in mention.title_keywords & extract_keywords(item.title)
-    is_corroborated = has_same_time or has_same_cost or are_trips
+    has_same_dates = extracted.date and has_same_deadline
+    is_corroborated = has_same_time or has_same_cost or has_same_dates or are_trips
     return similarity >= (Similarity.RELATED if is_corroborated else Similarity.SIMILAR)
 
 
@@ -134,7 +136,8 @@ def _is_supplement(mention: Mention, item: Item) -> bool:
     event_date = extracted.end_date or extracted.date or item.last_event_date
     if deadline and event_date and deadline > event_date:
         return False
-    minimum = Similarity.SIMILAR if event_date else Similarity.EQUAL
+    are_actions = event_date is None and extracted.requests
+    minimum = Similarity.EQUAL if are_actions else Similarity.SIMILAR
     return compare_titles(mention, item) >= minimum
 
 
@@ -195,9 +198,13 @@ def _is_identified_by_date(mention: Mention, item: Item) -> bool:
 
 def _is_possible_target(mention: Mention, item: Item) -> bool:
     """Too little agrees to change `item`, but too much to ignore."""
+    extracted = mention.extracted
+    request_titles = {request.title for request in extracted.requests}
+    is_extension = extracted.deadline and item.deadline and not (extracted.date or item.date)
+    if is_extension and any(request.title in request_titles for request in load_requests(item)):
+        return True
     if not _is_open(mention, item):
         return False
-    extracted = mention.extracted
     is_unnamed = not mention.title_keywords and extracted.date is None
     is_on_previous_date = item.date is not None and item.date == extracted.previous_date
     return is_unnamed or is_on_previous_date or compare_titles(mention, item) >= Similarity.RELATED

@@ -3,7 +3,7 @@
 import datetime as dt
 
 from gatepost.extractor.schema import ExtractedItem
-from gatepost.ingest.child_matching import STATED_CONFIDENCE, ChildMatch, assign_match
+from gatepost.ingest.child_matching import ChildMatch, assign_match
 from gatepost.ingest.mentions import Mention
 from gatepost.ingest.request_merging import (
     merge_requests,
@@ -46,10 +46,12 @@ def merge_mention(item: Item, mention: Mention) -> None:
     """An absent field erases nothing, and an older message only fills empty fields."""
     is_older = is_older_mention(item, mention)
     old_date = item.date
-    _merge_dates(item, mention, is_older)
-    _merge_times(item, mention, is_older)
-    _merge_obligations(item, mention, is_older)
-    _merge_details(item, mention, is_older)
+    # The amounts and locations in a cancellation are refunds and reasons, not new values.
+    only_fills = is_older or mention.extracted.status != "scheduled"
+    _merge_dates(item, mention, only_fills)
+    _merge_times(item, mention, only_fills)
+    _merge_obligations(item, mention, only_fills)
+    _merge_details(item, mention, only_fills)
     _merge_children(item, mention)
     if not is_older:
         if mention.is_update or item.date != old_date:
@@ -58,25 +60,25 @@ def merge_mention(item: Item, mention: Mention) -> None:
         item.is_sent_at_estimated = not (mention.is_update or mention.extracted.message_sent_at)
 
 
-def _merge_dates(item: Item, mention: Mention, is_older: bool) -> None:
+def _merge_dates(item: Item, mention: Mention, only_fills: bool) -> None:
     extracted = mention.extracted
     date = _get_stated_first_date(item, mention)
-    if accept_value(item, "date", date, mention, is_older) and date:
+    if accept_value(item, "date", date, mention, only_fills) and date:
         is_far = item.date is not None and abs(date - item.date) > MAX_UNANNOUNCED_MOVE
         item.is_date_uncertain = extracted.is_date_uncertain or (is_far and not mention.is_update)
         # Notes describe the date that they came with.
         item.notes = list(extracted.notes)
         set_date(item, date)
-    elif date and date == item.date and not extracted.is_date_uncertain and not is_older:
+    elif date and date == item.date and not extracted.is_date_uncertain and not only_fills:
         item.is_date_uncertain = False
 
     weekdays = [weekday for weekday in WEEKDAYS if weekday in extracted.weekdays]
-    if item.date and accept_value(item, "weekdays", weekdays, mention, is_older):
+    if item.date and accept_value(item, "weekdays", weekdays, mention, only_fills):
         item.weekdays = list(weekdays)
     is_valid_end = item.date and extracted.end_date and extracted.end_date > item.date
-    if is_valid_end and accept_value(item, "end_date", extracted.end_date, mention, is_older):
+    if is_valid_end and accept_value(item, "end_date", extracted.end_date, mention, only_fills):
         item.end_date = extracted.end_date
-    if not is_older:
+    if not only_fills:
         item.excluded_dates = sorted({*item.excluded_dates, *extracted.excluded_dates})
 
 
@@ -101,14 +103,14 @@ def _get_stated_first_date(item: Item, mention: Mention) -> dt.date | None:
     return extracted.date if is_moved else None
 
 
-def _merge_times(item: Item, mention: Mention, is_older: bool) -> None:
+def _merge_times(item: Item, mention: Mention, only_fills: bool) -> None:
     extracted = mention.extracted
-    if accept_value(item, "start_time", extracted.start_time, mention, is_older):
+    if accept_value(item, "start_time", extracted.start_time, mention, only_fills):
         item.start_time = extracted.start_time
         if _ends_before_start(item, item.end_time) and not extracted.end_time:
             item.end_time = None
-    is_obsolete = is_older and _ends_before_start(item, extracted.end_time)
-    if not is_obsolete and accept_value(item, "end_time", extracted.end_time, mention, is_older):
+    is_obsolete = only_fills and _ends_before_start(item, extracted.end_time)
+    if not is_obsolete and accept_value(item, "end_time", extracted.end_time, mention, only_fills):
         item.end_time = extracted.end_time
 
 
@@ -117,22 +119,22 @@ def _ends_before_start(item: Item, end_time: dt.time | None) -> bool:
     return bool(item.start_time and end_time and end_time <= item.start_time and not is_range)
 
 
-def _merge_obligations(item: Item, mention: Mention, is_older: bool) -> None:
+def _merge_obligations(item: Item, mention: Mention, only_fills: bool) -> None:
     """Merge the cost, the deadline and the requests, which depend on each other."""
     extracted = mention.extracted
     pairs = pair_requests(item, extracted)
     cost_minor = extracted.cost_minor if states_total_cost(item, extracted) else None
     deadline = extracted.deadline if states_item_deadline(item, pairs) else None
-    if accept_value(item, "cost_minor", cost_minor, mention, is_older):
+    if accept_value(item, "cost_minor", cost_minor, mention, only_fills):
         item.currency = extracted.currency or item.currency
         if _brings_first_payment(item, extracted):
             item.cost_minor = cost_minor
         else:
             set_cost(item, cost_minor)
     item.currency = item.currency or extracted.currency
-    if accept_value(item, "deadline", deadline, mention, is_older):
+    if accept_value(item, "deadline", deadline, mention, only_fills):
         set_deadline(item, deadline)
-    merge_requests(item, extracted, pairs, is_older=is_older)
+    merge_requests(item, extracted, pairs, only_fills=only_fills)
 
 
 def _brings_first_payment(item: Item, extracted: ExtractedItem) -> bool:
@@ -140,17 +142,17 @@ def _brings_first_payment(item: Item, extracted: ExtractedItem) -> bool:
     return not has_payment and any(request.type == "payment" for request in extracted.requests)
 
 
-def _merge_details(item: Item, mention: Mention, is_older: bool) -> None:
+def _merge_details(item: Item, mention: Mention, only_fills: bool) -> None:
     extracted = mention.extracted
     location = None if _is_same_location(item.location, extracted.location) else extracted.location
-    if accept_value(item, "location", location, mention, is_older):
+    if accept_value(item, "location", location, mention, only_fills):
         item.location = location
     if item.title == PLACEHOLDER_TITLE:
         item.title = extracted.title
         record_value(item, "title", extracted.title)
-    if extracted.action_url and not (is_older and item.action_url):
+    if extracted.action_url and not (only_fills and item.action_url):
         item.action_url = extracted.action_url
-    if not is_older:
+    if not only_fills:
         item.notes = list(dict.fromkeys([*item.notes, *extracted.notes]))
     item.is_outdoor = item.is_outdoor or extracted.is_outdoor
 
@@ -166,10 +168,11 @@ def _is_same_location(first: str | None, second: str | None) -> bool:
 def _merge_children(item: Item, mention: Mention) -> None:
     """A mention can settle "Check child" or add a child. It never removes one."""
     match = mention.match
-    if "child_ids" in item.edited_fields or match.confidence < STATED_CONFIDENCE:
+    if "child_ids" in item.edited_fields or match.is_uncertain:
         return
     added_ids = [child_id for child_id in match.child_ids if child_id not in item.child_ids]
-    if item.is_child_uncertain and match.child_ids:
+    is_narrowed = mention.names_audience or set(match.child_ids) < set(item.child_ids)
+    if item.is_child_uncertain and match.child_ids and is_narrowed:
         assign_match(item, match)
     elif added_ids and mention.names_audience:
         school = match.school if item.school in (None, match.school) else None

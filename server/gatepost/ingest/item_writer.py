@@ -11,7 +11,7 @@ from gatepost.ingest import partial_changes
 from gatepost.ingest.item_matching import FINGERPRINT_WINDOW, find_duplicate, match_item
 from gatepost.ingest.item_merging import initialize_item, merge_mention
 from gatepost.ingest.mentions import Mention, SourceContext
-from gatepost.ingest.review_reasons import describe_status_conflict
+from gatepost.ingest.review_reasons import list_update_reasons
 from gatepost.ingest.stated_values import is_older_mention
 from gatepost.items.changes import Snapshot, list_changes, take_snapshot
 from gatepost.items.models import Item, ItemSource, PendingChange
@@ -64,15 +64,12 @@ class ItemWriter:
         self._save_item(item, mention, previous)
 
     def _update_whole_item(self, item: Item, mention: Mention) -> None:
-        old_date = item.date
+        old_date, old_status = item.date, item.status
         merge_mention(item, mention)
         if item.visibility == "deleted" and old_date not in (None, item.date):
             item.visibility = "visible"
-        is_relisted = (
-            mention.extracted.date and not mention.is_update and item.id not in self.linked_items
-        )
-        if is_relisted and item.status != "scheduled" and item.visibility == "visible":
-            self.review_reasons.append(describe_status_conflict(item, mention))
+        if item.visibility == "visible" and item.id not in self.linked_items:
+            self.review_reasons += list_update_reasons(item, mention, old_status)
 
     def _split_session(self, series: Item, mention: Mention) -> bool:
         date = partial_changes.find_changed_session(series, mention)

@@ -39,17 +39,17 @@ def pair_requests(item: Item, extracted: ExtractedItem) -> list[RequestPair]:
 
 
 def merge_requests(
-    item: Item, extracted: ExtractedItem, pairs: Sequence[RequestPair], *, is_older: bool
+    item: Item, extracted: ExtractedItem, pairs: Sequence[RequestPair], *, only_fills: bool
 ) -> None:
-    """Add the unpaired requests. Unless `is_older`, update the paired ones."""
+    """Add the unpaired requests. Unless `only_fills`, update the paired ones."""
     requests = {request.id: request for request in load_requests(item)}
     for request, paired in pairs:
         if paired is None:
             if _is_new_request(request, item, extracted):
                 added = _create_request(request, item, extracted)
                 requests[added.id] = added
-        elif paired.id in requests and not is_older:
-            _update_request(requests[paired.id], request, item)
+        elif paired.id in requests and not only_fills:
+            _update_request(requests[paired.id], request, item, extracted)
     store_requests(item, list(requests.values()))
 
 
@@ -112,9 +112,14 @@ def _create_request(request: ExtractedRequest, item: Item, extracted: ExtractedI
     return created
 
 
-def _update_request(existing: ItemRequest, request: ExtractedRequest, item: Item) -> None:
+def _update_request(
+    existing: ItemRequest, request: ExtractedRequest, item: Item, extracted: ExtractedItem
+) -> None:
     if existing.due_date not in (None, item.deadline):
         existing.due_date = request.due_date or existing.due_date
     is_instalment = request.amount_minor and find_instalment_label(request.title)
     if is_instalment and "cost_minor" not in item.edited_fields:
+        is_repriced = existing.amount_minor and find_instalment_label(existing.title)
+        if is_repriced and item.cost_minor and item.cost_minor != extracted.cost_minor:
+            item.cost_minor += (request.amount_minor or 0) - (existing.amount_minor or 0)
         existing.title, existing.amount_minor = request.title, request.amount_minor

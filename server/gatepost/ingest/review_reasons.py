@@ -3,8 +3,9 @@
 from collections.abc import Collection
 
 from gatepost.documents.model import Document
-from gatepost.extractor.schema import Extraction, UnresolvedCode
+from gatepost.extractor.schema import Extraction, ItemStatus, UnresolvedCode
 from gatepost.ingest.mentions import Mention, SourceContext
+from gatepost.items.changes import TRACKED_FIELDS
 from gatepost.items.models import Item
 from gatepost.items.review_status import OTHER_YEAR_GROUPS_CODE
 from gatepost.sources.models import ReviewReason
@@ -16,6 +17,7 @@ UNRESOLVED_MESSAGES: dict[UnresolvedCode, str] = {
     "uncertain_item": "We may have misread this. Check it against what we found.",
     "link_only": "This is only a link, and we never open links. Open it and paste what it says.",
 }
+DETAIL_FIELDS = {*TRACKED_FIELDS, "date_shift_days", "requests"} - {"title", "status"}
 OTHER_YEAR_GROUPS_MESSAGE = "This seems to be for other year groups, so nothing was added."
 
 
@@ -36,9 +38,17 @@ def list_review_reasons(
     return list({tuple(reason.values()): reason for reason in reasons}.values())
 
 
-def describe_status_conflict(item: Item, mention: Mention) -> ReviewReason:
-    message = f"An earlier message said that “{item.title}” is {item.status}. Is it back on?"
-    return _create_reason("status_conflict", message, mention.extracted.source_excerpt)
+def list_update_reasons(item: Item, mention: Mention, old_status: ItemStatus) -> list[ReviewReason]:
+    """Return the doubts that remain after `mention` was merged into `item`."""
+    extracted = mention.extracted
+    if item.status != "scheduled" and extracted.date and not mention.is_update:
+        message = f"An earlier message said that “{item.title}” is {item.status}. Is it back on?"
+        return [_create_reason("status_conflict", message, extracted.source_excerpt)]
+    has_details = extracted.model_dump(include=DETAIL_FIELDS, exclude_defaults=True)
+    if mention.is_update and old_status == item.status == "scheduled" and not has_details:
+        message = f"Something about “{item.title}” has changed, but we couldn’t tell what."
+        return [_create_reason("unread_change", message, extracted.source_excerpt)]
+    return []
 
 
 def _create_reason(code: str, message: str, source_excerpt: str | None = None) -> ReviewReason:

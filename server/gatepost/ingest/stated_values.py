@@ -24,14 +24,14 @@ def is_older_mention(item: Item, mention: Mention) -> bool:
     return mention.sent_at + tolerance <= item.message_sent_at
 
 
-def accept_value(item: Item, field: str, value: object, mention: Mention, is_older: bool) -> bool:
+def accept_value(item: Item, field: str, value: object, mention: Mention, only_fills: bool) -> bool:
     """Record that `mention` states `value`, and return whether it replaces the item's value."""
     encoded_value = encode_value(value)
     if encoded_value is None:
         return False
     current_value = encode_value(getattr(item, field))
     stated_values = item.stated_values.get(field, [])
-    if is_older:
+    if only_fills:
         is_accepted = current_value is None and field not in item.edited_fields
     elif _is_superseded(item, field, value):
         is_accepted = mention.is_update or mention.extracted.message_sent_at is not None

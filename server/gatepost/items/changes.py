@@ -26,7 +26,7 @@ TRACKED_FIELDS = (
     "deadline",
 )
 
-# A field and, because each cancelled session has a history of its own, the excluded date.
+# A field, qualified by the date of a cancelled session or the id of a request.
 HistoryKey = tuple[str, str | None]
 Snapshot = Mapping[HistoryKey, str | None]
 
@@ -65,6 +65,11 @@ def take_snapshot(item: Item) -> Snapshot:
     return {
         **{(field, None): encode_value(getattr(item, field)) for field in TRACKED_FIELDS},
         **{("excluded_dates", str(date)): str(date) for date in item.excluded_dates},
+        **{
+            ("deadline", request["id"]): request["due_date"]
+            for request in item.requests
+            if request["type"] != "bring"
+        },
     }
 
 
@@ -77,22 +82,40 @@ def list_changes(
     user_id: UUID | None = None,
 ) -> list[ItemChange]:
     """Return unsaved history entries for each difference between `previous` and `item`."""
-    current = take_snapshot(item)
     return [
         ItemChange(
             family_id=item.family_id,
             item_id=item.id,
-            field=key[0],
-            old_value=previous.get(key),
-            new_value=current.get(key),
+            field=field,
+            old_value=old_value,
+            new_value=new_value,
             source_id=source_id,
             changed_by=user_id,
             is_parent_edit=user_id is not None,
             changed_at=now,
         )
-        for key in {**previous, **current}
-        if previous.get(key) != current.get(key)
+        for field, old_value, new_value in _list_differences(previous, take_snapshot(item))
     ]
+
+
+def _list_differences(
+    previous: Snapshot, current: Snapshot
+) -> list[tuple[str, str | None, str | None]]:
+    has_new_deadline = previous["deadline", None] != current["deadline", None]
+    differences = []
+    for key in {**previous, **current}:
+        field, qualifier = key
+        old_value, new_value = previous.get(key), current.get(key)
+        # A request's due date is history only when it moves independently of the item's deadline.
+        if (
+            field == "deadline"
+            and qualifier
+            and (has_new_deadline or None in (old_value, new_value))
+        ):
+            continue
+        if old_value != new_value:
+            differences.append((field, old_value, new_value))
+    return differences
 
 
 def get_chip_start(today: dt.date, time_zone: str) -> dt.datetime:
