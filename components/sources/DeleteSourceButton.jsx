@@ -1,0 +1,36 @@
+import { deleteSource, evictSource } from '../../api/sources';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { confirmAction } from '../../stores/confirmationStore';
+import { goBack } from '../../utils/navigation';
+import { IconButton } from '../ui';
+
+export function DeleteSourceButton({ sourceId }) {
+  const deletion = useApiMutation(deleteSource, {
+    successMessage: 'Message deleted',
+    onSuccess: () => {
+      goBack('/inbox');
+      evictSource(sourceId);
+    },
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      icon: 'delete-outline',
+      title: 'Delete this message?',
+      message:
+        'Its items and tasks go too, for the whole family, unless another message mentions them.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate(sourceId);
+  }
+
+  return (
+    <IconButton
+      icon="delete-outline"
+      label="Delete message"
+      disabled={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}

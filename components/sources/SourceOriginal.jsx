@@ -1,0 +1,32 @@
+import { Column, SectionHeading, SettingsGroup } from '../ui';
+import { OriginalText } from './OriginalText';
+import { PageGallery } from './PageGallery';
+import { SourceFileRow } from './SourceFileRow';
+import { SOURCE_KINDS } from './sourceLabels';
+import { listPages } from './sourcePages';
+
+/** @param {{source: import('../../api/sources').Source}} props */
+export function SourceOriginal({ source }) {
+  const pages = listPages(source);
+  const files = source.kind === 'photo' ? [] : [...source.attachments, ...source.originals];
+
+  return (
+    <Column>
+      <SectionHeading icon={SOURCE_KINDS[source.kind].icon} title="Original" />
+      {pages.length > 0 && <PageGallery sourceId={source.id} pages={pages} />}
+      {Boolean(source.rawText) && (
+        <OriginalText
+          text={source.rawText}
+          caption={source.kind === 'paste' ? undefined : 'What Gatepost read'}
+        />
+      )}
+      {files.length > 0 && (
+        <SettingsGroup>
+          {files.map((file) => (
+            <SourceFileRow key={file.id} sourceId={source.id} file={file} />
+          ))}
+        </SettingsGroup>
+      )}
+    </Column>
+  );
+}
