@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { ChangedChip } from '../../../components/items/ChangedChip';
+import { renderComponent } from '../../support';
+
+test.each([
+  ['date', '2027-03-14', '2027-03-21', '14 Mar → 21 Mar'],
+  ['deadline', null, '2027-03-10', 'Deadline 10 Mar added'],
+  ['costMinor', '850', '0', '£8.50 → Free'],
+  ['weekdays', 'tue', 'tue,thu', 'Tue → Tue and Thu'],
+  ['excludedDates', null, '2027-03-10', 'Not on 10 Mar'],
+  ['status', 'cancelled', 'scheduled', 'Back on'],
+])('describes a change of %s', async (field, oldValue, newValue, expected) => {
+  await renderComponent(<ChangedChip changes={[{ field, oldValue, newValue }]} currency="GBP" />);
+
+  expect(await screen.findByText(`Changed: ${expected}`)).toBeOnTheScreen();
+});

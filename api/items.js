@@ -1,0 +1,101 @@
+import { apiClient } from './client';
+import { queryClient } from './queryClient';
+
+/**
+ * @typedef {import('./schema').components['schemas']} Schemas
+ * @typedef {Schemas['Item']} Item
+ * @typedef {Schemas['ItemDetail']} ItemDetail
+ * @typedef {Schemas['ItemChange']} ItemChange
+ * @typedef {Schemas['SourceReview']} SourceReview
+ */
+
+function createQuery(queryKey, path) {
+  async function fetchBody({ signal }) {
+    const response = await apiClient.get(path, { signal });
+    return response.data;
+  }
+  return { queryKey, queryFn: fetchBody };
+}
+
+export const senderMappingsQuery = createQuery(['senderMappings'], '/sender-mappings');
+
+export function createItemQuery(itemId) {
+  return createQuery(['item', itemId], `/items/${encodeURIComponent(itemId)}`);
+}
+
+export function createSourceReviewQuery(sourceId) {
+  return createQuery(['sourceReview', sourceId], `/sources/${encodeURIComponent(sourceId)}/items`);
+}
+
+/**
+ * Shows a saved item everywhere at once, so that the next edit starts from it.
+ *
+ * @param {ItemDetail} item
+ */
+export function cacheItem(item) {
+  queryClient.setQueryData(createItemQuery(item.id).queryKey, item);
+  queryClient.setQueriesData(
+    { queryKey: ['sourceReview'] },
+    (review) =>
+      review && {
+        ...review,
+        items: review.items.map((other) => (other.id === item.id ? item : other)),
+      },
+  );
+}
+
+export function evictItem(itemId) {
+  queryClient.removeQueries({ queryKey: createItemQuery(itemId).queryKey });
+}
+
+/**
+ * @param {string} sourceId
+ * @param {Schemas['ItemCreation']} fields
+ * @returns {Promise<ItemDetail>}
+ */
+export async function createItem(sourceId, fields) {
+  const response = await apiClient.post(`/sources/${encodeURIComponent(sourceId)}/items`, fields);
+  return response.data;
+}
+
+/**
+ * @param {string} itemId
+ * @param {Schemas['ItemUpdate']} fields
+ * @returns {Promise<ItemDetail>}
+ */
+export async function updateItem(itemId, fields) {
+  const response = await apiClient.patch(`/items/${itemId}`, fields);
+  return response.data;
+}
+
+export async function deleteItem(itemId) {
+  await apiClient.delete(`/items/${itemId}`);
+}
+
+/** @returns {Promise<ItemDetail>} */
+export async function restoreItem(itemId) {
+  const response = await apiClient.post(`/items/${itemId}/restore`);
+  return response.data;
+}
+
+export async function settleReviewReason(sourceId, reasonId) {
+  await apiClient.delete(`/sources/${sourceId}/review-reasons/${reasonId}`);
+}
+
+/** With no `itemIds`, the change becomes a new item. */
+export async function resolvePendingChange(changeId, itemIds) {
+  await apiClient.post(`/pending-changes/${changeId}/resolution`, { itemIds });
+}
+
+export async function deletePendingChange(changeId) {
+  await apiClient.delete(`/pending-changes/${changeId}`);
+}
+
+/** @param {Schemas['SenderMappingInput']} mapping */
+export async function createSenderMapping(mapping) {
+  await apiClient.post('/sender-mappings', mapping);
+}
+
+export async function deleteSenderMapping(mappingId) {
+  await apiClient.delete(`/sender-mappings/${mappingId}`);
+}

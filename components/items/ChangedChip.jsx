@@ -1,0 +1,16 @@
+import { Badge } from '../ui';
+import { summarizeChange } from './changeLabels';
+
+/**
+ * What messages have recently changed, as old → new. Renders nothing if there is no change. A
+ * cancellation is left out, because the item's status badge states it.
+ *
+ * @param {{changes: import('../../api/items').ItemChange[], currency: string | null}} props
+ */
+export function ChangedChip({ changes, currency }) {
+  const summaries = changes
+    .filter(({ field, newValue }) => field !== 'status' || newValue === 'scheduled')
+    .map((change) => summarizeChange(change, currency));
+  if (summaries.length === 0) return null;
+  return <Badge tone="info" icon="update" label={`Changed: ${summaries.join(', ')}`} />;
+}

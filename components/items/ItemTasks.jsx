@@ -1,0 +1,37 @@
+import { useAccount } from '../../hooks/useAccount';
+import { useChildren } from '../../hooks/useChildren';
+import { useTaskQueueStore } from '../../stores/taskQueueStore';
+import { applyQueuedUpdates } from '../../utils/tasks';
+import { setTaskDone } from '../tasks/taskActions';
+import { TaskRow } from '../tasks/TaskRow';
+import { SettingsGroup } from '../ui';
+import { useFamilyDate } from './useFamilyDate';
+
+/**
+ * An item's tasks, which can be ticked here. Renders nothing if there are none.
+ *
+ * @param {{tasks: import('../../api/items').ItemDetail['tasks']}} props
+ */
+export function ItemTasks({ tasks }) {
+  const { user } = useAccount();
+  const { children } = useChildren();
+  const today = useFamilyDate();
+  const updates = useTaskQueueStore((state) => state.updates);
+  const displayedTasks = user ? applyQueuedUpdates(tasks, updates, user) : [];
+  if (displayedTasks.length === 0) return null;
+
+  return (
+    <SettingsGroup title="To do">
+      {displayedTasks.map((task) => (
+        <TaskRow
+          key={task.id}
+          // The screen already shows the item's title and link.
+          task={{ ...task, itemTitle: task.title, actionUrl: null }}
+          familyChildren={children}
+          today={today}
+          onOpen={() => setTaskDone(task, !task.done)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { DatePickerButton } from '../items/DatePickerButton';
+import { formatDay } from '../items/itemLabels';
+import { useFamilyDate } from '../items/useFamilyDate';
+import { useItemUpdate } from '../items/useItemUpdate';
+import { Button, Column, Row, Text } from '../ui';
+
+/** @param {{item: import('../../api/items').Item}} props */
+export function DateQuestion({ item }) {
+  const today = useFamilyDate();
+  const update = useItemUpdate(item.id);
+  const confirmDate = (date) => update.mutate({ date });
+
+  return (
+    <Column gap="sm">
+      <Text variant="label">
+        {item.date ? `Is ${formatDay(item.date, today)} right?` : 'Which day is this?'}
+      </Text>
+      <Row wrap gap="sm">
+        <Button
+          small
+          variant="tonal"
+          label={item.date ? 'Yes, that’s right' : 'It has no date'}
+          disabled={update.isPending}
+          onPress={() => confirmDate(item.date)}
+        />
+        <DatePickerButton
+          variant="outline"
+          label="Choose date"
+          initialDate={item.date}
+          disabled={update.isPending}
+          onConfirm={confirmDate}
+        />
+      </Row>
+    </Column>
+  );
+}

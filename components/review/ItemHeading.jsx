@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '../../constants';
+import { formatCost, formatItemDays, formatItemTime, joinDetails } from '../items/itemLabels';
+import { useFamilyDate } from '../items/useFamilyDate';
+import { Column, Icon, Text, Touchable } from '../ui';
+
+/**
+ * An item's title, date, time, location and cost. Opens the item when pressed.
+ *
+ * @param {{item: import('../../api/items').Item, prefix?: string}} props
+ */
+export function ItemHeading({ item, prefix }) {
+  const days = formatItemDays(item, useFamilyDate());
+  const details = joinDetails([prefix, days, formatItemTime(item), item.location]);
+
+  return (
+    <Touchable onPress={() => router.push(`/items/${item.id}`)} style={styles.heading}>
+      <Column flex gap="xxs">
+        <Text variant="subheading">{item.title}</Text>
+        {Boolean(details) && <Text color="textSecondary">{details}</Text>}
+      </Column>
+      {item.costMinor !== null && (
+        <Text variant="subheading">{formatCost(item.costMinor, item.currency)}</Text>
+      )}
+      <Icon name="chevron-right" color="hint" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});
