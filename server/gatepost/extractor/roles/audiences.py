@@ -7,7 +7,7 @@ from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.segmentation.normalization import normalize_text
 from gatepost.extractor.spans.model import GroupSpan
 from gatepost.extractor.spans.scanner import scan_line
-from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
 from gatepost.extractor.year_groups import ALL_YEAR_GROUPS, normalize_year_group
 

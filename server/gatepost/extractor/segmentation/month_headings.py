@@ -10,8 +10,10 @@ _MONTH_HEADING = re.compile(rf"\W{{0,4}}({MONTH})(?: 20\d\d)?\W{{0,4}}", re.IGNO
 _DAY = rf"(?:{WEEKDAY}\.?,?[ \t])?\d\d?(?:st|nd|rd|th)?\b"
 _LEADING_DAYS = re.compile(
     rf"""
-    \W{{0,4}} (?> {_DAY} (?: (?:[ ]?[-&][ ]?|[ ](?:to|and)[ ]) {_DAY} (?![:.]\d|[ ]?[ap]m|[ ]grade) )? )
-    (?! [/.:]\d | [ ]?[ap]m\b | (?:[ ]of)?[ ]{MONTH}\b(?![ ]day) | [ ](?:grade|class\b(?<=[a-z][ ]class)) | [.)] )
+    \W{{0,4}}
+    (?> {_DAY} (?: (?:[ ]?[-&][ ]?|[ ](?:to|and)[ ]) {_DAY} (?![:.]\d|[ ]?[ap]m|[ ]grade) )? )
+    (?! [/.:]\d | [ ]?[ap]m\b | (?:[ ]of)?[ ]{MONTH}\b(?![ ]day)
+      | (?<=[a-z])[ ](?:grade|class)\b | [.)] )
     """,
     re.VERBOSE | re.IGNORECASE,
 )
