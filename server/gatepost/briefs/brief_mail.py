@@ -22,7 +22,7 @@ TONE_BY_KIND: dict[SectionKind, MailTone] = {
     "review": "warning",
 }
 FOOTER = "Change when and how briefs arrive in Gatepost, under Settings."
-FALLBACK_FOOTER = "This came by email because we couldn't send a notification to your phone."
+FALLBACK_FOOTER = "This came by email because we couldn’t send a notification to your phone."
 
 
 def build_brief_mail(config: Config, brief: Brief, recipient: str) -> EmailMessage:

@@ -13,8 +13,9 @@ from gatepost.config import Config
 from gatepost.mail.rendering import render_template
 from gatepost.text import collapse_whitespace, sanitize_text
 
-# At the default of 78, a long List-Unsubscribe URL becomes encoded words, which clients ignore.
-HEADER_POLICY = email.policy.SMTP.clone(max_line_length=998)
+# Folding would turn the raw List-Unsubscribe URL into encoded words, which clients ignore.
+# 76 is the MIME limit for a line of encoded text.
+MAIL_POLICY = email.policy.default.clone(refold_source="none", max_line_length=76)
 
 MailTone = Literal["error", "info", "warning", "neutral"]
 
@@ -63,7 +64,7 @@ def build_mail(
     message_id: UUID | None = None,
 ) -> EmailMessage:
     """Pass the same `message_id` on every attempt, so that a mailbox can discard a repeat."""
-    message = EmailMessage()
+    message = EmailMessage(MAIL_POLICY)
     text = sanitize_text(render_template("mail.txt", content=content))
     html = sanitize_text(render_template("mail.html", content=content))
     # Quoted-printable passes through relays that lack 8BITMIME.
@@ -71,7 +72,6 @@ def build_mail(
     message.add_alternative(html, subtype="html", cte="quoted-printable")
 
     sender_domain = parseaddr(config.mail_from)[1].rpartition("@")[2]
-    message.policy = HEADER_POLICY
     message["From"] = config.mail_from
     message["To"] = recipient
     message["Subject"] = _clean_subject(content.subject)
@@ -79,7 +79,7 @@ def build_mail(
     message["Message-ID"] = f"<{message_id or uuid4()}@{sender_domain}>"
     message["Auto-Submitted"] = "auto-generated"
     if content.unsubscribe_url:
-        message["List-Unsubscribe"] = f"<{content.unsubscribe_url}>"
+        message.set_raw("List-Unsubscribe", f"<{content.unsubscribe_url}>")
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     return message
 

@@ -14,6 +14,7 @@ from gatepost.items.changes import NetChange
 from gatepost.money import format_money
 from gatepost.today.records import AgendaItem
 
+DATE_FIELDS = ("date", "end_date", "deadline")
 # For each field: the words before its new value, and the words for its removal.
 WORDS_BY_FIELD = {
     "date": ("is now on", "no longer has a date"),
@@ -37,6 +38,7 @@ def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
 
     statements = []
     clauses = []
+    move = None
     for change in item.changes:
         if change.field == "status":
             statements.append(f"Back on: {name_with_dates(item, today)}")
@@ -45,11 +47,15 @@ def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
         elif change.field == "date" and change.old_value and change.new_value:
             old_date = _format_value(item, "date", change.old_value)
             new_date = _format_value(item, "date", change.new_value)
-            statements.append(f"Moved: {item.title} from {old_date} to {new_date}")
+            move = f"Moved: {item.title} from {old_date} to {new_date}"
         else:
             clauses.append(_describe_field_change(item, change))
-    if clauses:
-        statements.append(f"Changed: {item.title} {join_words(clauses)}")
+    if move:
+        statements.append(f"{move}, and it {join_words(clauses)}" if clauses else move)
+    elif clauses:
+        has_new_dates = any(change.field in (*DATE_FIELDS, "weekdays") for change in item.changes)
+        subject = item.title if has_new_dates else name_with_dates(item, today)
+        statements.append(f"Changed: {subject} {join_words(clauses)}")
     return statements
 
 
@@ -80,7 +86,7 @@ def _describe_field_change(item: AgendaItem, change: NetChange) -> str:
 
 
 def _format_value(item: AgendaItem, field: str, value: str) -> str:
-    if field in ("date", "end_date", "deadline"):
+    if field in DATE_FIELDS:
         return format_short_date(dt.date.fromisoformat(value))
     if field in ("start_time", "end_time"):
         return format_time(dt.time.fromisoformat(value))

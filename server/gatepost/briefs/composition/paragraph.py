@@ -34,6 +34,7 @@ SHORTENING_ORDER: tuple[Topic, ...] = (
     word_news,
     word_new_items,
     word_new_items,
+    word_bring_tasks,
     word_due_tasks,
     word_doubts,
     word_due_tasks,

@@ -47,7 +47,7 @@ def describe_due_date(outline: Outline, group: TaskGroup) -> str:
 
 
 def describe_unresolved_sources(source_count: int) -> str:
-    return f"{format_count(source_count, 'message')} in Gatepost's Inbox may need a look"
+    return f"{format_count(source_count, 'message')} in Gatepost’s Inbox may need a look"
 
 
 def word_closures(outline: Outline) -> list[str]:
@@ -83,8 +83,8 @@ def word_day(outline: Outline) -> list[str]:
         return []
     day = format_day(outline.agenda.date, outline.today)
     sentences = [_describe_child_day(outline, child_day) for child_day in outline.child_days]
-    # After a change about some other date, the reader needs to be told which day this is.
-    if outline.agenda.date != outline.today or outline.changed_items:
+    # The day is implied only in a morning text that has mentioned no other date.
+    if outline.agenda.date != outline.today or outline.changed_items or not outline.is_whole_day:
         sentences[0] = f"{day}, {sentences[0]}"
     titles = [item.title for child_day in outline.child_days for item in child_day.items]
     return [
@@ -97,15 +97,26 @@ def word_day(outline: Outline) -> list[str]:
 def word_bring_tasks(outline: Outline) -> list[str]:
     if not outline.bring_groups:
         return []
-    actions_by_label: dict[str, list[str]] = defaultdict(list)
+    actions_by_names: dict[str, list[str]] = defaultdict(list)
+    other_day_sentences = []
     for group in outline.bring_groups:
-        actions_by_label[_label_bring_group(outline, group)] += group.actions
+        if group.due_date == outline.agenda.date:
+            actions_by_names[outline.distinguish_children(group.child_ids)] += group.actions
+        else:
+            day = f"{format_day_adverb(group.due_date, outline.today)}, " if group.due_date else ""
+            other_day_sentences.append(day + _describe_task_group(outline, group))
     sentences = [
-        f"{label}, {join_words(actions)}" if label else join_words(actions)
-        for label, actions in actions_by_label.items()
+        f"for {names}, {join_words(actions)}" if names else join_words(actions)
+        for names, actions in actions_by_names.items()
     ]
     count = format_count(_count_actions(outline.bring_groups), "thing")
-    return [_join_sentences(sentences), f"{count} to get ready."]
+    other_count = format_count(len(other_day_sentences), "thing")
+    remainder = [f"{other_count} to get ready for later"] if other_day_sentences else []
+    return [
+        _join_sentences(sentences + other_day_sentences),
+        _join_sentences(sentences + remainder),
+        f"{count} to get ready.",
+    ]
 
 
 def word_due_tasks(outline: Outline) -> list[str]:
@@ -116,7 +127,7 @@ def word_due_tasks(outline: Outline) -> list[str]:
     for group in groups:
         groups_by_label[describe_due_date(outline, group)].append(group)
     sentences = [
-        f"{label}: {'; '.join(_describe_due_group(outline, group) for group in label_groups)}"
+        f"{label}: {'; '.join(_describe_task_group(outline, group) for group in label_groups)}"
         for label, label_groups in groups_by_label.items()
     ]
     first_label, first_groups = next(iter(groups_by_label.items()))
@@ -196,16 +207,7 @@ def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
     return f"{names} {'has' if is_singular else 'have'} {items}"
 
 
-def _label_bring_group(outline: Outline, group: TaskGroup) -> str:
-    """Return "for Leo on Friday", without what the reader can assume."""
-    names = outline.distinguish_children(group.child_ids)
-    words = [f"for {names}"] if names else []
-    if group.due_date and group.due_date != outline.agenda.date:
-        words.append(format_day_adverb(group.due_date, outline.today))
-    return " ".join(words)
-
-
-def _describe_due_group(outline: Outline, group: TaskGroup) -> str:
+def _describe_task_group(outline: Outline, group: TaskGroup) -> str:
     return outline.append_children(group.describe_actions_with_item(), group.child_ids)
 
 

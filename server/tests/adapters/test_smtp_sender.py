@@ -1,0 +1,145 @@
+import ssl
+from contextlib import ExitStack
+
+import pytest
+import trustme
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+from pydantic import SecretStr
+
+from dev.config import create_dev_config
+from dev.ports import find_free_ports
+from gatepost.adapters.smtp_sender import SmtpMailSender
+from gatepost.mail.builder import MailContent, build_mail
+from gatepost.services import PermanentServiceError, TemporaryServiceError
+from tests.factories import NOW
+
+DISCONNECT = "disconnect"
+
+
+class ScriptedRelay:
+    """Accepts each SMTP command, unless `replies` holds another reply or `DISCONNECT` for it."""
+
+    def __init__(self):
+        self.replies = {}
+        self.recipients = []
+
+    def get_reply(self, server, command, default="250 OK"):
+        if self.replies.get(command) == DISCONNECT:
+            server.transport.abort()
+        return self.replies.get(command, default)
+
+    async def handle_RCPT(self, server, _session, envelope, address, _options):
+        envelope.rcpt_tos.append(address)
+        return self.get_reply(server, "RCPT")
+
+    async def handle_DATA(self, server, _session, envelope):
+        self.recipients += envelope.rcpt_tos
+        return self.get_reply(server, "DATA")
+
+    async def handle_QUIT(self, server, _session, _envelope):
+        return self.get_reply(server, "QUIT", "221 Bye")
+
+
+def check_credentials(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=credentials.password == b"correct", handled=False)
+
+
+@pytest.fixture
+def relay():
+    return ScriptedRelay()
+
+
+@pytest.fixture
+def trusted_authority(monkeypatch):
+    authority = trustme.CA()
+    with authority.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        yield authority
+
+
+@pytest.fixture
+def send_mail(relay):
+    """Return a function that starts `relay` on a loopback port and sends one mail to it."""
+
+    def send_through_relay(security="none", certificate=None, password=None):
+        [port] = find_free_ports(1)
+        options = {"authenticator": check_credentials, "ready_timeout": 60}
+        if certificate:
+            context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+            certificate.configure_cert(context)
+            options["ssl_context" if security == "tls" else "tls_context"] = context
+        controller = Controller(relay, hostname="127.0.0.1", port=port, **options)
+        controller.start()
+        exit_stack.callback(controller.stop)
+
+        config = create_dev_config("postgresql:///unused", catcher_port=port)
+        config.smtp_security = security
+        if password:
+            config.smtp_username, config.smtp_password = "gatepost", SecretStr(password)
+        message = build_mail(config, "sam@example.org", MailContent("Subject", "Heading"), NOW)
+        SmtpMailSender(config).send_message(message)
+
+    with ExitStack() as exit_stack:
+        yield send_through_relay
+
+
+@pytest.mark.parametrize("command", ["RCPT", "DATA"])
+@pytest.mark.parametrize(
+    ("reply", "expected_type"),
+    [
+        ("451 Try later", TemporaryServiceError),
+        ("550 Refused", PermanentServiceError),
+        (DISCONNECT, TemporaryServiceError),
+    ],
+)
+def test_failure_is_classified(relay, send_mail, command, reply, expected_type):
+    relay.replies[command] = reply
+
+    with pytest.raises(expected_type):
+        send_mail()
+
+
+@pytest.mark.parametrize("reply", ["421 Shutting down", DISCONNECT])
+def test_failure_after_acceptance_is_not_an_error(relay, send_mail, reply):
+    relay.replies["QUIT"] = reply
+
+    send_mail()
+
+    assert relay.recipients == ["sam@example.org"]
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_trusted_certificate_is_accepted(relay, send_mail, trusted_authority, security):
+    send_mail(security, trusted_authority.issue_cert("127.0.0.1"))
+
+    assert relay.recipients == ["sam@example.org"]
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_untrusted_certificate_is_refused(send_mail, security):
+    with pytest.raises(TemporaryServiceError, match="CERTIFICATE_VERIFY_FAILED"):
+        send_mail(security, trustme.CA().issue_cert("127.0.0.1"))
+
+
+def test_certificate_for_another_host_is_refused(send_mail, trusted_authority):
+    with pytest.raises(TemporaryServiceError, match="mismatch"):
+        send_mail("starttls", trusted_authority.issue_cert("other.example"))
+
+
+def test_relay_without_starttls_receives_nothing(relay, send_mail):
+    with pytest.raises(TemporaryServiceError):
+        send_mail("starttls")
+
+    assert relay.recipients == []
+
+
+def test_credentials_are_sent(relay, send_mail, trusted_authority):
+    send_mail("starttls", trusted_authority.issue_cert("127.0.0.1"), password="correct")
+
+    assert relay.recipients == ["sam@example.org"]
+
+
+def test_wrong_password_is_temporary(send_mail, trusted_authority):
+    with pytest.raises(TemporaryServiceError, match="535"):
+        send_mail("starttls", trusted_authority.issue_cert("127.0.0.1"), password="wrong")
