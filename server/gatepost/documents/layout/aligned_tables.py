@@ -48,7 +48,9 @@ def is_aligned_table(bands: _Bands, gutter: Gutter, font_size: float) -> bool:
 
 
 def read_aligned_table(bands: _Bands, font_size: float) -> list[TextBlock]:
-    lines = [line for band in bands if len(band) > 1 for line in band]
+    # A row with fewer cells than most may have one that spans a gutter.
+    min_cell_count = statistics.median_low(len(band) for band in bands if len(band) > 1)
+    lines = [line for band in bands if len(band) >= min_cell_count for line in band]
     boundaries = [sum(gap) / 2 for gap in find_gaps(lines, font_size / 2)]
     rows: list[_Row] = []
     for band in bands:

@@ -68,6 +68,10 @@ def _order_elements(elements: Sequence[Element], body_font_size: float) -> list[
     blocks = _order_elements(list(chain(*bands[: gutter.start_index])), body_font_size)
     if is_aligned_table(divided_bands, gutter, font_size):
         blocks += read_aligned_table(divided_bands, font_size)
+    elif not list_words(chain(*divided_bands)):
+        # Framed panels are read across, then down.
+        for band in divided_bands:
+            blocks += _read_column(sorted(band, key=lambda region: region.box), body_font_size)
     else:
         for column in gutter.split_elements(list(chain(*divided_bands))):
             blocks += _order_elements(column, body_font_size)

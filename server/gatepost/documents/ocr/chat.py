@@ -3,6 +3,7 @@
 import math
 import re
 from collections.abc import Sequence
+from itertools import pairwise
 
 from gatepost.documents.layout.geometry import (
     Line,
@@ -14,7 +15,7 @@ from gatepost.documents.layout.geometry import (
 from gatepost.documents.layout.lines import group_lines
 from gatepost.documents.layout.paragraphs import build_paragraphs
 from gatepost.documents.model import TextBlock
-from gatepost.documents.text import has_date_time_or_amount
+from gatepost.documents.text import can_continue_line, has_date_time_or_amount, is_mid_sentence
 
 _MIN_SCREEN_ASPECT_RATIO = 1.7
 # In multiples of the image width.
@@ -22,8 +23,9 @@ _STATUS_BAR_HEIGHT = 0.12
 # In multiples of the body font size.
 _MAX_TIMESTAMP_CHARACTER_WIDTH = 0.44
 _MAX_LINE_GAP = 1.1
-# Read receipts after the time are recognised as up to two arbitrary characters.
-_TIMESTAMP = re.compile(r"(?:^| )(\d\d?:\d\d(?: ?[ap]m)?)(?: ?[^\d\s.]{1,2})?$", re.IGNORECASE)
+# The small colon is often misread, and read receipts become up to two arbitrary characters.
+_TIMESTAMP = re.compile(r"(?:^| )(\d\d?[:.-]?\d\d(?: ?[ap]m)?)(?: ?[^\d\s.]{1,2})?$", re.IGNORECASE)
+_CLOCK_TIME = re.compile(r"(?:[01]?\d|2[0-3]):[0-5]\d")
 _SENDER_NAME = re.compile(
     r"[~-]? ?((?:[A-Z][\w'’.-]* ?){1,3}(?:\(.*\))?)(?: ?\+[\d ]+)?|(\+[\d ]+)"
 )
@@ -48,8 +50,9 @@ def read_chat(words: Sequence[Word]) -> list[TextBlock] | None:
     lines = group_lines(words, max_gap=math.inf)
     font_size = get_median_font_size(words)
     split_lines = [_split_timestamp(line, font_size) for line in lines]
-    timestamp_count = sum(bool(timestamp) for _, timestamp in split_lines)
-    if timestamp_count <= sum(bool(_TIMESTAMP.search(line.text)) for line in lines) / 2:
+    timestamps = [timestamp for _, timestamp in split_lines if timestamp]
+    trailing_time_count = sum(bool(_TIMESTAMP.search(line.text)) for line in lines)
+    if len(timestamps) < trailing_time_count / 2 or not any(map(_CLOCK_TIME.match, timestamps)):
         return None
     blocks: list[TextBlock] = []
     pending_lines: list[Line] = []
@@ -64,7 +67,8 @@ def read_chat(words: Sequence[Word]) -> list[TextBlock] | None:
 
 def _split_timestamp(line: Line, font_size: float) -> tuple[tuple[Word, ...], str | None]:
     """A timestamp is set in smaller type than a time within the message."""
-    if match := _TIMESTAMP.search(line.text):
+    match = _TIMESTAMP.search(line.text)
+    if match and not is_mid_sentence(line.text[: match.start()], match[1]):
         index = len(line.text[: match.start()].split())
         word = line.words[index]
         if word.box.width / len(word.text) < _MAX_TIMESTAMP_CHARACTER_WIDTH * font_size:
@@ -82,14 +86,16 @@ def _create_message_blocks(lines: list[Line], timestamp: str, font_size: float) 
             break
         start_index -= 1
     first_line, *other_lines = message_lines = lines[start_index:]
-    prefix = f"[{timestamp}] "
+    prefix = f"[{timestamp}] " if _CLOCK_TIME.match(timestamp) else ""
     sender = _SENDER_NAME.fullmatch(first_line.text)
     if sender and other_lines and not has_date_time_or_amount(first_line.text):
         prefix += f"{(sender[1] or sender[2]).strip()}: "
         message_lines = other_lines
     words = list_words(message_lines)
-    text = "\n".join(block.text for block in build_paragraphs(words, font_size))
+    text = message_lines[0].text
+    for line, next_line in pairwise(message_lines):
+        text += (" " if can_continue_line(line.text, next_line.text) else "\n") + next_line.text
     return [
         *build_paragraphs(list_words(lines[:start_index]), font_size),
-        TextBlock(prefix + text, ocr_confidence=get_mean_confidence(words)),
+        TextBlock(prefix + text.strip("• "), ocr_confidence=get_mean_confidence(words)),
     ]

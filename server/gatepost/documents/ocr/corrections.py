@@ -9,7 +9,7 @@ from gatepost.documents.text import MONTH_PATTERN, WEEKDAY_PATTERN
 
 # A superscript suffix lowers Tesseract's confidence in digits that it has read correctly.
 _MIN_ORDINAL_CONFIDENCE = 0.7
-_DIGIT_LOOKALIKES = str.maketrans("lIi|OoS", "1111005")
+_DIGIT_LOOKALIKES = str.maketrans("lIi|TOoS", "11111005")
 _MONTH = re.compile(MONTH_PATTERN, re.IGNORECASE)
 _WEEKDAY = re.compile(rf"{WEEKDAY_PATTERN},?$", re.IGNORECASE)
 _DAY = re.compile(
@@ -17,11 +17,11 @@ _DAY = re.compile(
     r"|(?P<digits>3[01]|[12]\d|[1-9])(?![ap]m)(?=[^\d.,;:)/–—-])[^\d.,;:)/–—-]{1,3}[49]?)"
     r"(?P<punctuation>[.,;:)]?)"
 )
-_TIME = re.compile(r"(?<![^\s(–—-])[\dlIi|OoS]{1,2}(?:[.:,][\dlI|OoS]{2})?(?=[ap]m\b)")
+_TIME = re.compile(r"(?<![^\s(–—-])[\dlIi|TOoS]{1,2}(?:[.:,][\dlI|OoS]{2})?(?=[ap]m\b)")
 _AMOUNT = re.compile(r"(?<=[£$€])[\dlIOoS]{1,4}(?:[.,][\dlIOoS]{2})?\b")
 _BULLET = re.compile(r"[«»¢*+°©®e]")
 # Tesseract reads the dotted line of a form as a run of these letters.
-_DOT_LEADER = re.compile(r"\.{3,}[.a-z]{6,}$")
+_DOT_LEADER = re.compile(r"\.{3,}[.a-z\d]{6,}$|^[.02ces]+\.\.[.02ces]*$")
 
 
 def correct_words(words: Sequence[Word]) -> list[Word]:
@@ -41,7 +41,7 @@ def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
         return replace(word, text="I")
     text = _AMOUNT.sub(_correct_digits, _DOT_LEADER.sub("", word.text))
     # "Sam" and "Liam" are names, but a lowercase "liam" is 11am.
-    if re.search(r"\d|^[lI|][lIiO|]am", text):
+    if re.search(r"\d|^[lI|T][lIiO|]am|^[lS]pm", text):
         text = _TIME.sub(_correct_digits, text)
     return replace(word, text=text or "…")
 

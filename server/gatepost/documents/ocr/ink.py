@@ -10,6 +10,8 @@ from gatepost.documents.layout.rules import keep_long_runs
 
 _MIN_EDGE_CONTRAST = 14
 _MIN_BACKGROUND_AREA_SHARE = 0.04
+_MAX_COLOUR_DIFFERENCE = 30.0
+_MIN_HOLE_AREA = 25
 _MIN_PANEL_FILL_RATIO = 0.6
 _MIN_TEXT_ASPECT_RATIO = 1.6
 # Differences below this are paper texture and sensor noise, so they are not amplified.
@@ -56,23 +58,22 @@ def find_glyph_boxes(ink: MatLike) -> MatLike:
 
 def _estimate_background(rgb: MatLike) -> MatLike:
     """Replaces each pixel with the colour of the nearest pixel of paper or of a coloured panel."""
-    small = cv2.pyrDown(rgb)
+    small = _shrink_image(rgb, max(rgb.shape) // 2)
     is_background = _find_background(small) > 0
     if not is_background.any():
         return np.full_like(rgb, 255)
     labels = cv2.distanceTransformWithLabels(
         (~is_background).astype(np.uint8), cv2.DIST_L2, 3, labelType=cv2.DIST_LABEL_PIXEL
     )[1]
-    return cv2.resize(small[is_background].take(labels - 1, axis=0), rgb.shape[1::-1])
+    return cv2.resize(small[is_background].take(labels.astype(int) - 1, axis=0), rgb.shape[1::-1])
 
 
 def _find_background(rgb: MatLike) -> MatLike:
-    """Returns a mask of the smooth regions that are large, or that surround text."""
+    """Masks the smooth regions that are large, surround text or have the paper's colour."""
     gradient = cv2.morphologyEx(rgb, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8))
     gradient = cv2.cvtColor(gradient, cv2.COLOR_RGB2GRAY)
     max_gradient = max(_MIN_EDGE_CONTRAST, 2.5 * float(np.percentile(gradient[::4, ::4], 30)))
     smooth_mask = cv2.threshold(gradient, max_gradient, 255, cv2.THRESH_BINARY_INV)[1]
-    smooth_mask = cv2.morphologyEx(smooth_mask, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
     label_count, labels = cv2.connectedComponents(smooth_mask)
     contours, hierarchy = cv2.findContours(smooth_mask, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
     child_indexes: dict[int, list[int]] = defaultdict(list)
@@ -85,12 +86,26 @@ def _find_background(rgb: MatLike) -> MatLike:
         if is_large or _is_text_panel(outline, holes):
             x, y = outline.reshape(-1, 2)[0]
             label_mask[labels[y, x]] = 255
-    return label_mask.take(labels)
+    paper_mask = cv2.bitwise_and(smooth_mask, _match_prevailing_colour(rgb))
+    return cv2.bitwise_or(label_mask.take(labels.astype(int)), paper_mask)
+
+
+def _match_prevailing_colour(rgb: MatLike) -> MatLike:
+    """Returns a mask of the pixels that have the median colour of a wide area around them."""
+    medians = cv2.medianBlur(_shrink_image(rgb, 250, cv2.INTER_NEAREST), 55)
+    difference = cv2.absdiff(rgb, cv2.resize(medians, rgb.shape[1::-1]))
+    return cv2.inRange(difference, np.zeros(3), np.full(3, _MAX_COLOUR_DIFFERENCE))
+
+
+def _shrink_image(image: MatLike, side_length: int, interpolation: int = cv2.INTER_AREA) -> MatLike:
+    size = [max(1, length * side_length // max(image.shape)) for length in image.shape[1::-1]]
+    return cv2.resize(image, size, interpolation=interpolation)
 
 
 def _is_text_panel(outline: MatLike, holes: list[MatLike]) -> bool:
     """Distinguishes a banner, cell or chat bubble from the inside of a large glyph."""
     _, _, width, height = cv2.boundingRect(outline)
+    holes = [hole for hole in holes if cv2.contourArea(hole) >= _MIN_HOLE_AREA]
     if not holes or cv2.contourArea(outline) < _MIN_PANEL_FILL_RATIO * width * height:
         return False
     _, _, text_width, text_height = cv2.boundingRect(np.vstack(holes))

@@ -10,6 +10,7 @@ from PIL import Image
 from gatepost.documents.layout.geometry import Word, list_words
 from gatepost.documents.layout.page import arrange_page
 from gatepost.documents.model import TextBlock
+from gatepost.documents.ocr.alignment import align_page
 from gatepost.documents.ocr.chat import read_chat, remove_status_bar
 from gatepost.documents.ocr.corrections import correct_words
 from gatepost.documents.ocr.font_weight import mark_bold_words
@@ -56,10 +57,10 @@ def recognise_page(image: Image.Image) -> OcrPage:
     if is_inverted:
         gray, ink = cv2.rotate(gray, cv2.ROTATE_180), cv2.rotate(ink, cv2.ROTATE_180)
     lines = reread_weak_lines(words, gray, ink)
-    words = list_words(remove_noise(lines))
-    if not count_confident_characters(words):
+    text_lines = mark_bold_words(remove_noise(lines), ink)
+    if not count_confident_characters(list_words(text_lines)):
         return OcrPage([], is_poor_page(lines))
-    words = mark_bold_words(words, ink)
+    words, gray = align_page(text_lines, gray)
     chat_blocks = None
     if _is_screenshot(image, angle):
         words = remove_status_bar(words, width=gray.shape[1], height=gray.shape[0])

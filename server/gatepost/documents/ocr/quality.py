@@ -14,8 +14,10 @@ _HIGH_CONFIDENCE = 0.85
 _LOW_CONFIDENCE = 0.5
 _MIN_LINE_CONFIDENCE = 0.6
 _MIN_PAGE_CONFIDENCE = 0.75
-_MAX_UNREAD_SHARE = 0.3
+_MAX_UNREAD_SHARE = 0.1
 _MIN_UNREAD_GLYPH_COUNT = 10
+# Remnants of rules, dotted lines, emoji and superscripts that were also read with their number.
+_FRAGMENT = re.compile(r"[|_©®]+|[ce]{2,}s?|th|[%#@]\d")
 _TIME = r"\d\d?(?:[.:]\d\d)?(?:[ap]m)?"
 _VALUE = re.compile(
     rf"\(?(?:\d\d?(?:st|nd|rd|th)|(?:{_TIME}[–—-])?\d\d?(?:[.:]\d\d)?[ap]m|\d\d?[.:]\d\d[–—-]?"
@@ -38,11 +40,11 @@ def count_confident_characters(words: Sequence[Word]) -> int:
 
 
 def remove_noise(lines: Sequence[Line]) -> list[Line]:
-    return [
-        Line(tuple(word for word in line.words if not _is_noise_word(word)))
-        for line in lines
-        if _is_text_line(line)
-    ]
+    text_lines = []
+    for line in filter(_is_text_line, lines):
+        if words := tuple(word for word in line.words if not _is_noise_word(word)):
+            text_lines.append(Line(words))
+    return text_lines
 
 
 def is_poor_page(lines: Sequence[Line]) -> bool:
@@ -62,6 +64,8 @@ def _is_doubtful(word: Word) -> bool:
 
 
 def _is_noise_word(word: Word) -> bool:
+    if _FRAGMENT.fullmatch(word.text):
+        return True
     if re.search(r"\d|^[•&–—-]$", word.text):
         return False
     letter_count = sum(map(str.isalpha, word.text))

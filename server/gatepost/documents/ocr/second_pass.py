@@ -21,6 +21,7 @@ _TARGET_FONT_SIZE = 36
 # Widening separates the strokes of "11" and of condensed type.
 _INK_STRETCH = 1.25
 _BORDER_WIDTH = 12
+_MIN_PROSE_CONFIDENCE = 0.7
 _VALUE_BONUS = 0.2
 _AGREEMENT_BONUS = 0.15
 
@@ -58,8 +59,14 @@ def _find_unread_glyphs(words: Sequence[Word], ink: MatLike) -> list[Word]:
 
 def _is_weak(line: Line) -> bool:
     if any(map(str.isalnum, line.text)):
-        return not all(is_confident(word) or word.text == "•" for word in line.words)
+        return any(map(_is_weak_word, line.words))
     return len(line.words) > 1 or line.box.width > 1.5 * line.box.height
+
+
+def _is_weak_word(word: Word) -> bool:
+    if any(map(str.isdigit, word.text)):
+        return not is_confident(word)
+    return word.text != "•" and (word.confidence or 0) < _MIN_PROSE_CONFIDENCE
 
 
 def _get_priority(line: Line) -> tuple[bool, float]:
