@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from gatepost.families.models import Family
 from gatepost.models import load_metadata
+from gatepost.weather.models import CachedForecast, WeatherArea
 
 JOBS = table("procrastinate_jobs", column("args"), column("status"))
 
@@ -14,6 +15,7 @@ JOBS = table("procrastinate_jobs", column("args"), column("status"))
 def delete_family(session: Session, family_id: UUID) -> None:
     """Every table of the family, its files included, cascades from the one row deleted here."""
     _delete_jobs(session, family_id)
+    _delete_unshared_forecasts(session, family_id)
     session.execute(delete(Family).where(Family.id == family_id))
 
 
@@ -34,3 +36,15 @@ def _delete_jobs(session: Session, family_id: UUID) -> None:
     arguments = func.jsonb_each_text(JOBS.c.args).table_valued("value")
     has_family_argument = select(arguments).where(arguments.c.value.in_(record_ids)).exists()
     session.execute(delete(JOBS).where(cast(JOBS.c.status, Text) != "doing", has_family_argument))
+
+
+def _delete_unshared_forecasts(session: Session, family_id: UUID) -> None:
+    """A forecast that no other family uses would still show where this one lives."""
+    area = session.get(WeatherArea, family_id)
+    if area is None:
+        return
+    coordinates = {"latitude": area.latitude, "longitude": area.longitude}
+    other_areas = (
+        select(WeatherArea).filter_by(**coordinates).where(WeatherArea.family_id != family_id)
+    )
+    session.execute(delete(CachedForecast).filter_by(**coordinates).where(~other_areas.exists()))

@@ -61,10 +61,10 @@ def _build_queries(family: Family) -> dict[str, Query]:
     item_sources = select(*_list_columns(ItemSource)).join(Source)
     subscription = select(*_list_columns(Subscription))
     return {
-        "family": select(*_list_columns(Family)).where(Family.id == family.id),
+        "families": select(*_list_columns(Family)).where(Family.id == family.id),
         "members": members.where(Member.family_id == family.id),
         "item_sources": item_sources.where(Source.family_id == family.id),
-        "subscription": subscription.where(Subscription.user_id == family.owner_id),
+        "subscriptions": subscription.where(Subscription.user_id == family.owner_id),
         **{
             model.__tablename__: select(*_list_columns(model)).where(model.family_id == family.id)
             for model in FAMILY_MODELS
