@@ -5,17 +5,17 @@ of it back, and the family's row lock excludes other workers and every write to 
 """
 
 import datetime as dt
-from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
-from gatepost.briefs.composer import BriefContent, compose_alert, compose_brief, is_brief_empty
+from gatepost.briefs.composer import BriefContent, compose_alert, compose_brief
 from gatepost.briefs.delivery import queue_delivery
 from gatepost.briefs.models import Brief, BriefSchedule, BriefSlot, PendingAlert
 from gatepost.briefs.schedule import advance_schedule
 from gatepost.families.models import Family, Member
+from gatepost.items.changes import CHANGED_CHIP_DURATION
 from gatepost.local_time import convert_to_local
 from gatepost.sources.models import Source
 from gatepost.today.agenda import load_agenda
@@ -68,7 +68,7 @@ def build_due_alerts(session: Session, family: Family, now: dt.datetime) -> None
         since = min(alert.created_at for alert in alerts)
         agenda = load_agenda(session.connection(), family.id, today, since)
         content = compose_alert(agenda, {alert.item_id for alert in alerts})
-        if content.sections:
+        if not content.is_empty:
             due_at = max(alert.due_at for alert in alerts)
             brief = _create_brief(member, "urgent_alert", today, content, due_at, now)
             queue_delivery(brief, member.brief_channel, now)
@@ -85,23 +85,18 @@ def _build_scheduled_brief(
     agenda = load_agenda(
         session.connection(), member.family_id, schedule.for_date, received_times[0]
     )
-    sent_agenda = agenda
-    if agenda.unresolved_source_count and not _has_unresolved_source_since(
+    are_sources_reported = agenda.unresolved_source_count > 0 and not _has_unresolved_source_since(
         session, member.family_id, received_times[-1]
-    ):
-        sent_agenda = replace(agenda, unresolved_source_count=0)
-
-    is_empty = is_brief_empty(sent_agenda, schedule.slot)
-    if is_empty and schedule.slot == "evening":
+    )
+    content = compose_brief(agenda, schedule.slot, are_sources_reported=are_sources_reported)
+    if content.is_empty and schedule.slot == "evening":
         return None
-    # "Nothing needs you" never stands alone beside an unresolved source, however old.
-    content = compose_brief(sent_agenda if agenda.occurrences else agenda, schedule.slot)
     brief = _create_brief(member, schedule.slot, schedule.for_date, content, schedule.due_at, now)
     if agenda.has_outdoor_item and (
         note := find_weather_note(session, member.user_id, agenda.date)
     ):
         brief.weather_summary = note.summary
-    if not is_empty:
+    if not content.is_empty:
         queue_delivery(brief, member.brief_channel, now)
     return brief
 
@@ -114,7 +109,9 @@ def _list_received_times(session: Session, member: Member, now: dt.datetime) -> 
     earliest_time = now - MAX_REPORTING_PERIOD
     parameters = {"user_id": member.user_id, "earliest_time": earliest_time}
     times = list(session.scalars(RECEIVED_BRIEF_TIMES_QUERY, parameters))
-    return times + [max(member.joined_at, earliest_time)] * (UNRESOLVED_MENTION_COUNT - len(times))
+    # A new member is told of the changes that Today showed when they joined.
+    period_start = max(member.joined_at - CHANGED_CHIP_DURATION, earliest_time)
+    return times + [period_start] * (UNRESOLVED_MENTION_COUNT - len(times))
 
 
 def _has_unresolved_source_since(session: Session, family_id: UUID, since: dt.datetime) -> bool:
@@ -139,5 +136,10 @@ def _create_brief(
         for_date=for_date,
         due_at=due_at,
         created_at=now,
-        **vars(content),
+        headline=content.headline,
+        text=content.text,
+        notification_text=content.notification_text,
+        sections=content.sections,
+        item_ids=content.item_ids,
+        task_ids=content.task_ids,
     )

@@ -1,13 +1,12 @@
 """Composes Today's paragraph, the briefs and urgent alerts from an agenda."""
 
 import calendar
-import datetime as dt
 from collections.abc import Collection
 from dataclasses import dataclass, replace
 from uuid import UUID
 
 from gatepost.briefs.composition.headline import compose_headline
-from gatepost.briefs.composition.outline import create_outline
+from gatepost.briefs.composition.outline import Outline, create_outline
 from gatepost.briefs.composition.paragraph import (
     BRIEF_TOPICS,
     NOTIFICATION_TOPICS,
@@ -15,16 +14,16 @@ from gatepost.briefs.composition.paragraph import (
     compose_paragraph,
 )
 from gatepost.briefs.composition.sections import compose_sections
+from gatepost.briefs.composition.selection import has_content_to_send, select_tasks
 from gatepost.briefs.content import BriefSection
 from gatepost.briefs.models import ScheduledSlot
 from gatepost.briefs.schedule import ONE_DAY, get_send_date
 from gatepost.tasks.listing import ListedTask
-from gatepost.today.agenda import DUE_SOON_DURATION, Agenda, Occurrence
+from gatepost.today.agenda import Agenda
 
 MAX_TODAY_LENGTH = 320
 MAX_BRIEF_LENGTH = 420
 MAX_NOTIFICATION_LENGTH = 280
-MIN_HOLIDAY_DURATION = dt.timedelta(days=4)
 
 
 @dataclass(frozen=True)
@@ -35,18 +34,31 @@ class BriefContent:
     sections: list[BriefSection]
     item_ids: list[UUID]
     task_ids: list[UUID]
+    # An empty brief is not sent.
+    is_empty: bool
 
 
 def compose_today_paragraph(agenda: Agenda) -> str:
-    outline = create_outline(agenda, agenda.date, _select_tasks(agenda, "morning"))
+    outline = create_outline(agenda, agenda.date, select_tasks(agenda, "morning"))
     return compose_paragraph(outline, TODAY_TOPICS, MAX_TODAY_LENGTH)
 
 
-def compose_brief(agenda: Agenda, slot: ScheduledSlot) -> BriefContent:
-    """`agenda` is that of the day described: tomorrow's, for an evening brief."""
-    if not _is_sunday_evening(agenda, slot):
+def compose_brief(
+    agenda: Agenda, slot: ScheduledSlot, *, are_sources_reported: bool = False
+) -> BriefContent:
+    """`agenda` is that of the day described: tomorrow's, for an evening brief.
+
+    With `are_sources_reported`, unresolved sources appear only to qualify "Nothing needs you".
+    """
+    if slot != "evening" or agenda.date.weekday() != calendar.MONDAY:
         agenda = replace(agenda, coming_up=[])
-    return _compose_content(agenda, get_send_date(slot, agenda.date), _select_tasks(agenda, slot))
+    tasks = select_tasks(agenda, slot)
+    outline = create_outline(agenda, get_send_date(slot, agenda.date), tasks)
+    if are_sources_reported and not outline.is_day_empty:
+        outline = replace(outline, agenda=replace(agenda, unresolved_source_count=0))
+    has_unreported_source = agenda.unresolved_source_count > 0 and not are_sources_reported
+    is_empty = not (has_unreported_source or has_content_to_send(agenda, slot))
+    return _compose_content(outline, tasks, is_empty=is_empty)
 
 
 def compose_alert(agenda: Agenda, item_ids: Collection[UUID]) -> BriefContent:
@@ -61,31 +73,13 @@ def compose_alert(agenda: Agenda, item_ids: Collection[UUID]) -> BriefContent:
     )
     tasks = agenda.list_open_tasks(agenda.date + ONE_DAY)
     alert_tasks = [task for task in tasks if task.item_id in item_ids]
-    return _compose_content(alert_agenda, agenda.date, alert_tasks, is_whole_day=False)
+    outline = create_outline(alert_agenda, agenda.date, alert_tasks, is_whole_day=False)
+    is_empty = not (alert_agenda.changed_items or alert_agenda.new_items)
+    return _compose_content(outline, alert_tasks, is_empty=is_empty)
 
 
-def is_brief_empty(agenda: Agenda, slot: ScheduledSlot) -> bool:
-    """Return whether the brief holds nothing worth a notification or an email.
-
-    What would be repeated for weeks does not count: the middle of a holiday, a task with no due
-    date for a distant event, and an old doubt about another day.
-    """
-    last_due_date = _get_last_due_date(agenda, slot)
-    return not (
-        any(not _is_continuing_holiday(occurrence) for occurrence in agenda.occurrences)
-        or any(_is_needed_by(task, last_due_date) for task in _select_tasks(agenda, slot))
-        or agenda.changed_items
-        or agenda.new_items
-        or agenda.news
-        or agenda.unresolved_source_count
-        or (agenda.coming_up and _is_sunday_evening(agenda, slot))
-    )
-
-
-def _compose_content(
-    agenda: Agenda, today: dt.date, tasks: list[ListedTask], *, is_whole_day: bool = True
-) -> BriefContent:
-    outline = create_outline(agenda, today, tasks, is_whole_day=is_whole_day)
+def _compose_content(outline: Outline, tasks: list[ListedTask], *, is_empty: bool) -> BriefContent:
+    agenda = outline.agenda
     items = [
         *(occurrence.item for occurrence in agenda.occurrences + agenda.coming_up),
         *agenda.changed_items,
@@ -99,30 +93,5 @@ def _compose_content(
         sections=compose_sections(outline),
         item_ids=list(dict.fromkeys(item.id for item in items)),
         task_ids=[task.id for task in tasks],
+        is_empty=is_empty,
     )
-
-
-def _select_tasks(agenda: Agenda, slot: ScheduledSlot) -> list[ListedTask]:
-    last_due_date = _get_last_due_date(agenda, slot)
-    tasks = agenda.list_open_tasks(last_due_date)
-    return [task for task in tasks if slot == "morning" or _is_needed_by(task, last_due_date)]
-
-
-def _get_last_due_date(agenda: Agenda, slot: ScheduledSlot) -> dt.date:
-    return agenda.date + DUE_SOON_DURATION if slot == "morning" else agenda.date
-
-
-def _is_needed_by(task: ListedTask, date: dt.date) -> bool:
-    """A task with no due date is needed by the day of its event."""
-    return (task.due_date or task.item_date or dt.date.max) <= date
-
-
-def _is_sunday_evening(agenda: Agenda, slot: ScheduledSlot) -> bool:
-    return slot == "evening" and agenda.date.weekday() == calendar.MONDAY
-
-
-def _is_continuing_holiday(occurrence: Occurrence) -> bool:
-    item = occurrence.item
-    if not (item.is_closure and item.status == "scheduled" and item.date and item.end_date):
-        return False
-    return item.date < occurrence.date and item.end_date - item.date >= MIN_HOLIDAY_DURATION

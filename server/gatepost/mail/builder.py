@@ -1,21 +1,20 @@
 """Builds a mail with an HTML part and a text part from plain text."""
 
-import email.policy
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from email.message import EmailMessage
-from email.utils import parseaddr
+from email.utils import format_datetime, parseaddr
 from typing import Literal
 from uuid import UUID, uuid4
 
 from gatepost.config import Config
+from gatepost.mail.policy import MAIL_POLICY
 from gatepost.mail.rendering import render_template
 from gatepost.text import collapse_whitespace, sanitize_text
 
-# Folding would turn the raw List-Unsubscribe URL into encoded words, which clients ignore.
-# 76 is the MIME limit for a line of encoded text.
-MAIL_POLICY = email.policy.default.clone(refold_source="none", max_line_length=76)
+# Quoted-printable text cannot contain "=_".
+PART_BOUNDARY = "=_gatepost"
 
 MailTone = Literal["error", "info", "warning", "neutral"]
 
@@ -69,14 +68,15 @@ def build_mail(
     html = sanitize_text(render_template("mail.html", content=content))
     # Quoted-printable passes through relays that lack 8BITMIME.
     message.set_content(text, cte="quoted-printable")
+    message.make_alternative(PART_BOUNDARY)
     message.add_alternative(html, subtype="html", cte="quoted-printable")
 
     sender_domain = parseaddr(config.mail_from)[1].rpartition("@")[2]
     message["From"] = config.mail_from
     message["To"] = recipient
     message["Subject"] = _clean_subject(content.subject)
-    message["Date"] = now
-    message["Message-ID"] = f"<{message_id or uuid4()}@{sender_domain}>"
+    message.set_raw("Date", format_datetime(now))
+    message.set_raw("Message-ID", f"<{message_id or uuid4()}@{sender_domain}>")
     message["Auto-Submitted"] = "auto-generated"
     if content.unsubscribe_url:
         message.set_raw("List-Unsubscribe", f"<{content.unsubscribe_url}>")

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from gatepost.briefs.composer import compose_brief, compose_today_paragraph, is_brief_empty
+from gatepost.briefs.composer import compose_brief, compose_today_paragraph
 from gatepost.today.records import NewsHeadline
 from tests.briefs.agendas import (
     IVY,
@@ -32,7 +32,7 @@ def test_one_child_is_named_once():
     ]
 
     assert compose_morning_text(create_agenda([trip], tasks=tasks)) == (
-        "Maya has Museum trip at 9am. Bring packed lunch. Due today: pay £8 for Museum trip."
+        "Maya has Museum trip at 9am: bring packed lunch. Due today: pay £8 for Museum trip."
     )
 
 
@@ -60,9 +60,7 @@ def test_evening_brief_covers_tomorrow_and_only_its_tasks():
     ]
     agenda = create_agenda([swimming, disco], children=(MAYA, LEO), tasks=tasks)
 
-    assert (
-        compose_brief(agenda, "evening").text == "Tomorrow, Leo has Swimming. For Leo, bring towel."
-    )
+    assert compose_brief(agenda, "evening").text == "Tomorrow, Leo has Swimming: bring towel."
 
 
 def test_morning_brief_covers_open_tasks_due_within_two_days():
@@ -102,6 +100,7 @@ def test_thing_to_bring_on_a_later_day_names_its_day_and_item():
     ("title", "fields", "expected"),
     [
         ("INSET day", {}, "No school for Maya today (INSET day)."),
+        ("School closed – snow", {}, "No school for Maya today (snow)."),
         ("School closed", {}, "No school for Maya today."),
         ("Half term", {"end_date": FRIDAY}, "No school for Maya from today to Friday (Half term)."),
         ("School closed", {"end_time": dt.time(10)}, "School closed today until 10am."),
@@ -156,7 +155,7 @@ def test_only_sunday_evening_lists_the_week_ahead(slot, date, expected_kinds):
 def test_holiday_is_announced_only_on_its_first_day(date, expected):
     holiday = create_agenda_item("Half term", date=MONDAY, end_date=FRIDAY, is_closure=True)
 
-    assert is_brief_empty(create_agenda([holiday], date=date), "morning") is expected
+    assert compose_brief(create_agenda([holiday], date=date), "morning").is_empty is expected
 
 
 @pytest.mark.parametrize(("event_date", "expected"), [(THURSDAY, False), (JUNE_12, True)])
@@ -164,4 +163,17 @@ def test_undated_task_causes_a_brief_only_near_its_event(event_date, expected):
     trip = create_agenda_item("Trip", date=event_date)
     tasks = [create_listed_task(trip, "payment", "Pay £8", due_date=None)]
 
-    assert is_brief_empty(create_agenda([trip], tasks=tasks), "morning") is expected
+    assert compose_brief(create_agenda([trip], tasks=tasks), "morning").is_empty is expected
+
+
+@pytest.mark.parametrize(
+    ("slot", "day", "expected"),
+    [("morning", 3, False), ("evening", 4, True), ("morning", 6, True), ("morning", 9, True)],
+    ids=["weekday morning", "evening", "weekend", "over a week late"],
+)
+def test_overdue_task_causes_only_a_week_of_weekday_morning_briefs(slot, day, expected):
+    trip = create_agenda_item("Trip", date=JUNE_12)
+    tasks = [create_listed_task(trip, "payment", "Pay £8", due_date=MONDAY)]
+    agenda = create_agenda([trip], date=MONDAY.replace(day=day), tasks=tasks)
+
+    assert compose_brief(agenda, slot).is_empty is expected

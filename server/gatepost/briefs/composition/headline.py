@@ -24,7 +24,7 @@ def _name_first_other_topic(outline: Outline) -> str:
     agenda = outline.agenda
     task_groups = outline.due_groups + outline.bring_groups
     names_by_label = {
-        "To do": [group.describe_actions_with_item() for group in task_groups],
+        "To do": list(dict.fromkeys(group.item_title for group in task_groups)),
         "Please check": [item.title for item in agenda.uncertain_items],
         "New": [item.title for item in outline.new_items],
         "Coming up": [occurrence.item.title for occurrence in agenda.coming_up],
@@ -32,7 +32,7 @@ def _name_first_other_topic(outline: Outline) -> str:
     }
     for label, names in names_by_label.items():
         if names:
-            return f"{label}: {join_first_words(names, 1)}"
+            return f"{label}: {join_first_words(names, MAX_NAME_COUNT)}"
     if agenda.unresolved_source_count:
         return f"{format_count(agenda.unresolved_source_count, 'message')} to check"
     return "A clear day"

@@ -1,8 +1,8 @@
 """Sorts an agenda into the topics of a brief."""
 
 import datetime as dt
-from collections.abc import Collection, Iterable
-from dataclasses import dataclass
+from collections.abc import Collection
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from gatepost.briefs.composition.task_groups import TaskGroup, group_tasks
@@ -17,7 +17,12 @@ class ChildDay:
     """The day's items that apply to exactly these children."""
 
     children: list[AgendaChild]
-    items: list[AgendaItem]
+    items: list[AgendaItem] = field(default_factory=list)
+    bring_actions: list[str] = field(default_factory=list)
+
+    @property
+    def child_ids(self) -> list[UUID]:
+        return [child.id for child in self.children]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,9 +36,21 @@ class Outline:
     # Recent changes, and the day's cancellations however old.
     changed_items: list[AgendaItem]
     child_days: list[ChildDay]
-    bring_groups: list[TaskGroup]
+    # For the items in `child_days`.
+    day_bring_groups: list[TaskGroup]
+    other_bring_groups: list[TaskGroup]
     due_groups: list[TaskGroup]
     new_items: list[AgendaItem]
+
+    @property
+    def bring_groups(self) -> list[TaskGroup]:
+        return self.day_bring_groups + self.other_bring_groups
+
+    @property
+    def is_day_empty(self) -> bool:
+        return self.is_whole_day and not (
+            self.agenda.occurrences or self.changed_items or self.bring_groups or self.due_groups
+        )
 
     def name_children(self, child_ids: Collection[UUID]) -> str:
         """Return "Maya and Leo", or "everyone" for all of three or more."""
@@ -56,40 +73,47 @@ def create_outline(
     day_items = [occurrence.item for occurrence in agenda.occurrences]
     # An uncertain item is never stated as a fact: it is reported from `agenda.uncertain_items`.
     certain_items = [
-        item for item in day_items if item.status == "scheduled" and not is_uncertain(item)
+        item for item in day_items if item.status == "scheduled" and not item.is_uncertain
     ]
     cancelled_items = [item for item in day_items + agenda.new_items if item.status != "scheduled"]
     changed_items = {item.id: item for item in cancelled_items + agenda.changed_items}
     reported_ids = {item.id for item in day_items + cancelled_items + agenda.uncertain_items}
+    events = [item for item in certain_items if not item.is_closure]
+    event_ids = {item.id for item in events}
+    day_groups: list[TaskGroup] = []
+    other_groups: list[TaskGroup] = []
+    for group in group_tasks(task for task in tasks if task.type == "bring"):
+        is_for_event = group.due_date == agenda.date and group.item_id in event_ids
+        (day_groups if is_for_event else other_groups).append(group)
     return Outline(
         agenda=agenda,
         today=today,
         is_whole_day=is_whole_day,
         closures=[item for item in certain_items if item.is_closure],
         changed_items=list(changed_items.values()),
-        child_days=_group_by_children(
-            (item for item in certain_items if not item.is_closure), agenda.children
-        ),
-        bring_groups=group_tasks(task for task in tasks if task.type == "bring"),
+        child_days=_group_by_children(events, day_groups, agenda.children),
+        day_bring_groups=day_groups,
+        other_bring_groups=other_groups,
         due_groups=group_tasks(task for task in tasks if task.type != "bring"),
         new_items=[item for item in agenda.new_items if item.id not in reported_ids],
     )
-
-
-def is_uncertain(item: AgendaItem) -> bool:
-    return item.is_child_uncertain or item.is_date_uncertain
 
 
 def get_confirmed_child_ids(item: AgendaItem) -> list[UUID]:
     return [] if item.is_child_uncertain else item.child_ids
 
 
-def _group_by_children(items: Iterable[AgendaItem], children: list[AgendaChild]) -> list[ChildDay]:
+def _group_by_children(
+    items: list[AgendaItem], bring_groups: list[TaskGroup], children: list[AgendaChild]
+) -> list[ChildDay]:
     """Return each child's own items, in the family's order, and then the shared ones."""
     days: dict[tuple[int, ...], ChildDay] = {}
     for item in items:
         indexes = tuple(index for index, child in enumerate(children) if child.id in item.child_ids)
         if indexes not in days:
-            days[indexes] = ChildDay([children[index] for index in indexes], [])
+            days[indexes] = ChildDay([children[index] for index in indexes])
         days[indexes].items.append(item)
+        days[indexes].bring_actions.extend(
+            action for group in bring_groups if group.item_id == item.id for action in group.actions
+        )
     return [days[indexes] for indexes in sorted(days, key=lambda key: (len(key) != 1, key))]

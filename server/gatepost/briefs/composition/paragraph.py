@@ -39,7 +39,7 @@ SHORTENING_ORDER: tuple[Topic, ...] = (
     word_doubts,
     word_due_tasks,
     word_day,
-    word_bring_tasks,
+    word_day,
     word_day,
     word_changes,
     word_doubts,
@@ -51,7 +51,7 @@ SHORTENING_ORDER: tuple[Topic, ...] = (
 
 def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int) -> str:
     wordings = {topic: topic_wordings for topic in topics if (topic_wordings := topic(outline))}
-    opening = [_describe_empty_day(outline)] if _is_day_empty(outline) else []
+    opening = [_describe_empty_day(outline)] if outline.is_day_empty else []
     indexes = dict.fromkeys(wordings, 0)
 
     def join_wordings() -> str:
@@ -68,15 +68,6 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
         if len(join_wordings()) > max_length:
             indexes[topic] += 1
     return join_wordings()
-
-
-def _is_day_empty(outline: Outline) -> bool:
-    return outline.is_whole_day and not (
-        outline.agenda.occurrences
-        or outline.changed_items
-        or outline.bring_groups
-        or outline.due_groups
-    )
 
 
 def _describe_empty_day(outline: Outline) -> str:

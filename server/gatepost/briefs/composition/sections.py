@@ -8,7 +8,6 @@ from gatepost.briefs.composition.outline import (
     ChildDay,
     Outline,
     get_confirmed_child_ids,
-    is_uncertain,
 )
 from gatepost.briefs.composition.sentences import (
     describe_closure,
@@ -54,7 +53,7 @@ def _create_section(kind: SectionKind, heading: str, lines: list[BriefLine]) -> 
 
 def _create_day_section(outline: Outline, child_day: ChildDay) -> BriefSection:
     children = child_day.children
-    names = outline.name_children([child.id for child in children])
+    names = outline.name_children(child_day.child_ids)
     return BriefSection(
         kind="day",
         heading=capitalize_first(names or "also on"),
@@ -119,7 +118,7 @@ def _create_upcoming_line(outline: Outline, occurrence: Occurrence) -> BriefLine
         day if item.date else f"by {day}",
         _format_time_range(item),
         _name_item_children(outline, item),
-        describe_doubt(item) if is_uncertain(item) else None,
+        describe_doubt(item) if item.is_uncertain else None,
     )
 
 

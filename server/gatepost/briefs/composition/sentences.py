@@ -3,6 +3,7 @@
 The shortest wording holds no title or name, so its length is bounded. An empty topic has none.
 """
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 
@@ -21,7 +22,7 @@ from gatepost.briefs.wording import (
 )
 from gatepost.today.records import AgendaItem
 
-GENERIC_CLOSURE_TITLES = ("school closed", "school closure", "no school")
+CLOSURE_PREFIX = re.compile(r"^(?:school closed|school closure|no school)(?:$|\s*[:,–-]\s*)", re.I)
 
 
 def describe_closure(outline: Outline, item: AgendaItem) -> str:
@@ -34,8 +35,8 @@ def describe_closure(outline: Outline, item: AgendaItem) -> str:
         return outline.append_children(append_time(f"{item.title} {days}", item), item.child_ids)
     names = outline.name_children(item.child_ids)
     statement = f"No school for {names} {days}" if names else f"No school {days}"
-    is_generic = item.title.casefold() in GENERIC_CLOSURE_TITLES
-    return statement if is_generic else f"{statement} ({item.title})"
+    reason = CLOSURE_PREFIX.sub("", item.title)
+    return f"{statement} ({reason})" if reason else statement
 
 
 def describe_due_date(outline: Outline, group: TaskGroup) -> str:
@@ -79,6 +80,7 @@ def word_changes(outline: Outline) -> list[str]:
 
 
 def word_day(outline: Outline) -> list[str]:
+    """Each child's items, with what to bring to them."""
     if not outline.child_days:
         return []
     day = format_day(outline.agenda.date, outline.today)
@@ -87,36 +89,34 @@ def word_day(outline: Outline) -> list[str]:
     if outline.agenda.date != outline.today or outline.changed_items or not outline.is_whole_day:
         sentences[0] = f"{day}, {sentences[0]}"
     titles = [item.title for child_day in outline.child_days for item in child_day.items]
+    title_list = f"{day}: {join_first_words(titles, 3)}"
+    bring_sentences = [
+        outline.append_children(join_words(child_day.bring_actions), child_day.child_ids)
+        for child_day in outline.child_days
+        if child_day.bring_actions
+    ]
+    action_count = sum(len(child_day.bring_actions) for child_day in outline.child_days)
+    bring_summary = [f"{format_count(action_count, 'thing')} to bring"] if action_count else []
     return [
         _join_sentences(sentences),
-        f"{capitalize_first(day)}: {join_first_words(titles, 3)}.",
-        f"{format_count(len(titles), 'thing')} on {day}.",
+        _join_sentences([title_list, *bring_sentences]),
+        _join_sentences([title_list, *bring_summary]),
+        _join_sentences([f"{format_count(len(titles), 'thing')} on {day}", *bring_summary]),
     ]
 
 
 def word_bring_tasks(outline: Outline) -> list[str]:
-    if not outline.bring_groups:
+    """What to bring to items that `word_day` does not cover."""
+    groups = outline.other_bring_groups
+    if not groups:
         return []
-    actions_by_names: dict[str, list[str]] = defaultdict(list)
-    other_day_sentences = []
-    for group in outline.bring_groups:
-        if group.due_date == outline.agenda.date:
-            actions_by_names[outline.distinguish_children(group.child_ids)] += group.actions
-        else:
-            day = f"{format_day_adverb(group.due_date, outline.today)}, " if group.due_date else ""
-            other_day_sentences.append(day + _describe_task_group(outline, group))
     sentences = [
-        f"for {names}, {join_words(actions)}" if names else join_words(actions)
-        for names, actions in actions_by_names.items()
+        (f"{format_day_adverb(group.due_date, outline.today)}, " if group.due_date else "")
+        + _describe_task_group(outline, group)
+        for group in groups
     ]
-    count = format_count(_count_actions(outline.bring_groups), "thing")
-    other_count = format_count(len(other_day_sentences), "thing")
-    remainder = [f"{other_count} to get ready for later"] if other_day_sentences else []
-    return [
-        _join_sentences(sentences + other_day_sentences),
-        _join_sentences(sentences + remainder),
-        f"{count} to get ready.",
-    ]
+    count = format_count(_count_actions(groups), "thing")
+    return [_join_sentences(sentences), f"{count} to get ready."]
 
 
 def word_due_tasks(outline: Outline) -> list[str]:
@@ -157,10 +157,11 @@ def word_doubts(outline: Outline) -> list[str]:
     source_counts = [format_count(source_count, "message")] if source_count else []
     if source_count:
         sentences.append(describe_unresolved_sources(source_count))
+    counts = f"{join_words(item_counts + source_counts)} to check."
     return [
         _join_sentences(sentences),
-        f"Check {join_words(titles + source_counts)}.",
-        f"{join_words(item_counts + source_counts)} to check.",
+        f"Check {join_words(titles + source_counts)}." if titles else counts,
+        counts,
     ]
 
 
@@ -200,9 +201,11 @@ def _join_sentences(sentences: Iterable[str]) -> str:
 
 def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
     items = join_words([append_time(item.title, item) for item in child_day.items])
+    if child_day.bring_actions:
+        items += f": {join_words(child_day.bring_actions)}"
     if not child_day.children:
         return f"there is {items}"
-    names = outline.name_children([child.id for child in child_day.children])
+    names = outline.name_children(child_day.child_ids)
     is_singular = len(child_day.children) == 1 or names == "everyone"
     return f"{names} {'has' if is_singular else 'have'} {items}"
 
