@@ -44,7 +44,13 @@ class AudienceResolver:
     def create_audience(self, draft: Draft) -> Audience:
         mention = draft.audience
         if not mention and not self._is_newsletter:
-            mentions = [s.audience for s in draft.statements if s.audience and _states_audience(s)]
+            opening = [s for s in draft.statements if s.clause.kind == "prose"][:2]
+            mentions = [
+                statement.audience
+                for statement in draft.statements
+                if statement.audience and (statement in opening or _states_audience(statement))
+                if not statement.is_past_tense
+            ]
             year_groups = dict.fromkeys(label for other in mentions for label in other.year_groups)
             mention = (
                 replace(mentions[0], year_groups=tuple(year_groups))

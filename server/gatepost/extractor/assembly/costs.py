@@ -6,6 +6,7 @@ from gatepost.extractor.schema import MAX_AMOUNT_MINOR
 from gatepost.extractor.spans.model import MoneySpan
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
+_MAX_TERSE_LENGTH = 12
 _FREE_CUES = load_phrases("money", "free_cues")
 
 
@@ -30,11 +31,17 @@ def choose_cost(draft: Draft) -> MoneySpan | None:
     if any(_FREE_CUES.search(statement.clause.text) for statement in statements):
         return None
     return (
-        find_amount(statements, "unspecified")
+        find_amount(list(filter(_can_state_price, statements)), "unspecified")
         or balance
         or deposit
         or find_amount(statements, "rate")
     )
+
+
+def _can_state_price(statement: Statement) -> bool:
+    """An amount with no word such as "cost" is a price only in terse text or beside a request."""
+    is_terse = statement.clause.kind != "prose" or len(statement.clause.text) <= _MAX_TERSE_LENGTH
+    return is_terse or bool(statement.requests or statement.dates or statement.event_name)
 
 
 def find_amount(statements: list[Statement], *roles: AmountRole) -> MoneySpan | None:

@@ -13,7 +13,12 @@ _AMBIGUOUS_HOURS = (7, 8)
 
 def choose_times(draft: Draft, is_multi_day: bool) -> tuple[dt.time | None, dt.time | None]:
     statements = sorted(draft.statements, key=lambda statement: _rank_statement(statement, draft))
-    mentions = [mention for statement in statements for mention in statement.times]
+    mentions = [
+        mention
+        for statement in statements
+        if not _is_about_another_day(statement, draft)
+        for mention in statement.times
+    ]
     is_evening = bool(mentions) and _is_evening_event(draft)
     start_mention = next(
         (
@@ -35,6 +40,13 @@ def choose_times(draft: Draft, is_multi_day: bool) -> tuple[dt.time | None, dt.t
     if _is_pick_up(draft) and start_span.end is None:
         return start_span.start, None
     return start_span.start, max(end_times, default=None)
+
+
+def _is_about_another_day(statement: Statement, draft: Draft) -> bool:
+    date = statement.get_date("event")
+    if date is None or date.is_bare_weekday or draft.previous_date or statement is draft.anchor:
+        return False
+    return draft.date is not None and not any(map(draft.covers_date, date.dates))
 
 
 def _rank_statement(statement: Statement, draft: Draft) -> tuple[int, int]:

@@ -5,7 +5,6 @@ import datetime as dt
 from gatepost.extractor.grouping.inheritance import resolve_audience, resolve_event_name
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
-from gatepost.extractor.naming.structure import find_subject_name
 from gatepost.extractor.roles.model import DateMention, Statement
 
 _MAX_STAY_DURATION = dt.timedelta(days=14)
@@ -56,7 +55,6 @@ def _add_statement(
     elif _is_due_date(statement, date, nearby_drafts):
         date.role = "deadline"
     elif _announces_event(candidate, date, nearby_drafts):
-        candidate.name = name or find_subject_name(statement.clause.text)
         drafts.append(candidate)
 
 
@@ -138,6 +136,8 @@ def _corrects_date(candidate: Draft, draft: Draft) -> bool:
     statement = candidate.anchor
     if draft.anchor.position > statement.position:
         return False
+    if draft.anchor.clause.kind != "prose" and draft.anchor.change and not statement.times:
+        return not (draft.previous_date or is_row(statement) or (draft.date and draft.date.is_new))
     is_same_topic = not _has_own_name(statement) or draft.matches_name(candidate.name)
     if previous := statement.get_date("previous"):
         return is_same_topic and draft.covers_date(previous.dates[0])
@@ -172,12 +172,25 @@ def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Dr
     return precedes_event or ("bring" not in request_types and statement.event_name is None)
 
 
+def _is_earlier_today(statement: Statement) -> bool:
+    now = statement.clause.message.reference.time()
+    times = [time.span.end or time.span.start for time in statement.times]
+    is_evening = not statement.clause.text.word_set.isdisjoint(("evening", "night"))
+    return (
+        bool(times)
+        and max(times) < now
+        and not (statement.change or is_evening or max(times).hour < 9)
+    )
+
+
 def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Draft]) -> bool:
     statement = candidate.anchor
     has_details = bool(statement.times or statement.requests or statement.change)
     if date.has_day_number:
         return candidate.name is not None or has_details
     is_today = date.dates[0] == statement.clause.message.reference.date()
+    if is_today and _is_earlier_today(statement):
+        return False
     if _has_own_name(statement):
         return has_details or not statement.is_past_tense
     if statement.clause.kind == "fragment" and not (has_details or is_row(statement)):
@@ -191,4 +204,5 @@ def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Dr
         )
     if statement.event_name and not is_today:
         return True
-    return has_details or (candidate.name is not None and not is_today and not nearby_drafts)
+    is_named = candidate.name is not None and candidate.name.kind != "guessed"
+    return has_details or (is_named and not is_today and not nearby_drafts)

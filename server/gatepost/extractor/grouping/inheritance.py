@@ -5,11 +5,15 @@ from dataclasses import replace
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.naming.names import is_background
+from gatepost.extractor.naming.structure import find_subject_name
 from gatepost.extractor.roles.model import AudienceMention, Statement
 
 _QUALITY_BY_KIND = {"event": 6.0, "calendar": 3.0, "inferred": 3.0, "implied": 2.5, "action": 3.5}
 _GENERIC_QUALITY = 2.0
+_GUESSED_QUALITY = 0.0
 _OWN_NAME_PROXIMITY = 4.5
+# These nouns can refer to an event of any kind.
+_EMPTY_HEADS = ("event", "session", "lesson", "course", "club", "celebration", "experience")
 
 
 def resolve_event_name(statement: Statement, outline: Outline) -> Name | None:
@@ -28,10 +32,15 @@ def resolve_event_name(statement: Statement, outline: Outline) -> Name | None:
         for name in other.names
         if name.kind != "action" and _can_replace(name, own_name, other)
     ]
+    if own_name is None and statement.clause.kind == "prose":
+        own_name = find_subject_name(statement.clause.text)
     if own_name:
         proximity = 2 if own_name.is_generic or own_name.is_ambiguous else _OWN_NAME_PROXIMITY
         candidates.append((_get_quality(own_name, statement) + proximity, own_name))
-    return max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
+    name = max(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
+    if name and own_name and own_name.is_generic and name.kind == "inferred":
+        return name.append_head(own_name)
+    return name
 
 
 def resolve_action_name(statement: Statement, outline: Outline) -> Name | None:
@@ -64,7 +73,7 @@ def resolve_audience(statement: Statement, outline: Outline) -> AudienceMention:
     ]
     sources = [
         statement,
-        *(other for other in earlier if _shares_audience(other, statement)),
+        *(other for other in earlier if _shares_audience(other, statement, outline)),
         outline.get_list_introduction(statement),
         heading
         if heading and not (is_row(statement) and ":" in heading.clause.text.words[:-1])
@@ -94,9 +103,11 @@ def _get_first_audience(sources: list[Statement | None]) -> AudienceMention:
     return next((s.audience for s in sources if s and s.audience), AudienceMention())
 
 
-def _shares_audience(earlier: Statement, statement: Statement) -> bool:
-    """A closure applies to the whole school, whoever the previous sentence was about."""
-    name = statement.event_name
+def _shares_audience(earlier: Statement, statement: Statement, outline: Outline) -> bool:
+    """A closure, or a newsletter's next event, does not inherit the previous event's audience."""
+    name, earlier_name = statement.event_name, earlier.event_name
+    if name and earlier_name and earlier.dates and outline.is_newsletter:
+        return name.is_generic or name.matches_name(earlier_name)
     return _is_about_upcoming_event(earlier) and not (name and name.kind == "calendar")
 
 
@@ -107,6 +118,8 @@ def _is_about_upcoming_event(statement: Statement) -> bool:
 
 
 def _get_quality(name: Name, statement: Statement) -> float:
+    if name.kind == "guessed":
+        return _GUESSED_QUALITY
     if name.is_generic:
         return _GENERIC_QUALITY
     is_heading = statement.clause.kind == "heading" or (name.start == 0 and name.kind == "inferred")
@@ -122,9 +135,8 @@ def _can_replace(name: Name, own_name: Name | None, statement: Statement) -> boo
     if own_name is None or not own_name.is_generic:
         return True
     is_heading = statement.clause.kind == "heading" and name.kind == "inferred"
-    return (
-        is_heading or own_name.head in ("event", "session", "lesson") or name.matches_name(own_name)
-    )
+    is_heading |= own_name.head == "performance" and name.head == "trip"
+    return is_heading or own_name.head in _EMPTY_HEADS or name.matches_name(own_name)
 
 
 def _rank_context(statement: Statement, outline: Outline) -> list[tuple[Statement, float]]:
@@ -145,11 +157,14 @@ def _get_proximity(statement: Statement, other: Statement, outline: Outline) -> 
     if is_same_line(statement, other):
         return 3.0 if is_before else 1.5
     if not outline.is_newsletter and other in outline.titles:
-        return 1.8 + min(other.clause.line.relative_font_size, 2.5)
+        return 2.4 + min(other.clause.line.relative_font_size, 2.5)
     if other is outline.get_heading(statement):
         return 4.0 if outline.is_newsletter else 2.8
     if is_row(other) and is_row(statement) and outline.is_newsletter:
         return None
     if is_same_section(statement, other):
-        return 1.5 if is_before else 1.0
+        is_other_topic = outline.is_newsletter and (
+            other.dates or not outline.has_topic_heading(other)
+        )
+        return -2.0 if is_other_topic else 1.5 if is_before else 1.0
     return None if outline.is_newsletter else 0.5

@@ -31,6 +31,10 @@ class Outline:
     def get_heading(self, statement: Statement) -> Statement | None:
         return self._headings.get(statement.clause.section_index)
 
+    def has_topic_heading(self, statement: Statement) -> bool:
+        heading = self.get_heading(statement)
+        return heading is not None and bool(heading.names) and heading not in self.titles
+
     def get_list_introduction(self, statement: Statement) -> Statement | None:
         introduction = statement.clause.list_introduction
         return self._statements_by_clause[introduction] if introduction else None

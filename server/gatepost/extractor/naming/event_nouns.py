@@ -10,9 +10,9 @@ from gatepost.extractor.naming.noun_phrases import (
     read_noun_phrase,
 )
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
+from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_nouns, load_phrases, load_words
 
-_NOUNS = load_phrases("events", "nouns")
+_NOUNS = load_nouns("events", "nouns")
 _AMBIGUOUS_NOUNS = load_phrases("events", "ambiguous_nouns")
 _PERIOD_NOUNS = load_phrases("events", "period_nouns")
 _ACTION_NOUNS = load_phrases("events", "action_nouns")
@@ -97,9 +97,14 @@ def add_opponent(text: TokenSequence, name: Name) -> Name:
 
 def _create_event_name(text: TokenSequence, phrase: PhraseMatch) -> Name:
     name = create_name(text, phrase, "event")
+    has_complement = text.get_word(phrase.end) == "of" and name.head not in ("day", "week")
+    if has_complement and (complement := read_noun_phrase(text, phrase.end + 1)):
+        modifiers = name.modifiers | get_modifier_stems(text.words[slice(*complement)])
+        title = format_phrase(text, phrase.start, complement.end)
+        return Name(title, "event", *phrase, name.head, modifiers)
     if name.head == "match":
         return add_opponent(text, name)
-    if name.head == "trip" and text.get_word(phrase.end) == "to":
+    if name.head in ("trip", "walk") and text.get_word(phrase.end) == "to":
         noun = format_phrase(text, *phrase, is_lowercase=True)
         if trip := create_trip_name(text, phrase.end + 1, noun):
             modifiers = trip.modifiers | name.modifiers

@@ -1,6 +1,7 @@
 """A candidate title, with the words that decide whether two names mean the same thing."""
 
-from dataclasses import dataclass
+import re
+from dataclasses import dataclass, replace
 from typing import Literal
 
 from gatepost.extractor.vocabulary.phrases import load_table, load_words
@@ -34,6 +35,16 @@ class Name:
     # True when the noun also has everyday senses, as in "a calmer week".
     is_ambiguous: bool = False
 
+    def append_head(self, generic_name: "Name") -> "Name":
+        """Return "Recorder Ensemble rehearsals" for the generic name "rehearsals"."""
+        noun = generic_name.title.split()[-1].lower()
+        if noun == "event" or generic_name.head in (self.head, *self.modifiers):
+            return self
+        modifiers = self.modifiers | {self.head}
+        return replace(
+            self, title=f"{self.title} {noun}", head=generic_name.head, modifiers=modifiers
+        )
+
     def matches_name(self, other: "Name") -> bool:
         """Return whether both names can mean the same event."""
         if self.modifiers & other.modifiers:
@@ -44,7 +55,11 @@ class Name:
 
 
 def get_stem(word: str) -> str:
-    singular = word if word.endswith(("ss", "mas")) else word.removesuffix("s")
+    singular = (
+        word
+        if word.endswith(("ss", "mas"))
+        else re.sub(r"(?<=..t)ies$", "y", word).removesuffix("s")
+    )
     return _SYNONYMS.get(singular, singular)
 
 

@@ -23,6 +23,7 @@ _FIXED_TITLES: dict[NameKind, LabelledPhrases] = {
     "implied": LabelledPhrases("events", "implied_events"),
 }
 _BACKGROUND_PREFIXES = load_phrases("events", "background_prefixes")
+_OBLIQUE_PREFIXES = load_phrases("events", "oblique_prefixes")
 _SCORES_BY_KIND = {"calendar": 10, "event": 10, "inferred": 6, "implied": 4, "action": 0}
 
 
@@ -84,7 +85,8 @@ def _find_fixed_names(text: TokenSequence) -> list[Name]:
 def _get_cells(clause: Clause) -> TokenSequence | None:
     """Return the leading part of `clause` that is laid out as a title, not as a sentence."""
     text = clause.text
-    if clause.kind == "heading" or (clause.kind == "fragment" and "<date>" in text.word_set):
+    is_row = clause.kind in ("fragment", "dateline") and {"<date>", "<weekly>"} & text.word_set
+    if clause.kind == "heading" or is_row:
         return text
     if (
         clause.is_line_start
@@ -121,8 +123,8 @@ def _add_cell_name(cell_name: Name, names: list[Name], text: TokenSequence) -> N
 
 def _score_name(name: Name, text: TokenSequence) -> float:
     score = float(_SCORES_BY_KIND[name.kind]) - 3 * name.is_generic - name.is_ambiguous
-    if name.kind == "inferred" and name.start > 1 and text.get_word(name.start - 1) == "have":
-        score -= 3
+    if _OBLIQUE_PREFIXES.match_before(text, name.start):
+        score -= 2.5
     if is_background(name, text):
         score -= 4.5
     if "<date>" in text.word_set:

@@ -49,10 +49,22 @@ def read_noun_phrase(text: TokenSequence, start: int) -> PhraseMatch | None:
     while end - start <= MAX_MODIFIER_COUNT:
         word = text.get_word(end)
         is_link = word in ("'s", "of") and end > start and is_content_word(text.get_word(end + 1))
+        if (
+            word in ("and", "of", "in")
+            and text.get_word(end + 1) == "the"
+            and _is_show_title(text, start)
+        ):
+            end += 2
+            continue
         if not (is_content_word(word) or is_link or text.is_hyphenated(end)):
             break
         end += 1 + is_link
     return PhraseMatch(start, end) if end > start else None
+
+
+def _is_show_title(text: TokenSequence, start: int) -> bool:
+    """A title such as "Jack and the Beanstalk" contains function words."""
+    return text.get_word(start - 1) in ("see", "watch", "of", '"')
 
 
 def _is_owner(word: str) -> bool:

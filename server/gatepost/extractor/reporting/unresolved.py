@@ -30,7 +30,7 @@ def find_unresolved(
     findings += [
         ("uncertain_item", draft.anchor)
         for draft in drafts
-        if draft.name is None and not draft.anchor.requests
+        if (draft.name is None or draft.name.kind == "guessed") and not draft.anchor.requests
     ]
     if not drafts and (link_statement := _find_only_link(statements)):
         findings.append(("link_only", link_statement))

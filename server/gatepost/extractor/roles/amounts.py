@@ -26,7 +26,7 @@ def find_amounts(text: TokenSequence) -> list[AmountMention]:
 
 
 def _is_other_money(text: TokenSequence, index: int) -> bool:
-    if _PREVIOUS_PREFIXES.match_before(text, index):
+    if _PREVIOUS_PREFIXES.match_before(text, index) or _continues_other_money(text, index):
         return True
     if _PER_CHILD_SUFFIXES.match_at(text, index + 1):
         return False
@@ -39,6 +39,16 @@ def _is_other_money(text: TokenSequence, index: int) -> bool:
     start, end = (cue.end, index) if cue.start < index else (index + 1, cue.start)
     has_cost_cue = _COST_CUES.search(text, max(index - 4, cue.end * (cue.start < index)), index)
     return "<money>" not in text.words[start:end] and not has_cost_cue
+
+
+def _continues_other_money(text: TokenSequence, index: int) -> bool:
+    """Return True for the second price in "50p or £1" and "$1 each or 12 for $10"."""
+    preceding_words = text.words[max(0, index - 5) : index]
+    return (
+        "or" in preceding_words
+        and "<money>" in preceding_words
+        and text.get_word(index + 1) not in ("for", "per")
+    )
 
 
 def _get_role(text: TokenSequence, index: int) -> AmountRole:

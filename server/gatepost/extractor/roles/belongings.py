@@ -41,7 +41,9 @@ def find_belongings(text: TokenSequence, end: int) -> list[PhraseMatch]:
     """Return the known belongings before token `end`, each with its modifiers."""
     objects: list[PhraseMatch] = []
     for index, word in enumerate(text.words[:end]):
-        if word in BELONGINGS and not _is_content_word(text.get_word(index + 1)):
+        if word in BELONGINGS and (
+            index + 1 == end or not _is_content_word(text.get_word(index + 1))
+        ):
             start = index
             while index - start < 3 and _is_content_word(text.get_word(start - 1)):
                 start -= 1

@@ -48,6 +48,9 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
             continue
         has_day_number = any(part.day for part in span.parts)
         role = _get_role(clause, index, span, dates)
+        if role == "deadline" and context.last_date and dates[0] > context.last_date:
+            # In "trip on 3 Dec, pay by the 27th", the deadline is not in the trip's month.
+            dates = min(dates, resolve_span(span, clause.message.reference) or dates)
         is_week = bool(_WEEK_PREFIXES.match_before(clause.text, index)) and has_day_number
         mentions.append(DateMention(index, dates, role, span, is_week))
         if has_day_number and role != "past":

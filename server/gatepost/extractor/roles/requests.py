@@ -70,7 +70,7 @@ def _find_forms(text: TokenSequence) -> list[RequestMention]:
     return [
         RequestMention(cue.start, "form", title.format(form=_get_form_name(text, cue)))
         for title, cue in _FORM_CUES.find_all(text)
-        if not _is_negated(text, cue)
+        if not _is_negated(text, cue) and not _SENDER_SUBJECTS.match_before(text, cue.start)
     ]
 
 

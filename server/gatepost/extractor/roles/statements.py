@@ -42,7 +42,8 @@ def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) 
 
 def _read_content(statement: Statement, date_context: DateContext) -> None:
     clause, text = statement.clause, statement.clause.text
-    statement.names = find_names(clause)
+    child_names = {name.lower() for name in statement.audience.child_names}
+    statement.names = [name for name in find_names(clause) if name.title.lower() not in child_names]
     statement.is_question = _is_question(clause)
     if statement.is_question:
         return

@@ -13,6 +13,7 @@ _DETERMINERS = load_words("determiners")
 _SENTENCE_MARKERS = load_words("sentence_markers")
 _SALUTATIONS = load_phrases("layout", "salutations")
 _SIGN_OFFS = load_phrases("layout", "sign_offs")
+_KIT_HEADINGS = load_phrases("layout", "kit_headings")
 _FOOTERS = load_phrases("layout", "footers")
 _SLIP_OPENINGS = load_phrases("layout", "slip_openings")
 _FIELD_LABELS = load_phrases("layout", "field_labels")
@@ -90,9 +91,7 @@ def _mark_lists(clauses: list[Clause]) -> None:
         if previous and clause.is_line_start:
             starts_bullets = clause.line.is_bullet and not previous.line.is_bullet
             is_entry = clause.kind != "prose" and len(clause.text) <= _MAX_LIST_ENTRY_LENGTH
-            if (
-                ":" in previous.text.words[-2:] and previous.text.words[-1] in ":-"
-            ) or starts_bullets:
+            if _introduces_list(previous) or starts_bullets:
                 introduction = previous
             elif not clause.line.is_bullet and (previous.line.is_bullet or not is_entry):
                 introduction = None
@@ -102,6 +101,11 @@ def _mark_lists(clauses: list[Clause]) -> None:
         if introduction and clause.kind == "heading" and clause.text.words[-1] != ":":
             clause.kind = "fragment"
         previous = clause
+
+
+def _introduces_list(clause: Clause) -> bool:
+    is_kit_heading = clause.kind == "heading" and _KIT_HEADINGS.search(clause.text)
+    return clause.text.words[-1] in (":", "-", ";") or bool(is_kit_heading)
 
 
 def _mark_closing_text(clauses: list[Clause]) -> None:

@@ -30,6 +30,10 @@ _SPLIT_SPAN = re.compile(
     """,
     re.VERBOSE,
 )
+_FIELD_LABEL = re.compile(
+    r"(?:date|time|when|where|venue|location|cost|price|who|event|deadline|due(?: date)?|rsvp):",
+    re.IGNORECASE,
+)
 _WORD = re.compile(r"[a-z]+")
 _OPEN_ENDINGS = load_words("open_line_endings", "layout")
 _CONTINUATIONS = load_words("line_continuations", "layout")
@@ -48,7 +52,7 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
         bullet = _BULLET.match(text)
         if bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
             groups.append([replace(line, text=line.text[bullet.end() :], is_bullet=True)])
-        elif (groups and text and _continues_title(groups[-1][-1], line)) or (
+        elif (groups and text and _continues_label(groups[-1][-1], line)) or (
             previous_text and text and _is_continuation(groups[-1], previous_text, text, width)
         ):
             groups[-1].append(line)
@@ -60,8 +64,10 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     ]
 
 
-def _continues_title(previous_line: Line, line: Line) -> bool:
-    """Return whether two short lines in display type are one title, as on a flyer."""
+def _continues_label(previous_line: Line, line: Line) -> bool:
+    """Return True for the value below "Cost:", and for the second line of a flyer's title."""
+    if _FIELD_LABEL.fullmatch(previous_line.text):
+        return not line.text.endswith(":")
     return all(
         part.relative_font_size >= _DISPLAY_FONT_SIZE and len(part.text.split()) <= 2
         for part in (previous_line, line)

@@ -1,6 +1,6 @@
 """Splits the tokens of one line into sentences."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_words
@@ -14,7 +14,7 @@ _SENTENCE_STARTERS = load_words("sentence_starters", "layout")
 _OPEN_ENDINGS = load_words("open_line_endings", "layout")
 
 
-def split_sentences(line_text: str, tokens: list[Token]) -> Iterator[tuple[TokenSequence, str]]:
+def split_sentences(line_text: str, tokens: Sequence[Token]) -> Iterator[tuple[TokenSequence, str]]:
     """Yield each sentence without its final punctuation, and that punctuation mark."""
     sentence: list[Token] = []
     for index, token in enumerate(tokens):
@@ -39,7 +39,7 @@ def split_sentences(line_text: str, tokens: list[Token]) -> Iterator[tuple[Token
         yield TokenSequence(line_text, sentence), ""
 
 
-def _ends_without_punctuation(sentence: list[Token], tokens: list[Token], index: int) -> bool:
+def _ends_without_punctuation(sentence: list[Token], tokens: Sequence[Token], index: int) -> bool:
     """Separate "Dear Parents," from the text around it when the line breaks were lost."""
     if len(sentence) >= MAX_SENTENCE_LENGTH:
         return True
@@ -48,7 +48,7 @@ def _ends_without_punctuation(sentence: list[Token], tokens: list[Token], index:
     return index + 1 < len(tokens) and tokens[index + 1].word == "dear"
 
 
-def _is_boundary(line_text: str, tokens: list[Token], index: int) -> bool:
+def _is_boundary(line_text: str, tokens: Sequence[Token], index: int) -> bool:
     token, previous_token = tokens[index], tokens[index - 1]
     next_word = tokens[index + 1].word if index + 1 < len(tokens) else ""
     if token.word == "<emoji>":

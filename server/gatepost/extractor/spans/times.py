@@ -18,7 +18,7 @@ _MINUTES_PER_HALF_DAY = 12 * 60
 _MINUTES_BY_WORD = {"half": 30, "quarter": 15, "five": 5, "ten": 10, "twenty": 20}
 _CLOCK = re.compile(
     rf"""
-    (?: (?:12(?:[.:]00)?[ ]?)? (?P<name>noon|midday|midnight)
+    (?: (?:12(?:[.:]00)?[ ]?)? (?P<name>noon|midday|midnight) (?![ ](?:feast|supervisor))
       | (?: (?P<fraction>half|quarter|twenty|ten|five) [ ]
             (?P<direction>past[ ]|to[ ]|(?<=half[ ])) )?
         (?P<hour>[01]?\d|2[0-3]|{_HOUR_WORD})

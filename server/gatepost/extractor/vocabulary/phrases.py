@@ -6,7 +6,7 @@ Phrases are separated by line breaks or " ; ". A phrase is a sequence of element
     a|b_c      "a", or "b" followed by "c"
     a?         an optional element
     @name      any word of the list `name` in words.toml
-    *          up to five tokens
+    *          up to five tokens of the same clause
     ^ and $    the start and the end of the clause
 """
 
@@ -21,7 +21,7 @@ from typing import Any, NamedTuple
 from gatepost.extractor.tokens import TokenSequence
 
 MAX_PHRASE_LENGTH = 12
-_SPECIAL_ELEMENTS = {"*": r"(?:[^ ;]+ ){0,5}?", "^": "^", "$": "$"}
+_SPECIAL_ELEMENTS = {"*": r"(?:(?!(?:[,;]|so|but) )[^ ]+ ){0,5}?", "^": "^", "$": "$"}
 
 
 class PhraseMatch(NamedTuple):
@@ -121,13 +121,25 @@ def load_table(topic: str) -> dict[str, Any]:
     return tomllib.loads(files(__package__).joinpath(f"{topic}.toml").read_text("utf-8"))
 
 
+def _split_phrases(source: str) -> list[str]:
+    return [phrase for phrase in re.split(r"\n| ; ", source) if phrase.strip()]
+
+
 def _parse_phrases(source: str) -> PhraseSet:
-    return PhraseSet(phrase for phrase in re.split(r"\n| ; ", source) if phrase.strip())
+    return PhraseSet(_split_phrases(source))
 
 
 @cache
 def load_phrases(topic: str, key: str) -> PhraseSet:
     return _parse_phrases(load_table(topic)[key])
+
+
+@cache
+def load_nouns(topic: str, key: str) -> PhraseSet:
+    """Like `load_phrases`, and a phrase of one element also matches in the plural."""
+    phrases = _split_phrases(load_table(topic)[key])
+    nouns = [noun for phrase in phrases if " " not in phrase for noun in phrase.split("|")]
+    return PhraseSet(phrases + [re.sub(r"(?<=[^aeou])y$", "ie", noun) + "s" for noun in nouns])
 
 
 class LabelledPhrases:
