@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
 import { createSourceQuery } from '../../api/sources';
+import { SourceItems } from '../../components/review/SourceItems';
 import { DeleteSourceButton } from '../../components/sources/DeleteSourceButton';
 import { FailureNotice } from '../../components/sources/FailureNotice';
 import { ProcessingCard } from '../../components/sources/ProcessingCard';
@@ -41,6 +42,7 @@ export default function SourceScreen() {
             <SourceHeading source={source} />
             {source.status === 'processing' && <ProcessingCard />}
             {source.status === 'failed' && <FailureNotice source={source} />}
+            <SourceItems source={source} />
             <SourceOriginal source={source} />
           </Column>
         )}
