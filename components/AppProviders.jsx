@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -28,7 +28,7 @@ export function AppProviders({ children }) {
         <ThemeProvider value={createNavigationTheme(theme)}>
           <StatusBar style="auto" />
           <ErrorBoundary>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <PortalProvider>{children}</PortalProvider>
           </ErrorBoundary>
           <ConfirmationHost />
           <ToastHost />

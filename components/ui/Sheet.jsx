@@ -1,9 +1,11 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { createContext, useEffect, useEffectEvent, useId } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../../constants';
+import { durations, radii, spacing } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
 import { confirmDiscard } from '../../stores/confirmationStore';
 import { IconButton } from './IconButton';
@@ -18,89 +20,71 @@ export const IsInSheetContext = createContext(false);
 function OpenSheet({ title, onClose, hasUnsavedChanges = false, fullHeight = false, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef(null);
-  // Null after unmounting: the modal reports its dismissal only when the animation has ended.
-  const latestPropsRef = useRef(null);
+  const portalKey = useId();
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
 
   useEffect(() => {
-    latestPropsRef.current = { onClose, hasUnsavedChanges };
-    return () => {
-      latestPropsRef.current = null;
-    };
-  }, [onClose, hasUnsavedChanges]);
-
-  const requestClose = useCallback(async () => {
-    if (latestPropsRef.current?.hasUnsavedChanges && !(await confirmDiscard())) return;
-    latestPropsRef.current?.onClose();
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
   }, []);
 
-  useEffect(() => {
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => {
-      backSubscription.remove();
-      modal.dismiss();
-      Keyboard.dismiss();
-    };
-  }, [requestClose]);
-
-  const renderBackdrop = useCallback(
-    (props) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior="none"
-        style={[props.style, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable accessible={false} onPress={requestClose} style={styles.scrim} />
-      </BottomSheetBackdrop>
-    ),
-    [colors.scrim, requestClose],
-  );
-
+  // The portal draws the sheet above the tab bar and removes it when this component unmounts.
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      stackBehavior="push"
-      topInset={insets.top + spacing.xxl}
-      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      enableDynamicSizing={!fullHeight}
-      enablePanDownToClose={!hasUnsavedChanges}
-      keyboardBlurBehavior="restore"
-      onDismiss={() => latestPropsRef.current?.onClose()}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.surface1, borderColor: colors.faintBorder },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          gap="lg"
-          aria-modal
-          onAccessibilityEscape={requestClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+    <Portal>
+      <Animated.View
+        key={portalKey}
+        exiting={FadeOut.duration(durations.short)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View entering={FadeIn.duration(durations.medium)} style={styles.flex}>
+          <Pressable
+            accessible={false}
+            onPress={requestClose}
+            style={[styles.flex, { backgroundColor: colors.scrim }]}
+          />
+        </Animated.View>
+        <BottomSheet
+          accessible={false}
+          topInset={insets.top + spacing.xxl}
+          snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!fullHeight}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backgroundStyle={[
+            styles.background,
+            { backgroundColor: colors.surface1, borderColor: colors.faintBorder },
+          ]}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
         >
-          <Row style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={requestClose} />
-          </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Column>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column
+              gap="lg"
+              aria-modal
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+            >
+              <Row style={styles.header}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={requestClose} />
+              </Row>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 
@@ -125,7 +109,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xxl,
     borderTopWidth: 1,
   },
-  scrim: { flex: 1 },
+  flex: { flex: 1 },
   handle: { width: 40, height: 4 },
   content: { paddingHorizontal: spacing.xl },
   header: { justifyContent: 'space-between', marginRight: -spacing.md, marginBottom: -spacing.sm },
