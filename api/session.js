@@ -54,6 +54,7 @@ export function registerSessionCleanup(callback) {
  */
 export async function restoreSession(services) {
   tokenStorage = services.tokenStorage;
+  registerSessionCleanup(services.clearCachedFiles);
   // A token that the keystore can no longer decrypt is equivalent to none.
   const token = await tokenStorage.getToken().catch(() => null);
   setBearerToken(token);
