@@ -1,5 +1,5 @@
 // Sends queued task updates to the server, one at a time and in order.
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
 
 import { useSessionStore } from '../stores/sessionStore';
 import { clearTaskQueue, dequeueTaskUpdate, useTaskQueueStore } from '../stores/taskQueueStore';
@@ -17,6 +17,15 @@ registerSessionCleanup(clearTaskQueue);
 /** The delay before the next attempt, after `failureCount` consecutive failures. */
 export function getRetryDelay(failureCount) {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+}
+
+/** Today and Tasks, even while they first load, and any other cached response that lists tasks. */
+function findTaskQueries() {
+  return queryClient.getQueryCache().findAll({
+    predicate: (query) =>
+      Array.isArray(query.state.data?.tasks) ||
+      [todayQuery, tasksQuery].some(({ queryKey }) => matchQuery({ queryKey }, query)),
+  });
 }
 
 function replaceTask(tasks, savedTask, { dismissed }) {
@@ -43,8 +52,7 @@ async function sendUpdate(update) {
   const { taskId, taskTitle, changes } = update;
   try {
     const savedTask = await updateTask(taskId, changes);
-    await cacheSavedTask(todayQuery, savedTask, changes);
-    await cacheSavedTask(tasksQuery, savedTask, changes);
+    await Promise.all(findTaskQueries().map((query) => cacheSavedTask(query, savedTask, changes)));
   } catch (error) {
     const isRejected = error.status >= 400 && error.status < 500;
     if (!isRejected) throw error;

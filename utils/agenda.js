@@ -11,9 +11,9 @@ import { countDaysBetween } from './dates';
  * @property {AgendaItem[]} items
  */
 
-function getGroupKind({ childIds, isChildUncertain }, children) {
-  const childCount = children.filter((child) => childIds.includes(child.id)).length;
-  if (isChildUncertain || childCount === 0) return 'unassigned';
+function getGroupKind(item, children) {
+  const childCount = selectConfirmedChildren(children, item).length;
+  if (childCount === 0) return 'unassigned';
   return childCount > 1 && childCount === children.length ? 'everyone' : 'child';
 }
 
@@ -44,6 +44,11 @@ export function formatDayProgress(item, date) {
   if (!item.endDate || item.endDate === item.date || item.weekdays.length > 0) return null;
   const dayCount = countDaysBetween(item.date, item.endDate) + 1;
   return `Day ${countDaysBetween(item.date, date) + 1} of ${dayCount}`;
+}
+
+/** The children of an item or task, or none while they are only candidates. */
+export function selectConfirmedChildren(children, { childIds, isChildUncertain }) {
+  return isChildUncertain ? [] : selectChildren(children, childIds);
 }
 
 /** The children whose ids are in `childIds`, in the order of `children`. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
 import { useAccount } from '../../hooks/useAccount';
 import { useTaskQueueStore } from '../../stores/taskQueueStore';
-import { selectChildren } from '../../utils/agenda';
+import { selectConfirmedChildren } from '../../utils/agenda';
 import { formatDoneBy, formatDueDate, isTaskOverdue, TASK_TYPES } from '../../utils/tasks';
 import { Badge, ChildTag, Icon, Row, Text } from '../ui';
 
@@ -32,10 +32,10 @@ export function TaskDetails({ task, familyChildren, today }) {
 
   return (
     <Row wrap style={styles.details}>
-      {selectChildren(familyChildren, task.childIds).map((child) => (
+      {selectConfirmedChildren(familyChildren, task).map((child) => (
         <ChildTag key={child.id} child={child} />
       ))}
-      {task.isChildUncertain && <Badge tone="warning" label="Check child" />}
+      {task.isChildUncertain && <Badge tone="warning" icon="help-outline" label="Check child" />}
       {task.done ? (
         <StatusLabel icon="done" color="success" label={formatDoneBy(task, user?.id)} />
       ) : (

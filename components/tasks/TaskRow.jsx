@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
-import { selectChildren } from '../../utils/agenda';
+import { selectConfirmedChildren } from '../../utils/agenda';
 import { formatMoney } from '../../utils/money';
 import { Checkbox, Column, Row, Text, Touchable } from '../ui';
 import { setTaskDone } from './taskActions';
@@ -18,7 +18,7 @@ function getSeparateAmount({ title, amountMinor, currency }) {
 
 /** Tells apart the tasks that share a title: one per child, and one per item. */
 function getCheckboxLabel(task, familyChildren) {
-  const names = selectChildren(familyChildren, task.childIds).map(({ name }) => name);
+  const names = selectConfirmedChildren(familyChildren, task).map(({ name }) => name);
   return [task.title, task.itemTitle, ...names].join(', ');
 }
 

@@ -5,6 +5,8 @@ import { MIN_TARGET_SIZE, radii, spacing } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
 import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
 
+const WORD_PATTERN = /([^\s.,:;()]+)/g;
+
 function InboxLink({ sourceCount }) {
   const { colors } = useTheme();
   return (
@@ -21,8 +23,22 @@ function InboxLink({ sourceCount }) {
   );
 }
 
-/** @param {{summary: string, unresolvedSourceCount: number}} props */
-export function BriefCard({ summary, unresolvedSourceCount }) {
+/** Sets the words of the children's names in bold, so that the paragraph can be scanned. */
+function emphasizeNames(text, children) {
+  const nameWords = new Set(children.flatMap(({ name }) => name.match(WORD_PATTERN)));
+  return text.split(WORD_PATTERN).map((part, index) =>
+    nameWords.has(part) ? (
+      <Text key={index} variant="bodyLarge" weight="bold">
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
+
+/** @param {{day: import('../../api/today').Today}} props */
+export function BriefCard({ day: { summary, children, unresolvedSourceCount } }) {
   return (
     <Card variant="summary">
       <Column gap="sm">
@@ -32,9 +48,7 @@ export function BriefCard({ summary, unresolvedSourceCount }) {
             Your brief
           </Text>
         </Row>
-        <Text variant="bodyLarge" weight="medium">
-          {summary}
-        </Text>
+        <Text variant="bodyLarge">{emphasizeNames(summary, children)}</Text>
       </Column>
       {unresolvedSourceCount > 0 && <InboxLink sourceCount={unresolvedSourceCount} />}
     </Card>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants';
-import { selectChildren } from '../../utils/agenda';
+import { selectConfirmedChildren } from '../../utils/agenda';
 import { ChildTag, Row, Text } from '../ui';
 
 /**
@@ -13,7 +13,7 @@ import { ChildTag, Row, Text } from '../ui';
  * @param {string | null} [props.caption]
  */
 export function ChildTags({ item, familyChildren, caption }) {
-  const children = item.isChildUncertain ? [] : selectChildren(familyChildren, item.childIds);
+  const children = selectConfirmedChildren(familyChildren, item);
   if (children.length === 0 && !caption) return null;
   return (
     <Row wrap style={styles.tags}>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
-import NoticeBanner from '../notices/NoticeBanner';
-import WeatherCard from '../weather/WeatherCard';
+import { NoticeBanner } from '../notices/NoticeBanner';
+import { WeatherCard } from '../weather/WeatherCard';
 import { BriefCard } from './BriefCard';
 import { DatedItemsCard } from './DatedItemsCard';
 import { DayCards } from './DayCards';
@@ -28,13 +28,13 @@ export const CurrentDay = memo(function CurrentDay({ day, tasks }) {
   return (
     <>
       <NoticeBanner notices={day.notices} />
-      <BriefCard summary={day.summary} unresolvedSourceCount={day.unresolvedSourceCount} />
+      <BriefCard day={day} />
       <DayCards items={items} familyChildren={children} date={date} />
       <DueTasksCard tasks={tasks} familyChildren={children} today={date} />
       <WeatherCard weather={day.weather} />
       <DatedItemsCard
         title="Please check"
-        subtitle="Gatepost isn’t sure about these"
+        subtitle="Gatepost isn’t sure"
         icon="help-outline"
         tone="warning"
         occurrences={toCheck}

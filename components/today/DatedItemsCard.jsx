@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
-import { formatDate, formatShortDate, formatTimeRange } from '../../utils/dates';
+import { useTheme } from '../../hooks/useTheme';
+import { formatDate, formatShortDate } from '../../utils/dates';
+import { formatItemTime } from '../items/itemLabels';
 import { CardHeading } from './CardHeading';
 import { CardLink } from './CardLink';
 import { ChildTags } from './ChildTags';
 import { ItemRow } from './ItemRow';
 import { RowCard } from './RowCard';
 
-function formatTiming({ date, deadline, startTime, endTime }) {
-  if (!date && deadline) return 'Deadline';
-  return startTime && formatTimeRange(startTime, endTime);
+function formatTiming(item) {
+  return !item.date && item.deadline ? 'Deadline' : formatItemTime(item);
 }
 
 /**
@@ -28,6 +29,7 @@ export function DatedItemsCard({
   changesHidden,
   ...headingProps
 }) {
+  const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   if (occurrences.length === 0) return null;
   const visibleOccurrences = isExpanded ? occurrences : occurrences.slice(0, collapsedRowCount);
@@ -42,6 +44,7 @@ export function DatedItemsCard({
           item={item}
           label={date ? formatDate(date, 'ddd') : 'No date'}
           secondaryLabel={date && formatShortDate(date)}
+          barColor={item.isClosure ? colors.error : undefined}
           changesHidden={changesHidden}
         >
           <ChildTags item={item} familyChildren={familyChildren} caption={formatTiming(item)} />

@@ -1,15 +1,12 @@
 import { useTheme } from '../../hooks/useTheme';
 import { formatDayProgress, groupItemsByChild } from '../../utils/agenda';
 import { applyOpacity } from '../../utils/colors';
+import { formatList, joinDetails } from '../items/itemLabels';
 import { Text } from '../ui';
 import { CardHeading } from './CardHeading';
 import { ChildTags } from './ChildTags';
 import { ItemRow } from './ItemRow';
 import { RowCard } from './RowCard';
-
-function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** @param {import('../../utils/agenda').ItemGroup} group */
 function getHeadingProps({ kind, children }) {
@@ -18,7 +15,7 @@ function getHeadingProps({ kind, children }) {
   if (kind === 'everyone') {
     return {
       title: 'Everyone',
-      subtitle: children.map(({ name }) => name).join(', '),
+      subtitle: formatList(children.map(({ name }) => name)),
       icon: 'groups',
     };
   }

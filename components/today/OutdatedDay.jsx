@@ -19,6 +19,10 @@ export function OutdatedDay({ day, tasks, today, hasRefreshFailed }) {
   const isOffline = useIsOffline();
   if (!isOffline && !hasRefreshFailed) return <TodaySkeleton />;
 
+  const occurrences = [...day.comingUp, ...day.toCheck]
+    .filter(({ date }) => date !== null && date >= today)
+    .sort((first, second) => first.date.localeCompare(second.date));
+
   return (
     <>
       <Banner
@@ -30,7 +34,7 @@ export function OutdatedDay({ day, tasks, today, hasRefreshFailed }) {
       <DatedItemsCard
         title="Coming up"
         icon="date-range"
-        occurrences={day.comingUp.filter(({ date }) => date >= today)}
+        occurrences={occurrences}
         familyChildren={day.children}
       />
       <DueTasksCard tasks={tasks} familyChildren={day.children} today={today} />
