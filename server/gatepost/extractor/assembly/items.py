@@ -51,9 +51,10 @@ def _create_item(
     title, location = choose_title(draft, tasks), find_location(draft)
     title_text = scan_line(title, locale)
     changes = [statement.change for statement in draft.statements if statement.change]
+    is_event = draft.name is not None and draft.name.kind == "event" and not draft.name.is_ambiguous
     is_multi_day = schedule.end_date is not None and not schedule.weekdays
     start_time, end_time = (
-        choose_times(draft, is_multi_day) if schedule.date or changes else (None, None)
+        choose_times(draft, is_multi_day) if schedule.date or changes or is_event else (None, None)
     )
     shifts = [change.shift_days for change in changes if change.shift_days]
     return ExtractedItem(
@@ -86,7 +87,7 @@ def _create_item(
 
 
 def _is_closure(draft: Draft, title_text: TokenSequence) -> bool:
-    is_stated = any(name.title in CLOSURE_TITLES for name in draft.anchor.names)
+    is_stated = any(name.title.startswith(CLOSURE_TITLES) for name in draft.anchor.names)
     return "early" not in title_text.word_set and (
         is_stated or bool(_CLOSURE_TITLES.search(title_text))
     )

@@ -2,8 +2,9 @@
 
 import datetime as dt
 
-from gatepost.extractor.grouping.inheritance import resolve_audience, resolve_event_name
+from gatepost.extractor.grouping.audiences import resolve_audience
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
+from gatepost.extractor.grouping.name_ranking import resolve_name
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
 from gatepost.extractor.roles.model import DateMention, Statement
 
@@ -27,7 +28,7 @@ def create_event_drafts(outline: Outline) -> list[Draft]:
 def _add_statement(
     statement: Statement, date: DateMention, drafts: list[Draft], outline: Outline
 ) -> None:
-    name, audience = resolve_event_name(statement, outline), resolve_audience(statement, outline)
+    name, audience = resolve_name(statement, outline), resolve_audience(statement, outline)
     candidate = Draft(statement, name, audience, date, statements=[statement])
     nearby_drafts = sorted(
         (
@@ -61,24 +62,16 @@ def _add_statement(
 def _states_previous_date(candidate: Draft, date: DateMention, draft: Draft) -> bool:
     """Return True for "today" in "Sports day is off today. It moves to 13 July."."""
     statement = candidate.anchor
-    if _has_own_name(statement) and not draft.matches_name(candidate.name):
+    if statement.has_own_name and not draft.matches_name(candidate.name):
         return False
     mention = draft.anchor.get_date("previous")
     if date.dates[0] in (draft.previous_date, *(mention.dates if mention else [])):
         return True
+    states_event = bool(statement.change or statement.event_name)
     is_superseded = (
-        draft.anchor.change.is_move
-        or draft.anchor.is_correction
-        or (statement.change.status == "postponed")
-    )
+        states_event and (draft.anchor.change.is_move or draft.anchor.is_correction)
+    ) or (statement.change.status == "postponed")
     return is_superseded and statement.position < draft.anchor.position
-
-
-def _has_own_name(statement: Statement) -> bool:
-    name = statement.event_name
-    if name is None or name.is_generic:
-        return False
-    return name.kind in ("event", "calendar") or (name.kind == "inferred" and is_row(statement))
 
 
 def _repeats_event(candidate: Draft, date: DateMention, draft: Draft, outline: Outline) -> bool:
@@ -91,7 +84,7 @@ def _repeats_event(candidate: Draft, date: DateMention, draft: Draft, outline: O
         return not (
             is_row(statement) and is_row(draft.anchor) and _differs_in_audience(candidate, draft)
         )
-    if not _has_own_name(statement) or not _has_own_name(draft.anchor):
+    if not statement.has_own_name or not draft.anchor.has_own_name:
         return is_same_section(statement, draft.anchor) or not outline.is_newsletter
     if outline.is_newsletter or (statement.times and draft.anchor.times):
         return False
@@ -116,7 +109,7 @@ def _refers_to_date(statement: Statement, date: DateMention, draft: Draft) -> bo
         return True
     # "Come to the hall on the Monday" names a day of the event, not the next Monday.
     weekdays = {draft.date.dates[0].weekday(), draft.date.dates[-1].weekday()}
-    is_same_topic = not _has_own_name(statement) or draft.matches_name(statement.event_name)
+    is_same_topic = not statement.has_own_name or draft.matches_name(statement.event_name)
     return date.is_bare_weekday and date.dates[0].weekday() in weekdays and is_same_topic
 
 
@@ -127,8 +120,8 @@ def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
     if not draft.anchor.audience and candidate.anchor.audience:
         draft.audience = candidate.audience
     is_weak_name = draft.name is None or draft.name.is_generic or draft.name.kind == "implied"
-    is_weak_name |= is_row(draft.anchor) and date is draft.date and not _has_own_name(draft.anchor)
-    if is_weak_name and _has_own_name(candidate.anchor):
+    is_weak_name |= is_row(draft.anchor) and date is draft.date and not draft.anchor.has_own_name
+    if is_weak_name and candidate.anchor.has_own_name:
         draft.name = candidate.name
 
 
@@ -138,7 +131,7 @@ def _corrects_date(candidate: Draft, draft: Draft) -> bool:
         return False
     if draft.anchor.clause.kind != "prose" and draft.anchor.change and not statement.times:
         return not (draft.previous_date or is_row(statement) or (draft.date and draft.date.is_new))
-    is_same_topic = not _has_own_name(statement) or draft.matches_name(candidate.name)
+    is_same_topic = not statement.has_own_name or draft.matches_name(candidate.name)
     if previous := statement.get_date("previous"):
         return is_same_topic and draft.covers_date(previous.dates[0])
     if not is_same_topic or (candidate.name and not draft.matches_name(candidate.name)):
@@ -150,7 +143,7 @@ def _corrects_date(candidate: Draft, draft: Draft) -> bool:
 def _ends_stay(candidate: Draft, date: DateMention, draft: Draft) -> bool:
     """Return True for "on Friday we get back at 5pm" in a letter about a residential."""
     statement = candidate.anchor
-    if draft.date is None or _has_own_name(statement) or not statement.times:
+    if draft.date is None or statement.has_own_name or not statement.times:
         return False
     is_later = dt.timedelta() < date.dates[0] - draft.date.dates[0] <= _MAX_STAY_DURATION
     return is_later and all(time.role == "end" for time in statement.times)
@@ -161,7 +154,7 @@ def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Dr
     request_types = {request.type for request in statement.requests}
     if not request_types or statement.times or len(date.dates) > 1:
         return False
-    if _has_own_name(statement) or is_row(statement):
+    if statement.has_own_name or is_row(statement):
         return False
     precedes_event = any(
         draft.date
@@ -191,7 +184,7 @@ def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Dr
     is_today = date.dates[0] == statement.clause.message.reference.date()
     if is_today and _is_earlier_today(statement):
         return False
-    if _has_own_name(statement):
+    if statement.has_own_name:
         return has_details or not statement.is_past_tense
     if statement.clause.kind == "fragment" and not (has_details or is_row(statement)):
         return False

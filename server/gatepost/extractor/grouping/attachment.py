@@ -2,21 +2,15 @@
 
 from bisect import bisect_left
 
-from gatepost.extractor.grouping.inheritance import (
-    resolve_action_name,
-    resolve_audience,
-    resolve_event_name,
-)
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
+from gatepost.extractor.grouping.undated import create_undated_draft
 from gatepost.extractor.naming.model import Name
-from gatepost.extractor.roles.model import Change, Statement
+from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _TOPIC_SHIFTS = load_phrases("layout", "topic_shifts")
-_APOLOGIES = load_phrases("changes", "correction_cues")
 _COLLECTIVE_CUES = load_phrases("layout", "collective_cues")
-_OBLIGATIONS = load_phrases("requests", "obligations")
 
 
 def attach_statements(event_drafts: list[Draft], outline: Outline) -> list[Draft]:
@@ -31,7 +25,7 @@ def attach_statements(event_drafts: list[Draft], outline: Outline) -> list[Draft
         targets = _find_targets(statement, nearby_drafts, outline)
         for draft in targets:
             draft.statements.append(statement)
-        if not targets and (new_draft := _create_undated_draft(statement, outline)):
+        if not targets and (new_draft := create_undated_draft(statement, outline)):
             drafts.insert(index, new_draft)
     for draft in drafts:
         draft.statements.sort(key=lambda statement: statement.position)
@@ -42,8 +36,9 @@ def _find_targets(statement: Statement, drafts: list[Draft], outline: Outline) -
     target = _find_target(statement, drafts, outline) if drafts else None
     if target is None or _is_due_after_event(statement, target):
         return []
-    if is_row(target.anchor) and is_same_line(statement, target.anchor):
-        return [target]
+    is_local = (
+        is_same_line(statement, target.anchor) and statement.position > target.anchor.position
+    )
     is_collective = bool(_COLLECTIVE_CUES.search(statement.clause.text))
     siblings = [
         draft
@@ -52,6 +47,7 @@ def _find_targets(statement: Statement, drafts: list[Draft], outline: Outline) -
         or _shares_price_list(draft, target)
         or (is_collective and is_same_section(draft.anchor, target.anchor))
         if not outline.is_newsletter or is_same_section(draft.anchor, target.anchor)
+        if not is_local or is_collective or is_same_line(draft.anchor, target.anchor)
     ]
     addressed = [d for d in siblings if not d.audience.excludes_audience(statement.audience)]
     return addressed or (siblings if statement.times else [])
@@ -153,53 +149,3 @@ def _shares_price_list(first: Draft, second: Draft) -> bool:
         is_row(draft.anchor) and draft.anchor.amounts and "<cell>" in draft.anchor.clause.text.words
         for draft in (first, second)
     )
-
-
-def _create_undated_draft(statement: Statement, outline: Outline) -> Draft | None:
-    if _corrects_earlier_message(statement, outline):
-        statement.change = Change(is_move=True)
-    if statement.change or (statement.weekdays and statement.times and statement.event_name):
-        name = (
-            resolve_event_name(statement, outline) if not statement.get_date("deadline") else None
-        )
-        name = name or resolve_action_name(statement, outline)
-        has_update = statement.times or statement.has_action or statement.change.shift_days
-        is_named = name and name.kind != "action" and not statement.is_past_tense
-        if outline.is_newsletter and not (name and name.kind == "event"):
-            is_named = False
-        if not (has_update or is_named):
-            return None
-    elif _is_firm_request(statement):
-        name = resolve_action_name(statement, outline)
-    else:
-        return None
-    earlier_statements = [
-        other
-        for other in outline.get_preceding(statement)
-        if not other.get_date("event")
-        and (
-            is_same_line(statement, other)
-            or not any(s.get_date("event") for s in outline.get_preceding(statement))
-        )
-        and (is_same_section(statement, other) or not outline.is_newsletter)
-    ]
-    audience = resolve_audience(statement, outline)
-    return Draft(statement, name, audience, statements=[*reversed(earlier_statements), statement])
-
-
-def _corrects_earlier_message(statement: Statement, outline: Outline) -> bool:
-    """Return True for the second sentence of "Oops! Graduation is at 3.30pm."."""
-    if statement.change or not (statement.event_name and (statement.times or statement.amounts)):
-        return False
-    context = [statement, *outline.get_preceding(statement)[:3]]
-    return any(_APOLOGIES.search(other.clause.text) for other in context)
-
-
-def _is_firm_request(statement: Statement) -> bool:
-    """Return whether `statement` asks for something even though no event surrounds it."""
-    if statement.get_date("deadline"):
-        return not statement.is_past_tense
-    request_types = {request.type for request in statement.requests}
-    if "payment" in request_types and any(amount.role != "rate" for amount in statement.amounts):
-        return True
-    return "form" in request_types and bool(_OBLIGATIONS.search(statement.clause.text))

@@ -21,6 +21,13 @@ class Draft:
     previous_date: dt.date | None = None
     statements: list[Statement] = field(default_factory=list)
 
+    @property
+    def is_action(self) -> bool:
+        """True for something to do, as opposed to an event or an update to one."""
+        anchor = self.anchor
+        is_event = (anchor.change or anchor.weekdays) and not anchor.get_date("deadline")
+        return self.date is None and not is_event
+
     def covers_date(self, date: dt.date) -> bool:
         if self.date is None:
             return False

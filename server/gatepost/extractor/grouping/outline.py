@@ -1,6 +1,6 @@
 """The page structure around a statement: its line, section heading and document title."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT
 from gatepost.extractor.roles.model import Statement
@@ -23,6 +23,12 @@ class Outline:
             self._lines[clause.line_index].append(statement)
             if clause.section_index not in self._headings and get_label(clause):
                 self._headings[clause.section_index] = statement
+        # The number of names in which each word stem occurs.
+        self.stem_counts = Counter(
+            stem
+            for statement in statements
+            for stem in {stem for name in statement.names for stem in (name.head, *name.modifiers)}
+        )
         self.titles = _find_titles(statements)
         self.is_newsletter = _count_topics(statements) >= _MIN_NEWSLETTER_TOPIC_COUNT or any(
             _NEWSLETTER_CUES.search(title.clause.text) for title in self.titles
@@ -51,8 +57,9 @@ class Outline:
             ::-1
         ]
 
-    def get_following(self, statement: Statement) -> list[Statement]:
-        return self.statements[statement.position + 1 : statement.position + MAX_SEARCH_COUNT]
+    def get_neighbours(self, statement: Statement) -> list[Statement]:
+        start = statement.position + 1
+        return self.get_preceding(statement) + self.statements[start : start + MAX_SEARCH_COUNT]
 
 
 def is_same_line(first: Statement, second: Statement) -> bool:

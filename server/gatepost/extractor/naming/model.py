@@ -34,6 +34,8 @@ class Name:
     is_generic: bool = False
     # True when the noun also has everyday senses, as in "a calmer week".
     is_ambiguous: bool = False
+    # Set by `describe_name`.
+    features: tuple[str, ...] = ()
 
     def append_head(self, generic_name: "Name") -> "Name":
         """Return "Recorder Ensemble rehearsals" for the generic name "rehearsals"."""

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from gatepost.extractor.naming.event_nouns import add_opponent, find_action_names, find_event_names
+from gatepost.extractor.naming.features import describe_name, score_features
 from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
 from gatepost.extractor.naming.structure import (
     find_activity_names,
@@ -12,7 +13,7 @@ from gatepost.extractor.naming.structure import (
 from gatepost.extractor.segmentation.layout import get_label
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_phrases, load_words
+from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_words
 
 CLOSURE_TITLES = ("School closed", "No school")
 
@@ -22,9 +23,6 @@ _FIXED_TITLES: dict[NameKind, LabelledPhrases] = {
     "calendar": LabelledPhrases("events", "calendar_events"),
     "implied": LabelledPhrases("events", "implied_events"),
 }
-_BACKGROUND_PREFIXES = load_phrases("events", "background_prefixes")
-_OBLIQUE_PREFIXES = load_phrases("events", "oblique_prefixes")
-_SCORES_BY_KIND = {"calendar": 10, "event": 10, "inferred": 6, "implied": 4, "action": 0}
 
 
 def find_names(clause: Clause) -> list[Name]:
@@ -37,15 +35,11 @@ def find_names(clause: Clause) -> list[Name]:
     cells = _get_cells(clause)
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)
-    names.sort(key=lambda name: -_score_name(name, text))
-    return _name_closure(names) + find_action_names(text)
-
-
-def is_background(name: Name, text: TokenSequence) -> bool:
-    """Return whether `name` is an aside: in brackets, or after "as part of" or "due to"."""
-    preceding_words = text.words[: name.start]
-    is_bracketed = preceding_words.count("(") > preceding_words.count(")")
-    return is_bracketed or bool(_BACKGROUND_PREFIXES.match_before(text, name.start))
+    names = [
+        replace(name, features=tuple(describe_name(name, text)))
+        for name in (*_name_closure(names), *find_action_names(text))
+    ]
+    return sorted(names, key=lambda name: -score_features(name.features))
 
 
 def _name_closure(names: list[Name]) -> list[Name]:
@@ -65,10 +59,11 @@ def _name_closure(names: list[Name]) -> list[Name]:
             kind="calendar",
             modifiers=modifiers,
             start=closure.start,
+            end=closure.end,
             is_ambiguous=False,
             is_generic=False,
         ),
-        *names,
+        *(name for name in names if name not in (closure, reason)),
     ]
 
 
@@ -119,16 +114,3 @@ def _add_cell_name(cell_name: Name, names: list[Name], text: TokenSequence) -> N
             modifiers=get_modifier_stems(words) - {overlap.head},
             is_generic=cell_name.is_generic,
         )
-
-
-def _score_name(name: Name, text: TokenSequence) -> float:
-    score = float(_SCORES_BY_KIND[name.kind]) - 3 * name.is_generic - name.is_ambiguous
-    if _OBLIQUE_PREFIXES.match_before(text, name.start):
-        score -= 2.5
-    if is_background(name, text):
-        score -= 4.5
-    if "<date>" in text.word_set:
-        date_index = text.words.index("<date>")
-        distance = date_index - name.end if name.end <= date_index else name.start - date_index + 2
-        score -= min(distance, 20) / 8
-    return score

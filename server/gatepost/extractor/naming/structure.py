@@ -19,7 +19,6 @@ _HOSTING_VERBS = load_phrases("events", "hosting_verbs")
 _SCHEDULING_VERBS = load_phrases("events", "scheduling_verbs")
 _PROGRESSIVE_AUXILIARIES = load_phrases("events", "progressive_auxiliaries")
 _ATTRACTIONS = load_words("attractions", "locations")
-_PHRASE_OPENERS = load_words("determiners") | {"<group>", "for", "about", "have", "has"}
 _FIELD_LABELS = load_phrases("layout", "field_labels")
 _GENERIC_HEADINGS = load_phrases("layout", "generic_headings")
 _VENUE_NOUNS = load_words("venue_nouns", "locations")
@@ -60,6 +59,7 @@ def find_activity_names(text: TokenSequence) -> list[Name]:
         index = verb.end + (not text.get_word(verb.end).endswith("ing"))
         gerund = text.get_word(index)
         if gerund.endswith("ing") and all(map(_is_activity_word, text.words[verb.end : index + 1])):
+            index += text.get_word(index + 1) in ("off", "out", "up")
             phrases = [PhraseMatch(verb.end, index + 1), read_noun_phrase(text, index + 1)]
             title = " ".join(format_phrase(text, *phrase) for phrase in phrases if phrase)
             end = max(phrase.end for phrase in phrases if phrase)
@@ -71,13 +71,17 @@ def find_activity_names(text: TokenSequence) -> list[Name]:
     return names
 
 
-def find_subject_name(text: TokenSequence) -> Name | None:
-    """Return the first noun phrase that follows a determiner: the title of last resort."""
-    for index, word in enumerate(["the", *text.words]):
-        phrase = read_noun_phrase(text, index) if word in _PHRASE_OPENERS else None
+def find_guessed_names(text: TokenSequence, known_names: list[Name]) -> list[Name]:
+    """Return every other noun phrase, as a title of last resort."""
+    names: list[Name] = []
+    index = 0
+    while index < len(text):
+        phrase = read_noun_phrase(text, index) if is_content_word(text.words[index]) else None
+        index = phrase.end if phrase else index + 1
         if phrase and _is_name(text, phrase):
-            return create_name(text, phrase, "guessed")
-    return None
+            is_known = any(name.start <= phrase.start < name.end for name in known_names)
+            names += [] if is_known else [create_name(text, phrase, "guessed")]
+    return names
 
 
 def _is_activity_word(word: str) -> bool:
@@ -115,7 +119,7 @@ def _is_field(text: TokenSequence, start: int, end: int) -> bool:
     """Return whether the cell is a label, a labelled value, a location or a generic heading."""
     if text.get_word(start) in ("at", "in", "on", "from", "by", "for", "with", "per", "to"):
         return True
-    if text.get_word(start - 1) == "(":
+    if text.get_word(start - 1) == "(" or text.words[start] in ("bring", "pay", "send"):
         return True
     is_labelled = ":" in text.words[:4] and text.words[0] not in ("event", "what", "activity")
     if is_labelled and _FIELD_LABELS.match_at(text, 0):

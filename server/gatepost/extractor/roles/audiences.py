@@ -1,5 +1,7 @@
 """Finds the year groups, classes, children and schools that a clause addresses."""
 
+from itertools import pairwise
+
 from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.roles.model import AudienceMention
@@ -23,6 +25,7 @@ _AMBIGUOUS_NAMES = load_words("ambiguous_names", "audiences")
 _SCHOOL_WORDS = load_words("school_words", "audiences")
 _SCHOOL_TYPES = load_words("school_types", "audiences")
 _SCHOOL_NAME_PREFIXES = ("st", "saint", "the", "our", "scoil", "ysgol")
+_CLASS_NAMES = load_words("class_names", "audiences")
 _SECTIONS = load_words("sections", "audiences")
 _EQUIVALENT_YEAR_GROUPS = (
     {"Reception", "Prep", "Kindergarten"},
@@ -62,9 +65,7 @@ class AudienceMatcher:
             group_labels=tuple(
                 label for label, stems in self._labels.items() if _find_stems(text, stems)
             ),
-            unknown_group_labels=tuple(
-                f"{stem.title()}s" for stem in self._other_sections if _find_stems(text, [stem])
-            ),
+            unknown_group_labels=self._find_unknown_groups(text),
             is_whole_school=bool(whole_school),
         )
 
@@ -96,6 +97,14 @@ class AudienceMatcher:
             for name, stems in self._schools.items()
             if stems and len(stems[0]) > 4 and stems[0] in letters
         )
+
+    def _find_unknown_groups(self, text: TokenSequence) -> tuple[str, ...]:
+        labels = [f"{stem.title()}s" for stem in self._other_sections if _find_stems(text, [stem])]
+        own_stems = {stem for stems in self._labels.values() for stem in stems}
+        for word, next_word in pairwise(text.words if "class" in text.word_set else []):
+            if next_word == "class" and _get_stem(word) in _CLASS_NAMES - own_stems:
+                labels.append(word.title())
+        return tuple(labels)
 
     def _find_school(self, text: TokenSequence, school_name: str) -> PhraseMatch | None:
         stems = self._schools[school_name]

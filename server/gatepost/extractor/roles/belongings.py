@@ -52,6 +52,12 @@ def find_belongings(text: TokenSequence, end: int) -> list[PhraseMatch]:
     return objects
 
 
+def find_antecedents(text: TokenSequence, end: int) -> list[PhraseMatch]:
+    """Return what "it" stands for in "decorate a potato and bring it in"."""
+    article_index = next((i for i in range(end) if text.words[i] in ("a", "an")), end)
+    return read_objects(text, article_index, end)[:1] or find_belongings(text, end)
+
+
 def format_objects(text: TokenSequence, objects: list[PhraseMatch]) -> tuple[str, ...]:
     return tuple(format_phrase(text, *phrase, is_lowercase=True) for phrase in objects)
 

@@ -12,6 +12,7 @@ from gatepost.extractor.spans.model import DateSpan, PartialDate
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases
 
+_MAX_UNSTATED_DAYS_AHEAD = 220
 _PAST_VERB = re.compile(r"[a-z]{2}[^e ]ed (?:the|a|an|his|her|their|our|us) ")
 _PREFIX_ROLES: tuple[DateRole, ...] = ("excluded", "previous", "deadline", "notice", "end")
 _PREFIXES = {role: load_phrases("dates", f"{role}_prefixes") for role in _PREFIX_ROLES}
@@ -21,6 +22,7 @@ _ARRIVAL_CUES = load_phrases("dates", "arrival_cues")
 _CLOSING_PREMISES = load_phrases("dates", "closing_premises")
 _PLANNED_PREFIXES = load_phrases("dates", "planned_prefixes")
 _NEW_PREFIXES = load_phrases("dates", "new_prefixes")
+_UNCERTAINTY_CUES = load_phrases("dates", "uncertainty_cues")
 _FALLBACK_CUES = load_phrases("dates", "fallback_cues")
 _WEEK_PREFIXES = load_phrases("dates", "week_prefixes")
 _PAST_CUES = load_phrases("dates", "past_cues")
@@ -52,7 +54,9 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
             # In "trip on 3 Dec, pay by the 27th", the deadline is not in the trip's month.
             dates = min(dates, resolve_span(span, clause.message.reference) or dates)
         is_week = bool(_WEEK_PREFIXES.match_before(clause.text, index)) and has_day_number
-        mentions.append(DateMention(index, dates, role, span, is_week))
+        is_uncertain = role == "event" and bool(_UNCERTAINTY_CUES.search(clause.text))
+        mention = DateMention(index, dates, role, span, is_week, is_uncertain=is_uncertain)
+        mentions += _split_move(clause.text, mention) if change.is_move else [mention]
         if has_day_number and role != "past":
             context.last_date = dates[0]
         if is_week and clause.kind != "prose":
@@ -132,7 +136,24 @@ def _is_past(clause: Clause, span: DateSpan, dates: list[dt.date]) -> bool:
     is_certainly_ahead = (
         0 < days_ahead < 150 if span.parts[0].day else span.parts[0].week_offset is not None
     ) or bool(span.parts[0].day_offset)
+    if days_ahead > _MAX_UNSTATED_DAYS_AHEAD and not span.parts[0].year:
+        # A yearless date this far ahead is also a few months ago.
+        return bool(_PAST_CUES.search(clause.text)) and "will" not in clause.text.word_set
     return not is_certainly_ahead and is_past_tense(clause.text)
+
+
+def _split_move(text: TokenSequence, mention: DateMention) -> list[DateMention]:
+    """Read "moved from 12 June to 19 June" as two dates rather than a range."""
+    if not (mention.is_range and len(mention.dates) == 2 and mention.role == "previous"):
+        is_vague = mention.is_bare_weekday and text.get_word(mention.index - 1) == "the"
+        return [] if mention.role == "previous" and is_vague else [mention]
+    if " to " not in text.get_text(mention.index, mention.index + 1).lower():
+        return [mention]
+    (old_date, new_date), (old_part, *_, new_part) = mention.dates, mention.span.parts
+    return [
+        DateMention(mention.index, [old_date], "previous", DateSpan((old_part,))),
+        DateMention(mention.index, [new_date], "event", DateSpan((new_part,)), is_new=True),
+    ]
 
 
 def _mark_previous_date(text: TokenSequence, mentions: list[DateMention]) -> None:

@@ -138,5 +138,14 @@ class Statement:
         return next((name for name in self.names if name.kind != "action"), None)
 
     @property
+    def has_own_name(self) -> bool:
+        """True when the clause names a specific event, and needs no context for it."""
+        name = self.event_name
+        if name is None or name.is_generic or "background" in name.features:
+            return False
+        is_cell = name.kind == "inferred" and (self.clause.kind != "prose" or name.start <= 2)
+        return is_cell or name.kind in ("event", "calendar")
+
+    @property
     def has_action(self) -> bool:
         return bool(self.requests or self.amounts or self.get_date("deadline"))

@@ -5,6 +5,7 @@ from gatepost.extractor.naming.noun_phrases import find_phrase_start
 from gatepost.extractor.roles.belongings import (
     BELONGINGS,
     CLOTHING,
+    find_antecedents,
     find_belongings,
     format_objects,
     read_objects,
@@ -99,7 +100,7 @@ def _find_bring_requests(clause: Clause) -> list[RequestMention]:
                 RequestMention(cue.start, "bring", title, format_objects(text, objects))
             )
         elif text.get_word(cue.end) in ("them", "it", "these") and required_nouns is None:
-            antecedents = format_objects(text, find_belongings(text, cue.start))
+            antecedents = format_objects(text, find_antecedents(text, cue.start))
             requests += [RequestMention(cue.start, "bring", title, antecedents)] * bool(antecedents)
     return requests or _find_passive_request(text) or _find_list_entry(clause) or _find_kit(text)
 

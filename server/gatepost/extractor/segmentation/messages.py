@@ -26,6 +26,8 @@ _CHAT_PREFIX = re.compile(
 _HEADER_FIELD = re.compile(
     r"\*?(from|sent|date|to|cc|subject|reply-to|importance|attachments):\*? ?(.*)", re.IGNORECASE
 )
+_SPEAKER = re.compile(r"([^\W\d][^\d:]{0,30}): ")
+_FIELD_NAMES = frozenset(("date", "time", "when", "where", "cost", "event"))
 _REPLY_ATTRIBUTION = re.compile(r"on (.{6,160}) wrote:", re.IGNORECASE)
 _SUBJECT_PREFIX = re.compile(r"^(?:(?:re|fwd?|subject): ?|\(external\) ?)+", re.IGNORECASE)
 
@@ -78,6 +80,7 @@ def _create_subject_lines(subject: str) -> list[Line]:
 def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> list[Message]:
     messages = [first_message]
     received_at = first_message.reference
+    speakers = _find_speakers(lines)
     index = 0
     while index < len(lines):
         line = lines[index]
@@ -92,11 +95,22 @@ def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> li
             sender = chat["sender"] or chat["plain_sender"] or ""
             messages.append(Message(sent_at or received_at, sent_at, sender, is_chat=True))
             messages[-1].lines.append(Line(line.text[chat.end() :]))
+        elif (speaker := _SPEAKER.match(line.text)) and speaker[1].lower() in speakers:
+            messages.append(Message(received_at, sender=speaker[1], is_chat=True))
+            messages[-1].lines.append(Line(line.text[speaker.end() :]))
         else:
             messages[-1].lines.append(line)
         index += len(fields) or 1
     # A chat runs from oldest to newest, and a mail thread from newest to oldest.
     return messages if messages[-1].is_chat else messages[::-1]
+
+
+def _find_speakers(lines: list[Line]) -> set[str]:
+    """Recognise a chat with no timestamps: every line has a name, and one of the names recurs."""
+    matches = [_SPEAKER.match(line.text) for line in lines if line.text]
+    names = [match[1].lower() for match in matches if match]
+    is_chat = len(names) == len(matches) > len(set(names)) and _FIELD_NAMES.isdisjoint(names)
+    return set(names) if is_chat else set()
 
 
 def _read_header_fields(lines: list[Line]) -> dict[str, str]:

@@ -17,7 +17,8 @@ FIRST_WORD = (
 _MAX_PART_COUNT = 20
 _CONNECTOR = re.compile(
     r"""
-    (?: (?P<range> [ ]?-[ ]? | [ ](?:through[ ]to|to|until|till?|through|thru)[ ] )
+    (?: (?P<range> [ ]?-[ ]? | [ ](?:through[ ]to|to|until|till?|through|thru)[ ]
+        | [ ]up[ ](?:to|until)[ ](?:and[ ]including[ ])? )
       | ,?[ ](?:and|or)[ ] | [ ]?[,&+/][ ]? | (?P<space>[ ]) )
     (?:the[ ])?
     """,

@@ -47,6 +47,7 @@ _CONNECTOR = re.compile(
 _DAY_OF_MAY = re.compile(r" may\b(?! (?:be|come|wear|bring|not|also|need|have|wish|attend)\b)")
 _OPEN_RANGE = re.compile(r" (?:and (?:above|up|over|older)|upwards)\b|\+(?! ?\w)")
 _CLASS_CODE = re.compile(r"(\d\d?)(?:[/-](\d))?([a-z]{1,3})\b")
+_CLASS_SUFFIX = re.compile(r"'s| (?:are|is|will|have|has|class|assembly|parents|children|and \d)")
 _CLASS_NOUN = re.compile(r" (?:class|child|pupil|student|parent|famil|team|and year|to year)")
 _UNIT_SUFFIXES = load_words("unit_suffixes", "audiences")
 _NON_CLASS_CODES = load_words("non_class_codes", "audiences")
@@ -159,7 +160,9 @@ def _match_class_code(cursor: Cursor) -> SpanMatch | None:
     match = _CLASS_CODE.match(cursor.text, cursor.offset)
     if match is None or cursor.previous_word in ("room", "flat", "unit", "pitch"):
         return None
-    is_measurement = match[3] in _UNIT_SUFFIXES or match[0] in _NON_CLASS_CODES
+    is_measurement = match[3] in _UNIT_SUFFIXES or (
+        match[0] in _NON_CLASS_CODES and not _CLASS_SUFFIX.match(cursor.text, match.end())
+    )
     if is_measurement and cursor.previous_word not in ("class", "classes"):
         return None
     prefix = _get_default_prefix(cursor.locale)
