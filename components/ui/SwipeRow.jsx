@@ -58,6 +58,8 @@ export function SwipeRow({ deleteLabel, onDelete, ...cardProps }) {
 const styles = StyleSheet.create({
   deleteButton: {
     width: 72,
+    // The inset keeps the button from tinting the card's antialiased corners.
+    margin: spacing.xxs,
     marginLeft: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
