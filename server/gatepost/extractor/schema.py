@@ -48,6 +48,8 @@ class ExtractedRequest(StrictModel):
 
 class ExtractedItem(StrictModel):
     title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    # Other names that the message gives the event, by which a later message may refer to it.
+    alternative_titles: list[str] = []
     source_excerpt: str
     date: dt.date | None = None
     end_date: dt.date | None = None

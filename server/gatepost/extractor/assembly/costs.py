@@ -1,20 +1,22 @@
 """Chooses the total cost of one child's place from the amounts in a draft."""
 
-from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.roles.model import AmountRole, Statement
 from gatepost.extractor.schema import MAX_AMOUNT_MINOR
 from gatepost.extractor.spans.model import MoneySpan
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _MAX_TERSE_LENGTH = 12
+_MAX_DAY_COST_MINOR = 200_00
 _FREE_CUES = load_phrases("money", "free_cues")
 
 
 def choose_cost(draft: Draft) -> MoneySpan | None:
     changed_statements = [s for s in draft.statements if s.change.is_move or s.is_correction]
-    if new_cost := find_amount(changed_statements[::-1], "total", "cost", "unspecified"):
+    new_cost = find_amount(changed_statements[::-1], "total", "cost", "unspecified")
+    if new_cost:
         return new_cost
-    statements = [draft.anchor, *draft.statements]
+    statements = [s for s in (draft.anchor, *draft.statements) if _has_plausible_amount(s, draft)]
     if draft.anchor.clause.message.is_chat:
         # In a chat, a later answer corrects an earlier guess.
         statements.sort(key=lambda statement: "think" in statement.clause.text.word_set)
@@ -35,6 +37,21 @@ def choose_cost(draft: Draft) -> MoneySpan | None:
         or balance
         or deposit
         or find_amount(statements, "rate")
+    )
+
+
+def _has_plausible_amount(statement: Statement, draft: Draft) -> bool:
+    """A large sum beside a one-day event is the school's bill or target, unless it is asked for."""
+    is_one_day = draft.date is not None and len(draft.date.dates) == 1
+    if not is_one_day or statement.requests or not statement.amounts:
+        return True
+    is_stay = any(
+        other.weekdays or other.get_date("end") for other in draft.statements[:MAX_SEARCH_COUNT]
+    )
+    return is_stay or any(
+        amount.span.amount_minor < _MAX_DAY_COST_MINOR
+        or amount.role in ("total", "deposit", "balance")
+        for amount in statement.amounts
     )
 
 

@@ -10,7 +10,7 @@ from gatepost.extractor.assembly.locations import find_location, is_outdoor_even
 from gatepost.extractor.assembly.schedules import Schedule, collect_dates, create_schedules
 from gatepost.extractor.assembly.tasks import create_tasks
 from gatepost.extractor.assembly.times import choose_times
-from gatepost.extractor.assembly.titles import choose_title
+from gatepost.extractor.assembly.titles import choose_title, list_alternative_titles
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.naming.names import CLOSURE_TITLES
@@ -59,6 +59,7 @@ def _create_item(
     shifts = [change.shift_days for change in changes if change.shift_days]
     return ExtractedItem(
         title=title,
+        alternative_titles=list_alternative_titles(draft),
         source_excerpt=anchor_clause.get_excerpt(),
         date=schedule.date,
         end_date=schedule.end_date,

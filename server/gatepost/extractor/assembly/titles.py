@@ -8,6 +8,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 
 FALLBACK_TITLE = "Event"
 
+_MAX_ALTERNATIVE_COUNT = 4
 _BIRTHDAY_SUFFIXES = load_phrases("events", "birthday_suffixes")
 
 
@@ -21,6 +22,20 @@ def choose_title(draft: Draft, tasks: list[ExtractedRequest]) -> str:
     else:
         title = name.title
     return format_title(title, MAX_TITLE_LENGTH) or FALLBACK_TITLE
+
+
+def list_alternative_titles(draft: Draft) -> list[str]:
+    titles = (
+        format_title(name.title, MAX_TITLE_LENGTH)
+        for statement in draft.statements
+        if statement is draft.anchor or statement.change or not statement.get_date("event")
+        for name in statement.names[:2]
+        if name.kind == "event"
+        or name.head == "trip"
+        or (name.kind == "action" and draft.is_action)
+        if not (name.is_generic or name.is_ambiguous or "background" in name.features)
+    )
+    return list(dict.fromkeys(titles))[:_MAX_ALTERNATIVE_COUNT]
 
 
 def _find_host(draft: Draft) -> str | None:

@@ -1,14 +1,16 @@
 """Creates one draft per dated event, merging the statements that repeat or correct a date."""
 
-import datetime as dt
-
 from gatepost.extractor.grouping.audiences import resolve_audience
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.name_ranking import resolve_name
 from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
+from gatepost.extractor.grouping.repeats import (
+    corrects_date,
+    ends_stay,
+    repeats_event,
+    states_previous_date,
+)
 from gatepost.extractor.roles.model import DateMention, Statement
-
-_MAX_STAY_DURATION = dt.timedelta(days=14)
 
 
 def create_event_drafts(outline: Outline) -> list[Draft]:
@@ -39,78 +41,24 @@ def _add_statement(
         key=lambda draft: abs(draft.anchor.position - statement.position),
     )
     for draft in nearby_drafts:
-        if _repeats_event(candidate, date, draft, outline):
+        if repeats_event(candidate, date, draft, outline):
             _merge_repeat(candidate, date, draft)
             return
-    if nearby_drafts and _ends_stay(candidate, date, nearby_drafts[0]):
+    if nearby_drafts and ends_stay(candidate, date, nearby_drafts[0]):
         date.role = "end"
         return
     for draft in nearby_drafts:
-        if draft.date and _corrects_date(candidate, draft):
+        if draft.date and corrects_date(candidate, draft):
             draft.previous_date = draft.previous_date or draft.date.dates[0]
             draft.date = date
             draft.statements.append(statement)
             return
-    if any(_states_previous_date(candidate, date, draft) for draft in nearby_drafts):
+    if any(states_previous_date(candidate, date, draft) for draft in nearby_drafts):
         date.role = "previous"
     elif _is_due_date(statement, date, nearby_drafts):
         date.role = "deadline"
     elif _announces_event(candidate, date, nearby_drafts):
         drafts.append(candidate)
-
-
-def _states_previous_date(candidate: Draft, date: DateMention, draft: Draft) -> bool:
-    """Return True for "today" in "Sports day is off today. It moves to 13 July."."""
-    statement = candidate.anchor
-    if statement.has_own_name and not draft.matches_name(candidate.name):
-        return False
-    mention = draft.anchor.get_date("previous")
-    if date.dates[0] in (draft.previous_date, *(mention.dates if mention else [])):
-        return True
-    states_event = bool(statement.change or statement.event_name)
-    is_superseded = (
-        states_event and (draft.anchor.change.is_move or draft.anchor.is_correction)
-    ) or (statement.change.status == "postponed")
-    return is_superseded and statement.position < draft.anchor.position
-
-
-def _repeats_event(candidate: Draft, date: DateMention, draft: Draft, outline: Outline) -> bool:
-    statement = candidate.anchor
-    if not _refers_to_date(statement, date, draft):
-        return False
-    if candidate.name is None or draft.name is None:
-        return True
-    if draft.matches_name(candidate.name):
-        return not (
-            is_row(statement) and is_row(draft.anchor) and _differs_in_audience(candidate, draft)
-        )
-    if not statement.has_own_name or not draft.anchor.has_own_name:
-        return is_same_section(statement, draft.anchor) or not outline.is_newsletter
-    if outline.is_newsletter or (statement.times and draft.anchor.times):
-        return False
-    if is_row(statement) and is_row(draft.anchor) and draft.anchor not in outline.titles:
-        return False
-    is_calendar_event = candidate.name.kind == "calendar"
-    return is_calendar_event == (draft.name.kind == "calendar") and not (
-        draft.date and draft.date.is_range
-    )
-
-
-def _differs_in_audience(first: Draft, second: Draft) -> bool:
-    return (
-        bool(first.audience.labels and second.audience.labels) and first.audience != second.audience
-    )
-
-
-def _refers_to_date(statement: Statement, date: DateMention, draft: Draft) -> bool:
-    if draft.date is None:
-        return False
-    if draft.covers_date(date.dates[0]) or draft.date.dates[0] in date.dates:
-        return True
-    # "Come to the hall on the Monday" names a day of the event, not the next Monday.
-    weekdays = {draft.date.dates[0].weekday(), draft.date.dates[-1].weekday()}
-    is_same_topic = not statement.has_own_name or draft.matches_name(statement.event_name)
-    return date.is_bare_weekday and date.dates[0].weekday() in weekdays and is_same_topic
 
 
 def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
@@ -123,30 +71,6 @@ def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
     is_weak_name |= is_row(draft.anchor) and date is draft.date and not draft.anchor.has_own_name
     if is_weak_name and candidate.anchor.has_own_name:
         draft.name = candidate.name
-
-
-def _corrects_date(candidate: Draft, draft: Draft) -> bool:
-    statement = candidate.anchor
-    if draft.anchor.position > statement.position:
-        return False
-    if draft.anchor.clause.kind != "prose" and draft.anchor.change and not statement.times:
-        return not (draft.previous_date or is_row(statement) or (draft.date and draft.date.is_new))
-    is_same_topic = not statement.has_own_name or draft.matches_name(candidate.name)
-    if previous := statement.get_date("previous"):
-        return is_same_topic and draft.covers_date(previous.dates[0])
-    if not is_same_topic or (candidate.name and not draft.matches_name(candidate.name)):
-        return False
-    follows_postponement = draft.anchor.change.status == "postponed" and not is_row(statement)
-    return statement.change.is_move or statement.is_correction or follows_postponement
-
-
-def _ends_stay(candidate: Draft, date: DateMention, draft: Draft) -> bool:
-    """Return True for "on Friday we get back at 5pm" in a letter about a residential."""
-    statement = candidate.anchor
-    if draft.date is None or statement.has_own_name or not statement.times:
-        return False
-    is_later = dt.timedelta() < date.dates[0] - draft.date.dates[0] <= _MAX_STAY_DURATION
-    return is_later and all(time.role == "end" for time in statement.times)
 
 
 def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Draft]) -> bool:

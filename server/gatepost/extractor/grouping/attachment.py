@@ -34,16 +34,20 @@ def attach_statements(event_drafts: list[Draft], outline: Outline) -> list[Draft
 
 def _find_targets(statement: Statement, drafts: list[Draft], outline: Outline) -> list[Draft]:
     target = _find_target(statement, drafts, outline) if drafts else None
-    if target is None or _is_due_after_event(statement, target):
+    is_unrelated_event = outline.is_newsletter and statement.get_date("past")
+    if target is None or _is_due_after_event(statement, target) or is_unrelated_event:
         return []
     is_local = (
         is_same_line(statement, target.anchor) and statement.position > target.anchor.position
     )
+    line_index = target.anchor.clause.line_index
+    is_after_list = any(draft.anchor.clause.line_index == line_index - 1 for draft in drafts)
     is_collective = bool(_COLLECTIVE_CUES.search(statement.clause.text))
     siblings = [
         draft
         for draft in drafts
         if draft.is_sibling(target)
+        or (draft.is_parallel(target) and is_after_list)
         or _shares_price_list(draft, target)
         or (is_collective and is_same_section(draft.anchor, target.anchor))
         if not outline.is_newsletter or is_same_section(draft.anchor, target.anchor)

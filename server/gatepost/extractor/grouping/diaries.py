@@ -1,54 +1,70 @@
 """Gives the entries listed under one date in a diary that date."""
 
+from itertools import pairwise
+
 from gatepost.extractor.grouping.outline import is_row
-from gatepost.extractor.roles.model import DateMention, Statement
+from gatepost.extractor.roles.model import Statement
 
 _MIN_DIARY_ROW_COUNT = 3
 
 
 def propagate_diary_dates(statements: list[Statement]) -> None:
-    rows = [statement for statement in statements if _starts_with_date(statement)]
-    if len(rows) < _MIN_DIARY_ROW_COUNT or _has_names_above_dates(rows, statements):
+    lines = [statement for statement in statements if statement.clause.is_line_start]
+    if sum(map(_starts_with_date, lines)) < _MIN_DIARY_ROW_COUNT:
         return
-    date: DateMention | None = None
-    for statement in statements[rows[0].position : rows[-1].position + 2]:
-        clause = statement.clause
-        if not clause.is_line_start:
-            continue
-        if _starts_with_date(statement):
-            date = statement.dates[0]
-        elif date and _is_entry(
-            statement, statements, is_last=statement.position > rows[-1].position
-        ):
-            statement.dates.insert(0, date)
-            clause.kind = "fragment" if clause.kind == "heading" else clause.kind
-        elif not clause.line.is_bullet:
-            date = None
+    row: Statement | None = None
+    for index, line in enumerate(lines):
+        previous = lines[index - 1] if index else None
+        next_line = lines[index + 1] if index + 1 < len(lines) else None
+        if _starts_with_date(line):
+            row = None if previous and _names_row(previous, line) else line
+        elif row and _is_entry(line, next_line, row, is_first=previous is row):
+            line.dates.insert(0, row.dates[0])
+            if line.clause.kind == "heading":
+                line.clause.kind = "fragment"
+        elif not line.clause.line.is_bullet:
+            row = None
+    _remove_date_headings(lines)
 
 
-def _starts_with_date(statement: Statement) -> bool:
+def _starts_with_date(line: Statement) -> bool:
     return (
-        bool(statement.dates)
-        and statement.dates[0].index == 0
-        and statement.clause.kind != "dateline"
-        and is_row(statement)
+        bool(line.dates)
+        and line.clause.text.words[0] == "<date>"
+        and line.clause.kind != "dateline"
+        and is_row(line)
     )
 
 
-def _has_names_above_dates(rows: list[Statement], statements: list[Statement]) -> bool:
-    """Return True for a list in which each name has its own line, followed by its date."""
-    if any(row.event_name for row in rows) or rows[0].position == 0:
-        return False
-    return all(statements[row.position - 1].event_name for row in rows)
+def _has_known_name(line: Statement) -> bool:
+    return line.event_name is not None and line.event_name.kind in ("event", "calendar")
 
 
-def _is_entry(statement: Statement, statements: list[Statement], is_last: bool) -> bool:
-    clause = statement.clause
-    if statement.event_name is None or statement.dates or clause.line.is_heading:
+def _names_row(heading: Statement, row: Statement) -> bool:
+    """Return True for a heading such as "AGM" above a row that gives only its date and place."""
+    is_heading = heading.clause.kind == "heading" and _has_known_name(heading)
+    return is_heading and not _has_known_name(row)
+
+
+def _is_entry(line: Statement, next_line: Statement | None, row: Statement, is_first: bool) -> bool:
+    clause = line.clause
+    if line.event_name is None or line.dates or clause.line.is_heading:
         return False
-    follows_bare_date = statements[statement.position - 1].event_name is None
-    if clause.line.is_bullet or follows_bare_date:
+    is_under_bare_date = row.event_name is None and not row.times
+    if clause.line.is_bullet:
+        return is_under_bare_date or not row.clause.line.is_bullet
+    if is_under_bare_date and is_first:
         return True
-    next_statements = statements[statement.position + 1 : statement.position + 2]
-    introduces_text = any(other.clause.kind == "prose" for other in next_statements)
-    return clause.kind != "prose" and not (is_last or introduces_text)
+    if clause.kind == "prose" or next_line is None or next_line.clause.kind == "prose":
+        return False
+    if _starts_with_date(next_line):
+        return is_under_bare_date or next_line.event_name is not None
+    return _has_known_name(line) and (bool(line.times) or next_line.event_name is not None)
+
+
+def _remove_date_headings(lines: list[Statement]) -> None:
+    """A date that only heads its entries is not an event itself."""
+    for line, next_line in pairwise(lines):
+        is_heading = line.dates and next_line.dates and line.dates[0] is next_line.dates[0]
+        if is_heading and line.event_name is None:
+            line.dates = []

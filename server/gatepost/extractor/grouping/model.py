@@ -37,6 +37,11 @@ class Draft:
     def matches_name(self, name: Name | None) -> bool:
         return name is not None and self.name is not None and self.name.matches_name(name)
 
+    def is_parallel(self, other: "Draft") -> bool:
+        """Return whether both are the same kind of event for different groups, as in two trips."""
+        has_same_head = self.name and other.name and self.name.head == other.name.head
+        return bool(has_same_head) and self.audience.excludes_audience(other.audience)
+
     def is_sibling(self, other: "Draft") -> bool:
         """Return whether both are sittings of one event, as in a disco for each key stage."""
         return other is self or (

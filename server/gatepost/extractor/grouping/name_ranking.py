@@ -73,6 +73,7 @@ def _describe_source(statement: Statement, source: Statement, outline: Outline) 
     date, own_date = source.get_date("event"), statement.get_date("event")
     conditions = {
         "not_prose": clause.kind != "prose",
+        "question": clause.terminator == "?",
         "subject_line": clause.line.is_subject,
         "large_type": clause.line.relative_font_size >= 2,
         "first_line": source.position == 0,

@@ -8,6 +8,7 @@ from gatepost.extractor.roles.model import Change, Statement
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _CORRECTION_CUES = load_phrases("changes", "correction_cues")
+_RELOCATION_CUES = load_phrases("changes", "relocation_cues")
 _OBLIGATIONS = load_phrases("requests", "obligations")
 
 
@@ -51,8 +52,10 @@ def _is_update(draft: Draft, outline: Outline) -> bool:
 
 def _corrects_earlier_message(statement: Statement, outline: Outline) -> bool:
     """Return True for the second sentence of "Oops! Graduation is at 3.30pm."."""
-    if statement.change or not (statement.event_name and (statement.times or statement.amounts)):
+    if statement.change or statement.event_name is None:
         return False
+    if not (statement.times or statement.amounts):
+        return statement.has_own_name and bool(_RELOCATION_CUES.search(statement.clause.text))
     context = [statement, *outline.get_preceding(statement)[:3]]
     return any(_CORRECTION_CUES.search(other.clause.text) for other in context)
 

@@ -24,6 +24,7 @@ _COMPOUND_HEADS = (
     load_words("clothing", "belongings")
     | load_words("venue_nouns", "locations")
     | load_words("compound_heads", "events")
+    | load_words("adults")
 )
 _OPPONENT_PREFIXES = load_phrases("events", "opponent_prefixes")
 
@@ -53,7 +54,7 @@ def create_trip_name(text: TokenSequence, start: int, noun: str = "trip") -> Nam
 
 
 def find_event_names(text: TokenSequence) -> list[Name]:
-    known_heads = _NOUNS.find_all(text)
+    known_heads = [head for head in _NOUNS.find_all(text) if not _is_progressive_verb(text, head)]
     heads = [
         *known_heads,
         *(head for head in _AMBIGUOUS_NOUNS.find_all(text) if _is_noun(text, head)),
@@ -97,12 +98,15 @@ def add_opponent(text: TokenSequence, name: Name) -> Name:
 
 def _create_event_name(text: TokenSequence, phrase: PhraseMatch) -> Name:
     name = create_name(text, phrase, "event")
-    has_complement = text.get_word(phrase.end) == "of" and name.head not in ("day", "week")
+    next_word = text.get_word(phrase.end)
+    has_complement = (next_word == "of" and name.head not in ("day", "week")) or (
+        next_word == "with" and name.head in ("breakfast", "lunch", "tea") and not name.modifiers
+    )
     if has_complement and (complement := read_noun_phrase(text, phrase.end + 1)):
         modifiers = name.modifiers | get_modifier_stems(text.words[slice(*complement)])
         title = format_phrase(text, phrase.start, complement.end)
         return Name(title, "event", *phrase, name.head, modifiers)
-    if name.head == "match":
+    if name.head == "match" or next_word == "v":
         return add_opponent(text, name)
     if name.head in ("trip", "walk") and text.get_word(phrase.end) == "to":
         noun = format_phrase(text, *phrase, is_lowercase=True)
@@ -110,6 +114,13 @@ def _create_event_name(text: TokenSequence, phrase: PhraseMatch) -> Name:
             modifiers = trip.modifiers | name.modifiers
             return Name(trip.title, "event", *phrase, "trip", modifiers)
     return name
+
+
+def _is_progressive_verb(text: TokenSequence, head: PhraseMatch) -> bool:
+    """Return True for "testing" in "we will be testing boats"."""
+    follows_auxiliary = text.get_word(head.start - 1) in ("be", "are", "been", "not")
+    has_object = read_noun_phrase(text, head.end) is not None
+    return text.words[head.start].endswith("ing") and follows_auxiliary and has_object
 
 
 def _is_noun(text: TokenSequence, head: PhraseMatch) -> bool:
@@ -127,4 +138,6 @@ def _is_noun(text: TokenSequence, head: PhraseMatch) -> bool:
 
 def _has_event_modifier(text: TokenSequence, head: PhraseMatch) -> bool:
     modifiers = text.words[find_phrase_start(text, head.start) : head.start]
+    if head.start == 0 and text.get_word(head.end) == "with":
+        return True
     return bool(modifiers) and modifiers[-1] not in _PERIOD_MODIFIERS

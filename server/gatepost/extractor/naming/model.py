@@ -60,7 +60,7 @@ def get_stem(word: str) -> str:
     singular = (
         word
         if word.endswith(("ss", "mas"))
-        else re.sub(r"(?<=..t)ies$", "y", word).removesuffix("s")
+        else re.sub(r"(?<=..[tl])ies$", "y", word).removesuffix("s")
     )
     return _SYNONYMS.get(singular, singular)
 

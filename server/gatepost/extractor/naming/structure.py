@@ -108,6 +108,8 @@ def find_cell_names(text: TokenSequence) -> list[Name]:
 
 def _is_name(text: TokenSequence, phrase: PhraseMatch) -> bool:
     words = text.words[phrase.start : phrase.end]
+    if words[-1] in load_words("adults") and len(words) <= 2:
+        return False
     if words[-1] in _VENUE_NOUNS and not {"<date>", "<time>"}.isdisjoint(
         text.words[: phrase.start]
     ):

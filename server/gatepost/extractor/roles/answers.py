@@ -1,4 +1,4 @@
-"""Gives an answer in a chat the date that its question stated."""
+"""Reads the replies in a chat that confirm a question or correct an earlier message."""
 
 from itertools import pairwise
 
@@ -6,12 +6,19 @@ from gatepost.extractor.roles.dates import DateContext, find_dates
 from gatepost.extractor.roles.model import Change, Statement
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
+_CORRECTION_CUES = load_phrases("changes", "correction_cues")
 _CONFIRMATIONS = load_phrases("requests", "confirmations")
 
 
 def resolve_answers(statements: list[Statement]) -> None:
     """Read "is it non uniform on Friday?" as a fact once it is followed by "yes"."""
+    corrected_messages = {
+        statement.clause.message
+        for statement in statements
+        if statement.clause.message.is_chat and _CORRECTION_CUES.search(statement.clause.text)
+    }
     for question, answer in pairwise(statements):
+        answer.is_correction = answer.clause.message in corrected_messages
         if not question.is_question or question.clause.message is answer.clause.message:
             continue
         is_confirmed = _CONFIRMATIONS.match_at(answer.clause.text, 0) or answer.times

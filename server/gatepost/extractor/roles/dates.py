@@ -23,6 +23,7 @@ _CLOSING_PREMISES = load_phrases("dates", "closing_premises")
 _PLANNED_PREFIXES = load_phrases("dates", "planned_prefixes")
 _NEW_PREFIXES = load_phrases("dates", "new_prefixes")
 _UNCERTAINTY_CUES = load_phrases("dates", "uncertainty_cues")
+_ROUTINE_CUES = load_phrases("dates", "routine_cues")
 _FALLBACK_CUES = load_phrases("dates", "fallback_cues")
 _WEEK_PREFIXES = load_phrases("dates", "week_prefixes")
 _PAST_CUES = load_phrases("dates", "past_cues")
@@ -94,7 +95,7 @@ def _resolve_in_context(span: DateSpan, clause: Clause, context: DateContext) ->
 def _get_role(clause: Clause, index: int, span: DateSpan, dates: list[dt.date]) -> DateRole:
     text = clause.text
     weekdays = [part.weekday for part in span.parts if part.day is None]
-    is_office_hours = weekdays == [0, 4] and not text.word_set.isdisjoint(("<phone>", "office"))
+    is_office_hours = len(weekdays) > 1 and bool(_ROUTINE_CUES.search(clause.sentence))
     is_masthead = not span.parts[0].day and _MASTHEAD_SUFFIXES.match_at(text, index + 1)
     if clause.kind == "dateline" or is_office_hours or is_masthead:
         return "notice"

@@ -50,6 +50,10 @@ class DateMention:
         ]
 
 
+def _rank_precision(mention: DateMention) -> tuple[bool, bool]:
+    return mention.has_day_number, mention.span.parts[0].day_offset != 0
+
+
 @dataclass(frozen=True)
 class TimeMention:
     index: int
@@ -131,7 +135,7 @@ class Statement:
     def get_date(self, role: DateRole) -> DateMention | None:
         """Return the most precise mention that has `role`."""
         mentions = [mention for mention in self.dates if mention.role == role]
-        return max(mentions, key=lambda mention: mention.has_day_number) if mentions else None
+        return max(mentions, key=_rank_precision) if mentions else None
 
     @property
     def event_name(self) -> Name | None:

@@ -7,7 +7,6 @@ from gatepost.extractor.spans.date_resolution import add_years
 
 def resolve_past_dates(statements: list[Statement]) -> None:
     """Give each event date before its reference date the role "past", or move it on a year."""
-    _promote_lone_end_dates(statements)
     events = [
         (statement, mention, mention.dates[-1] < statement.clause.message.reference.date())
         for statement in statements
@@ -24,19 +23,6 @@ def resolve_past_dates(statements: list[Statement]) -> None:
             mention.dates = [add_years(date, 1) for date in mention.dates]
         else:
             mention.role = "previous" if statement.change else "past"
-
-
-def _promote_lone_end_dates(statements: list[Statement]) -> None:
-    """An end date with no start date before it is the date of an event."""
-    has_start = False
-    for statement in statements:
-        has_start |= bool(statement.weekdays or statement.get_date("event"))
-        for mention in statement.dates:
-            is_lone = mention.is_range or not (has_start or statement.get_date("past"))
-            if mention.role == "end" and mention.has_day_number and is_lone:
-                mention.role = (
-                    "deadline" if statement.has_action and not statement.event_name else "event"
-                )
 
 
 def _means_next_year(statement: Statement, mention: DateMention, has_upcoming_event: bool) -> bool:

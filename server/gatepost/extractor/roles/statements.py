@@ -10,6 +10,7 @@ from gatepost.extractor.roles.changes import find_change
 from gatepost.extractor.roles.dates import DateContext, find_dates, is_past_tense
 from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.roles.past_dates import resolve_past_dates
+from gatepost.extractor.roles.promotion import promote_dates
 from gatepost.extractor.roles.requests import find_requests
 from gatepost.extractor.roles.times import find_times
 from gatepost.extractor.segmentation.model import Clause
@@ -17,7 +18,6 @@ from gatepost.extractor.spans.model import RecurrenceSpan
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _QUESTION_OPENINGS = load_phrases("requests", "question_openings")
-_CORRECTION_CUES = load_phrases("changes", "correction_cues")
 _INSTALMENT_CUES = load_phrases("money", "instalment_cues")
 _PROPOSALS = load_phrases("requests", "proposals")
 
@@ -36,6 +36,7 @@ def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) 
             _read_content(statement, date_context)
         statements.append(statement)
     resolve_answers(statements)
+    promote_dates(statements)
     resolve_past_dates(statements)
     return statements
 
@@ -51,7 +52,6 @@ def _read_content(statement: Statement, date_context: DateContext) -> None:
     statement.dates = find_dates(clause, statement.change, date_context)
     _apply_name_roles(statement)
     statement.is_past_tense = is_past_tense(text)
-    statement.is_correction = clause.message.is_chat and bool(_CORRECTION_CUES.search(text))
     statement.requests = [
         request for request in find_requests(clause) if not is_past_tense(text, request.index)
     ]

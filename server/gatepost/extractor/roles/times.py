@@ -7,6 +7,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _MAX_CUE_DISTANCE = 10
 _OFFICE_HOURS_CUES = load_phrases("times", "office_hours_cues")
+_ESTIMATE_PREFIXES = load_phrases("times", "estimate_prefixes")
 _END_CUES = load_phrases("times", "end_cues")
 _START_CUES = load_phrases("times", "start_cues")
 _RETURN_CUES = load_phrases("times", "return_cues")
@@ -60,4 +61,7 @@ def _get_role(text: TokenSequence, index: int) -> TimeRole:
             return "end"
         if _START_CUES.match_at(text, cue_index):
             return "start"
-    return "end" if index == 0 and _END_CUES.search(text, 1, 4) else "unspecified"
+    is_second_time = "<time>" in text.words[:index] and _ESTIMATE_PREFIXES.match_before(text, index)
+    return (
+        "end" if is_second_time or (index == 0 and _END_CUES.search(text, 1, 4)) else "unspecified"
+    )

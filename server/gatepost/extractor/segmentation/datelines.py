@@ -25,7 +25,10 @@ def apply_dateline(clauses: list[Clause]) -> None:
     signature_clauses = [clause for clause in clauses[-3:] if clause.kind == "signature"]
     is_dated = False
     for index, clause in enumerate([*leading_clauses[:body_index], *signature_clauses]):
-        date = _get_letter_date(clause, is_in_letterhead=index < salutation_index)
+        is_masthead = len(clauses) > _MAX_LEADING_CLAUSE_COUNT and not _EVENT_NOUNS.search(
+            clause.text
+        )
+        date = _get_letter_date(clause, index < salutation_index or (index < 3 and is_masthead))
         if date is None:
             continue
         message = clause.message

@@ -60,7 +60,8 @@ def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
         return "footer"
     has_details = not text.word_set.isdisjoint(("<date>", "<time>", "<money>", "<link>", "<phone>"))
     has_verb = not _SENTENCE_MARKERS.isdisjoint(text.word_set)
-    if _SALUTATIONS.match_at(text, 0) and not (has_details or has_verb):
+    is_short = len(text) <= _MAX_LABEL_LENGTH or text.words[0] == "dear"
+    if is_short and _SALUTATIONS.match_at(text, 0) and not (has_details or has_verb):
         return "salutation"
     has_words = any(map(str.isalpha, text.words)) or text.words == ["<group>"]
     if clause.line.is_heading and has_words and len(text) <= _MAX_HEADING_LENGTH:

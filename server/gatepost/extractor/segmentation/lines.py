@@ -25,6 +25,7 @@ _SPLIT_SPAN = re.compile(
       \b{WEEKDAY},?\n(?:\d\d?(?:st|nd|rd|th|[ ]{MONTH})|{MONTH}\.?[ ]\d)
     | (?<!year)[ ]\d\d?(?:st|nd|rd|th)?\n{MONTH}\b(?![ ]\d\d?\b|$)
     | \b(?:on|by|day,?)[ ]{MONTH}\n\d
+    | ^(?:{WEEKDAY},?[ ])?\d\d?(?:st|nd|rd|th)?\n{MONTH}\b
     | \d\n[ap]\.?m\b
     | \b(?:years?|grades?)\n\d\d?\b(?![ ]{MONTH}|[./])
     """,

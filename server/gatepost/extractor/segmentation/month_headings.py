@@ -8,6 +8,7 @@ from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
 
 _MONTH_HEADING = re.compile(rf"\W{{0,4}}({MONTH})(?: 20\d\d)?\W{{0,4}}", re.IGNORECASE)
 _DAY = rf"(?:{WEEKDAY}\.?,?[ \t])?\d\d?(?:st|nd|rd|th)?\b"
+_DAY_LINE = re.compile(_DAY, re.IGNORECASE)
 _LEADING_DAYS = re.compile(
     rf"""
     \W{{0,4}}
@@ -25,7 +26,8 @@ def add_heading_months(lines: list[Line]) -> list[Line]:
     for line in lines:
         days = _LEADING_DAYS.match(line.text) if month else None
         if heading := _MONTH_HEADING.fullmatch(line.text):
-            month = heading[1]
+            is_part_of_date = completed_lines and _DAY_LINE.fullmatch(completed_lines[-1].text)
+            month = None if is_part_of_date else heading[1]
         text = f"{days[0]} {month}{line.text[days.end() :]}" if days else line.text
         completed_lines.append(replace(line, text=text) if days else line)
     return completed_lines

@@ -43,7 +43,7 @@ def _ends_without_punctuation(sentence: list[Token], tokens: Sequence[Token], in
     """Separate "Dear Parents," from the text around it when the line breaks were lost."""
     if len(sentence) >= MAX_SENTENCE_LENGTH:
         return True
-    if tokens[index].word == "," and sentence[0].word == "dear":
+    if tokens[index].word == "," and sentence[0].word in ("dear", "hi", "hello", "hiya", "hey"):
         return len(sentence) <= _MAX_SALUTATION_LENGTH
     return index + 1 < len(tokens) and tokens[index + 1].word == "dear"
 

@@ -42,7 +42,7 @@ _ELEMENT = re.compile(
     re.VERBOSE,
 )
 _CONNECTOR = re.compile(
-    r"(?P<range> ?- ?| (?:up to|through to|to|through|thru) )|,? (?:and|or) | ?[,/&+] ?"
+    r"(?P<range> ?- ?| (?:up to|through to|to|through|thru) )|,? (?:and|or) | ?[,/&+•·] ?"
 )
 _DAY_OF_MAY = re.compile(r" may\b(?! (?:be|come|wear|bring|not|also|need|have|wish|attend)\b)")
 _OPEN_RANGE = re.compile(r" (?:and (?:above|up|over|older)|upwards)\b|\+(?! ?\w)")

@@ -6,6 +6,7 @@ from functools import lru_cache
 
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.spans import contacts, dates, groups, money, times
+from gatepost.extractor.spans.compounds import join_compounds
 from gatepost.extractor.spans.model import Cursor, SpanMatch
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_table
@@ -28,7 +29,7 @@ _TOKEN = re.compile(
       (?P<word> [a-z]{1,2}&[a-z]\b | \d{1,9}\.\d{1,9}
               | [^\W_]{1,60}(?:'t\b)? | (?<=\w)'(?:s|ll|re|ve|d|m)\b )
     | (?P<emoji> [\u2190-\u2bff\U0001f000-\U0001faff]+ )
-    | [-.,;:!?()/|\t£$€&+@="]
+    | [-.,;:!?()/|•·\t£$€&+@="]
     """,
     re.VERBOSE,
 )
@@ -41,7 +42,7 @@ _SPELLINGS: dict[str, list[str]] = {
 
 
 def scan_line(line: str, locale: Locale) -> TokenSequence:
-    return TokenSequence(line, scan_tokens(line, locale))
+    return join_compounds(TokenSequence(line, scan_tokens(line, locale)))
 
 
 def scan_tokens(line: str, locale: Locale) -> list[Token]:

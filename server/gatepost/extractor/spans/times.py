@@ -34,6 +34,7 @@ _RANGE_CONNECTOR = re.compile(
 )
 _BETWEEN_CONNECTOR = re.compile(r"\.? (?:and|&) ")
 _NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
+_ROW_PREFIXES = ("", "<date>", "<cell>", ":", "return", "depart")
 _HOUR_PREFIXES = load_words("hour_prefixes", "times")
 _QUANTITY_PREFIXES = load_words("quantity_prefixes", "times")
 _HOUR_SUFFIXES = load_words("hour_suffixes", "times")
@@ -75,6 +76,8 @@ def _is_time_context(cursor: Cursor, start: _Clock, end: _Clock | None) -> bool:
         is_twelve_hour = not (start.has_meridiem or end.has_meridiem)
         return cursor.previous_word not in _QUANTITY_PREFIXES and (is_twelve_hour or is_compact)
     next_word = _get_next_word(cursor.text, start)
+    if start.end_offset - cursor.offset == len("1415") and cursor.previous_word in _ROW_PREFIXES:
+        return cursor.text[cursor.offset].isdigit() and next_word not in _UNIT_NOUNS
     is_above_twelve = start.has_meridiem and start.end_offset - cursor.offset <= 2
     return (
         cursor.previous_word in _HOUR_PREFIXES
