@@ -43,7 +43,7 @@ def is_aligned_table(bands: _Bands, gutter: Gutter, font_size: float) -> bool:
     left_lines, right_lines = zip(*pairs, strict=True)
     if statistics.fmean(_is_row_label(line.text) for line in left_lines) >= 0.5:
         return True
-    has_headings = any(line.font_size > _MIN_HEADING_SIZE_RATIO * font_size for line in pairs[0])
+    has_headings = all(line.font_size > _MIN_HEADING_SIZE_RATIO * font_size for line in pairs[0])
     return len(pairs) > 1 and not (has_headings or _is_prose(left_lines) or _is_prose(right_lines))
 
 

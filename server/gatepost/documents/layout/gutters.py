@@ -1,7 +1,8 @@
 """Finds vertical white space that separates columns of text or of a table."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from gatepost.documents.layout.geometry import Element, Line, merge_boxes
 from gatepost.documents.layout.lines import MIN_GUTTER_WIDTH, find_gaps, group_bands
@@ -9,6 +10,7 @@ from gatepost.documents.layout.lines import MIN_GUTTER_WIDTH, find_gaps, group_b
 # In multiples of the font size.
 _WIDE_GUTTER_WIDTH = 1.8
 _MAX_WRAPPED_LINE_GAP = 0.8
+_MAX_PARAGRAPH_GAP = 3
 
 _Bands = Sequence[Sequence[Element]]
 
@@ -42,6 +44,18 @@ def find_longest_gutter(bands: _Bands, font_size: float) -> Gutter | None:
     )
 
 
+def extend_to_last_band(gutter: Gutter, bands: _Bands, font_size: float) -> Gutter:
+    """Includes the rest of the longer column, unless full-width text follows it directly."""
+    end_index = gutter.end_index
+    for previous_band, band in pairwise(bands[end_index - 1 :]):
+        if _measure_gap(previous_band, band) > _MAX_PARAGRAPH_GAP * font_size:
+            break
+        if any(element.box.left < gutter.centre_x < element.box.right for element in band):
+            return gutter
+        end_index += 1
+    return replace(gutter, end_index=end_index)
+
+
 def _trace_gutter(bands: _Bands, index: int, gap: tuple[float, float], font_size: float) -> Gutter:
     """Extends `gap` up and down from `bands[index]` while there is text on both of its sides."""
     end_indexes = []
@@ -53,7 +67,8 @@ def _trace_gutter(bands: _Bands, index: int, gap: tuple[float, float], font_size
             if open_gap[1] - open_gap[0] < MIN_GUTTER_WIDTH * font_size:
                 break
             sides = {element.box.left < open_gap[0] for element in bands[next_index]}
-            if len(sides) == 2 or _are_adjacent(bands[end_index], bands[next_index], font_size):
+            vertical_gap = _measure_gap(bands[end_index], bands[next_index])
+            if len(sides) == 2 or vertical_gap < _MAX_WRAPPED_LINE_GAP * font_size:
                 end_index, gap = next_index, open_gap
         end_indexes.append(end_index)
     return Gutter(sum(gap) / 2, gap[1] - gap[0], end_indexes[0], end_indexes[1] + 1)
@@ -69,9 +84,9 @@ def _narrow_gap(gap: tuple[float, float], band: Sequence[Element]) -> tuple[floa
     return left, right
 
 
-def _are_adjacent(band: Sequence[Element], other: Sequence[Element], font_size: float) -> bool:
+def _measure_gap(band: Sequence[Element], other: Sequence[Element]) -> float:
     box, other_box = (merge_boxes(element.box for element in group) for group in (band, other))
-    return -box.measure_vertical_overlap(other_box) < _MAX_WRAPPED_LINE_GAP * font_size
+    return -box.measure_vertical_overlap(other_box)
 
 
 def _is_significant(gutter: Gutter, bands: _Bands, font_size: float) -> bool:

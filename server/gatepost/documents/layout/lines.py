@@ -48,15 +48,14 @@ def _can_append(chain: list[Word], word: Word, max_gap: float) -> bool:
 
 
 def group_bands(elements: Sequence[_ElementT]) -> list[list[_ElementT]]:
-    """Splits `elements` wherever a horizontal cut touches at most the edge of one."""
+    """Splits `elements` wherever a horizontal cut touches none of them."""
     bands: list[list[_ElementT]] = []
     band_bottom = float("-inf")
     for element in sorted(elements, key=lambda element: element.box.top):
-        margin = 0.2 * element.box.height if isinstance(element, Line) else 0
-        if element.box.top + margin >= band_bottom:
+        if element.box.top >= band_bottom:
             bands.append([])
         bands[-1].append(element)
-        band_bottom = max(band_bottom, element.box.bottom - margin)
+        band_bottom = max(band_bottom, element.box.bottom)
     return bands
 
 

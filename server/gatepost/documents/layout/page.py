@@ -19,7 +19,7 @@ from gatepost.documents.layout.geometry import (
     list_words,
 )
 from gatepost.documents.layout.grid import Cell, Grid
-from gatepost.documents.layout.gutters import find_longest_gutter
+from gatepost.documents.layout.gutters import extend_to_last_band, find_longest_gutter
 from gatepost.documents.layout.lines import group_bands, group_lines
 from gatepost.documents.layout.paragraphs import build_paragraphs
 from gatepost.documents.layout.rules import find_grids
@@ -73,7 +73,9 @@ def _order_elements(elements: Sequence[Element], body_font_size: float) -> list[
         for band in divided_bands:
             blocks += _read_column(sorted(band, key=lambda region: region.box), body_font_size)
     else:
-        for column in gutter.split_elements(list(chain(*divided_bands))):
+        gutter = extend_to_last_band(gutter, bands, font_size)
+        divided_elements = list(chain(*bands[gutter.start_index : gutter.end_index]))
+        for column in gutter.split_elements(divided_elements):
             blocks += _order_elements(column, body_font_size)
     return blocks + _order_elements(list(chain(*bands[gutter.end_index :])), body_font_size)
 

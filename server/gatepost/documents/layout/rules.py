@@ -25,7 +25,9 @@ def find_grids(gray: MatLike, word_boxes: list[Box], font_size: float) -> list[l
     if not cv2.countNonZero(vertical_rules):
         return []
     horizontal_rules = keep_long_runs(edges, int(_MIN_HORIZONTAL_LENGTH * font_size), 1)
-    rules = cv2.morphologyEx(cv2.max(horizontal_rules, vertical_rules), cv2.MORPH_CLOSE, _JOIN_KERNEL)
+    rules = cv2.morphologyEx(
+        cv2.max(horizontal_rules, vertical_rules), cv2.MORPH_CLOSE, _JOIN_KERNEL
+    )
     _, labels, stats, _ = cv2.connectedComponentsWithStats(rules)
     grids = []
     for label in sorted(range(1, len(stats)), key=lambda label: stats[label, 2] * stats[label, 3]):

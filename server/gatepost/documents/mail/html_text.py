@@ -22,8 +22,12 @@ from gatepost.documents.text import (
 )
 
 # Unicode noncharacters, which carry structure through the renderer's whitespace handling.
-_CELL_SEPARATOR, _QUOTE_START, _QUOTE_END, _HEADING_START = "\ufdd0", "\ufdd1", "\ufdd2", "\ufdd3"
-_MARKER = re.compile("[\ufdd0-\ufdd3]")
+_CELL_SEPARATOR = "\ufdd0"
+_QUOTE_START = "\ufdd1"
+_QUOTE_END = "\ufdd2"
+_HEADING_START = "\ufdd3"
+_PARAGRAPH_BREAK = "\ufdd4"
+_MARKER = re.compile("[\ufdd0-\ufdd4]")
 _HEADING_TAGS = ("h1", "h2", "h3", "h4", "h5", "h6")
 _HIDDEN_STYLE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
 _PREFORMATTED_STYLE = re.compile(r"white-space\s*:\s*pre", re.IGNORECASE)
@@ -73,7 +77,7 @@ def _rewrite_element(element: HtmlElement) -> None:
         _wrap_content(element, _QUOTE_START, _QUOTE_END)
     elif element.tag == "img" and has_date_time_or_amount(element.get("alt", "")):
         element.text = f" {normalise_line(element.get('alt', ''))} "
-    elif element.tag == "a" and (label := element.text_content().strip()):
+    elif element.tag == "a" and (label := _MARKER.sub("", element.text_content()).strip()):
         url = normalise_line(element.get("href", ""))
         _wrap_content(element, "", format_link_suffix(label, url))
     elif element.tag in _HEADING_TAGS:
@@ -100,7 +104,8 @@ def _rewrite_table(table: HtmlElement) -> None:
         row.text = text + (row.text or "")
         row.tag = "div"
     for element in list(table.iter("table", "caption", "tr", "td", "th")):
-        element.tag = "p"
+        element.tag = "div"
+        _wrap_content(element, _PARAGRAPH_BREAK, _PARAGRAPH_BREAK)
 
 
 def _is_layout(cells: list[HtmlElement]) -> bool:
@@ -112,7 +117,8 @@ def _is_layout(cells: list[HtmlElement]) -> bool:
         _HEADING_START in text and len(cell.findall(".//p")) > 0
         for cell, text in zip(cells, texts, strict=True)
     )
-    return has_nested_table or has_article or is_layout_row(texts)
+    is_single_column = sum(bool(_MARKER.sub("", text).strip()) for text in texts) < 2
+    return is_single_column or has_nested_table or has_article or is_layout_row(texts)
 
 
 def _render_cells(
@@ -144,7 +150,7 @@ def _get_row_span(cell: HtmlElement) -> int:
 def _replace_markers(text: str) -> str:
     lines = []
     quote_depth = 0
-    for line in text.split("\n"):
+    for line in text.replace(_PARAGRAPH_BREAK, "\n").split("\n"):
         quote_depth += line.count(_QUOTE_START)
         content = _MARKER.sub("", " ".join(line.split()).replace(_CELL_SEPARATOR, "\t")).strip(" ")
         heading_prefix = "# " if _HEADING_START in line and content else ""

@@ -1,9 +1,11 @@
 """Parses MIME with bounded depth, part count and header length. Accepts any bytes."""
 
 import email.policy
+import re
 from dataclasses import dataclass
 from email.feedparser import BytesFeedParser
 from email.message import Message
+from email.utils import collapse_rfc2231_value
 
 from gatepost.documents import limits
 from gatepost.documents.file_types import BINARY_TYPE
@@ -14,6 +16,7 @@ MESSAGE_TYPES = ("message/rfc822", "message/global")
 _MAX_HEADER_LENGTH = 2000
 # The parser allocates per line. A base64 mail of the maximum size has about 700,000 lines.
 _MAX_LINE_COUNT = 1_000_000
+_EXTENDED_PARAMETER = re.compile(r"(?:^|;)[^;=*]*\*[^;]*")
 _CHUNK_BYTES = 64 * 1024
 # Mail clients decode these labels as the superset on the right, and senders depend on it.
 _CHARSET_SUPERSETS = {"us-ascii": "utf-8", "iso-8859-1": "cp1252", "gb2312": "gb18030"}
@@ -28,7 +31,22 @@ class _HeaderPolicy(email.policy.Compat32):
 
     def header_fetch_parse(self, name: str, value: str) -> str:
         raw_value = value[:_MAX_HEADER_LENGTH].encode("utf-8", "surrogateescape")
-        return raw_value.decode("utf-8", "replace").replace("\x00", "").strip()
+        text = raw_value.decode("utf-8", "replace").replace("\x00", "").strip()
+        if name.lower().startswith("content-") and "*" in text and not _has_valid_parameters(text):
+            return _EXTENDED_PARAMETER.sub("", text)
+        return text
+
+
+def _has_valid_parameters(value: str) -> bool:
+    """The standard library raises on some malformed RFC 2231 parameters, even while parsing."""
+    message = Message()
+    message["Content-Type"] = normalise_line(value)
+    try:
+        for _, parameter in message.get_params([]):
+            collapse_rfc2231_value(parameter)
+    except (TypeError, ValueError):
+        return False
+    return True
 
 
 class MimePart(Message):
@@ -109,6 +127,9 @@ class MimeParser:
 
 def decode_header(value: str | None) -> str:
     """Decodes the RFC 2047 encoded words in `value`, and returns one line."""
-    return normalise_line(
-        email.policy.default.header_factory("subject", normalise_line(value or ""))
-    )
+    line = normalise_line(value or "")
+    try:
+        return normalise_line(email.policy.default.header_factory("subject", line))
+    except ValueError:
+        # An encoded word decoded to a lone surrogate.
+        return line

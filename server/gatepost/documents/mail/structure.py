@@ -18,7 +18,8 @@ HtmlConverter = Callable[[str], tuple[str, bool]]
 _MAX_FILE_NAME_LENGTH = 150
 # Leaves room for the quote prefixes, headers and footers that are removed later.
 _MAX_BODY_CHARACTERS = 2 * limits.MAX_SOURCE_CHARACTERS
-_MAX_MARKUP_CHARACTERS = 4_000_000
+_MAX_MARKUP_CHARACTERS = 2_000_000
+_MAX_TAG_COUNT = 30_000
 # Digital signatures, contact cards and resource forks hold no message text.
 _METADATA_TYPE = re.compile(r".*/(?:x-)?(?:pkcs7-signature|pgp-signature|pgp-keys|vcard|applefile)")
 _DATA_URI_IMAGE = re.compile(r"data:(image/\w+);base64,([\w+/=\s]+)", re.ASCII)
@@ -59,6 +60,7 @@ class MailStructure:
         self._parser = MimeParser()
         self._embedded_ids: set[str] = set()
         self._remaining_markup_length = _MAX_MARKUP_CHARACTERS
+        self._remaining_tag_count = _MAX_TAG_COUNT
         self._add_message(content, depth=0)
         if self._parser.is_truncated:
             self.problems.append(_SIZE_PROBLEM)
@@ -114,7 +116,8 @@ class MailStructure:
             part = self._parser.parse_message(f"{headers}\n\n{data}".encode())
             file = AttachedFile(_get_file_name(part), part.decode_content(), is_embedded=True)
             message.files.append(file)
-        text, is_complete = self._convert_html(self._consume_markup(_DATA_URI_IMAGE.sub("", html)))
+        html = self._consume_tags(self._consume_markup(_DATA_URI_IMAGE.sub("", html)))
+        text, is_complete = self._convert_html(html)
         if not is_complete:
             self.problems.append(_SIZE_PROBLEM)
         return text
@@ -123,6 +126,11 @@ class MailStructure:
         markup = self._truncate_text(markup, self._remaining_markup_length)
         self._remaining_markup_length -= len(markup)
         return markup
+
+    def _consume_tags(self, html: str) -> str:
+        fragments = html.split("<", self._remaining_tag_count + 1)[: self._remaining_tag_count + 1]
+        self._remaining_tag_count -= len(fragments) - 1
+        return self._truncate_text(html, len("<".join(fragments)))
 
     def _truncate_text(self, text: str, max_length: int) -> str:
         if len(text) > max_length:

@@ -9,14 +9,25 @@ from gatepost.documents.text import MONTH_PATTERN, WEEKDAY_PATTERN
 
 # A superscript suffix lowers Tesseract's confidence in digits that it has read correctly.
 _MIN_ORDINAL_CONFIDENCE = 0.7
-_DIGIT_LOOKALIKES = str.maketrans("lIi|TOoS", "11111005")
+_DIGIT_LOOKALIKES = str.maketrans("lIi|TOoSg", "111110059")
 _MONTH = re.compile(MONTH_PATTERN, re.IGNORECASE)
 _WEEKDAY = re.compile(rf"{WEEKDAY_PATTERN},?$", re.IGNORECASE)
 _DAY = re.compile(
-    r"(?:(?P<lookalike>[\dlIi|OS]{1,2})(?:st|nd|rd|th)"
-    r"|(?P<digits>3[01]|[12]\d|[1-9])(?![ap]m)(?=[^\d.,;:)/–—-])[^\d.,;:)/–—-]{1,3}[49]?)"
-    r"(?P<punctuation>[.,;:)]?)"
+    r"""
+    (?: (?P<lookalike>[\dlIi|OSg]{1,2}) (?:st|nd|rd|th)
+      # The "s" of a superscript "st" is read as 5.
+      | (?P<first>[23]1(?=5)|1(?=5t\b)) 5[t'’"”*!]
+      | (?P<digits>3[01]|[12]\d|[1-9]) [stndrh'‘’"”*°%™®^!?¢º]{1,3} (?:(?<![a-z])[49])?
+    )
+    (?P<punctuation>[.,;:)]?)
+    """,
+    re.VERBOSE,
 )
+_SPLIT_DAY = re.compile(
+    rf"{WEEKDAY_PATTERN}\t[1-3]\t\d[^\d\t]{{0,3}}\t{MONTH_PATTERN}", re.IGNORECASE
+)
+_TIME_WITHOUT_SEPARATOR = re.compile(r"(?<![\d.:])(1[0-2]|[1-9])([0-5][05][ap]m\b)")
+_WEEKDAY_WITHOUT_SPACE = re.compile(r"^((?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*)(?=\d)")
 _TIME = re.compile(r"(?<![^\s(–—-])[\dlIi|TOoS]{1,2}(?:[.:,][\dlI|OoS]{2})?(?=[ap]m\b)")
 _AMOUNT = re.compile(r"(?<=[£$€])[\dlIOoS]{1,4}(?:[.,][\dlIOoS]{2})?\b")
 _BULLET = re.compile(r"[«»¢*+°©®e]")
@@ -26,12 +37,26 @@ _DOT_LEADER = re.compile(r"\.{3,}[.a-z\d]{6,}$|^[.02ces]+\.\.[.02ces]*$")
 
 def correct_words(words: Sequence[Word]) -> list[Word]:
     """Returns `words`, which are in reading order, corrected from their neighbours."""
+    words = _join_split_days(words)
     texts = ["", *(word.text for word in words), ""]
     return [_correct_word(word, texts[index], texts[index + 2]) for index, word in enumerate(words)]
 
 
+def _join_split_days(words: Sequence[Word]) -> list[Word]:
+    """Joins the digits in "Monday 1 2th April"."""
+    result: list[Word] = []
+    for word in words:
+        result.append(word)
+        if len(result) >= 4 and _SPLIT_DAY.match("\t".join(word.text for word in result[-4:])):
+            tens, units = result[-3:-1]
+            box = units.box._replace(left=tens.box.left)
+            result[-3:-1] = [replace(units, text=tens.text + units.text, box=box)]
+    return result
+
+
 def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
-    is_in_date = _WEEKDAY.match(previous_text) or any(map(_is_month, (previous_text, next_text)))
+    follows_date = _WEEKDAY.match(previous_text) or _is_month(previous_text)
+    is_in_date = _is_month(next_text) or (follows_date and not word.text.endswith(("%", "!", "?")))
     if is_in_date and (ordinal := _correct_ordinal(word.text)) and ordinal != word.text.lower():
         confidence = max(word.confidence or 0, _MIN_ORDINAL_CONFIDENCE)
         return replace(word, text=ordinal, confidence=confidence)
@@ -41,8 +66,9 @@ def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
         return replace(word, text="I")
     text = _AMOUNT.sub(_correct_digits, _DOT_LEADER.sub("", word.text))
     # "Sam" and "Liam" are names, but a lowercase "liam" is 11am.
-    if re.search(r"\d|^[lI|T][lIiO|]am|^[lS]pm", text):
+    if re.search(r"\d|^[lI|T][lIiO|]am|^[liS]pm", text):
         text = _TIME.sub(_correct_digits, text)
+    text = _WEEKDAY_WITHOUT_SPACE.sub(r"\1 ", _TIME_WITHOUT_SEPARATOR.sub(r"\1:\2", text))
     return replace(word, text=text or "…")
 
 
@@ -58,6 +84,8 @@ def _correct_ordinal(text: str) -> str | None:
     match = _DAY.fullmatch(text)
     if match is None:
         return None
-    day = int((match["lookalike"] or match["digits"]).translate(_DIGIT_LOOKALIKES))
+    day = int(
+        (match["lookalike"] or match["first"] or match["digits"]).translate(_DIGIT_LOOKALIKES)
+    )
     suffix = "th" if 11 <= day <= 13 else {1: "st", 2: "nd", 3: "rd"}.get(day % 10, "th")
     return f"{day}{suffix}{match['punctuation']}" if 1 <= day <= 31 else None

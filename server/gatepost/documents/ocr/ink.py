@@ -18,6 +18,9 @@ _MIN_TEXT_ASPECT_RATIO = 1.6
 _MIN_CONTRAST = 48
 _NOISE_LEVEL = 46
 _INK_LEVEL = 150
+# In pixels. A blurred word is one unbroken run, so a horizontal rule must be longer than that.
+_MIN_RULE_WIDTH = 160
+_MIN_RULE_HEIGHT = 70
 
 
 def extract_ink(rgb: MatLike) -> MatLike:
@@ -32,10 +35,12 @@ def extract_ink(rgb: MatLike) -> MatLike:
     return cv2.LUT(cv2.divide(difference, contrast, scale=255), levels.astype(np.uint8))
 
 
-def remove_rules(ink: MatLike, min_length: int) -> MatLike:
+def remove_rules(ink: MatLike) -> MatLike:
     """Erases table rules, underlines, folds and sheet edges, which Tesseract reads as glyphs."""
-    horizontal_rules = keep_long_runs(cv2.dilate(ink, np.ones((3, 1), np.uint8)), min_length, 1)
-    vertical_rules = keep_long_runs(cv2.dilate(ink, np.ones((1, 3), np.uint8)), 1, min_length)
+    horizontal_rules = keep_long_runs(
+        cv2.dilate(ink, np.ones((3, 1), np.uint8)), _MIN_RULE_WIDTH, 1
+    )
+    vertical_rules = keep_long_runs(cv2.dilate(ink, np.ones((1, 3), np.uint8)), 1, _MIN_RULE_HEIGHT)
     rules = cv2.convertScaleAbs(cv2.max(horizontal_rules, vertical_rules), alpha=1.3)
     # The strokes of a large title are as long as a rule, but thicker.
     strokes = cv2.dilate(threshold_ink(keep_long_runs(ink, 7, 7)), np.ones((7, 7), np.uint8))

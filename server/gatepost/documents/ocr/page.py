@@ -10,9 +10,10 @@ from PIL import Image
 from gatepost.documents.layout.geometry import Word, list_words
 from gatepost.documents.layout.page import arrange_page
 from gatepost.documents.model import TextBlock
-from gatepost.documents.ocr.alignment import align_page
+from gatepost.documents.ocr.alignment import remove_shear
 from gatepost.documents.ocr.chat import read_chat, remove_status_bar
 from gatepost.documents.ocr.corrections import correct_words
+from gatepost.documents.ocr.curvature import straighten_lines
 from gatepost.documents.ocr.font_weight import mark_bold_words
 from gatepost.documents.ocr.ink import extract_ink, find_glyph_boxes, remove_rules
 from gatepost.documents.ocr.perspective import find_sheet_corners, rectify_sheet
@@ -26,7 +27,6 @@ _MIN_GLYPH_SIZE = 13
 _TARGET_GLYPH_SIZE = 18
 _MAX_UPSCALED_PIXELS = 7_000_000
 _MAX_UPSCALE_FACTOR = 2
-_MIN_RULE_LENGTH = 80
 _MIN_UPRIGHT_CONFIDENT_SHARE = 0.35
 _MIN_SCREENSHOT_FLAT_SHARE = 0.4
 
@@ -51,8 +51,9 @@ def recognise_page(image: Image.Image) -> OcrPage:
         return OcrPage([])
     angle = measure_text_angle(ink, glyph_boxes)
     level_rgb = rotate_image(_upscale_small_text(rgb, glyph_boxes), angle)
-    ink = remove_rules(ink if level_rgb is rgb else extract_ink(level_rgb), _MIN_RULE_LENGTH)
-    gray = cv2.cvtColor(level_rgb, cv2.COLOR_RGB2GRAY)
+    ink = ink if level_rgb is rgb else extract_ink(level_rgb)
+    ink, gray = straighten_lines(ink, cv2.cvtColor(level_rgb, cv2.COLOR_RGB2GRAY))
+    ink = remove_rules(ink)
     words, is_inverted = _recognise_either_way_up(ink)
     if is_inverted:
         gray, ink = cv2.rotate(gray, cv2.ROTATE_180), cv2.rotate(ink, cv2.ROTATE_180)
@@ -60,7 +61,7 @@ def recognise_page(image: Image.Image) -> OcrPage:
     text_lines = mark_bold_words(remove_noise(lines), ink)
     if not count_confident_characters(list_words(text_lines)):
         return OcrPage([], is_poor_page(lines))
-    words, gray = align_page(text_lines, gray)
+    words, gray = remove_shear(text_lines, gray)
     chat_blocks = None
     if _is_screenshot(image, angle):
         words = remove_status_bar(words, width=gray.shape[1], height=gray.shape[0])

@@ -17,8 +17,13 @@ _MIN_PAGE_CONFIDENCE = 0.75
 _MAX_UNREAD_SHARE = 0.1
 _MIN_UNREAD_GLYPH_COUNT = 10
 # Remnants of rules, dotted lines, emoji and superscripts that were also read with their number.
-_FRAGMENT = re.compile(r"[|_©®]+|[ce]{2,}s?|th|[%#@]\d")
+_FRAGMENT = re.compile(r"[|\\_©®]+|[ce]{2,}s?|th|[%#@]\d")
 _TIME = r"\d\d?(?:[.:]\d\d)?(?:[ap]m)?"
+_IMPOSSIBLE_VALUE = re.compile(
+    rf"(?<!\S)(?:(?:3[2-9]|[4-9]\d|\d{{3}})[^\d\s.,]{{0,2}} (?!may){MONTH_PATTERN}"
+    r"|(?:2[4-9]|[3-9]\d)[ap]m)",
+    re.IGNORECASE,
+)
 _VALUE = re.compile(
     rf"\(?(?:\d\d?(?:st|nd|rd|th)|(?:{_TIME}[–—-])?\d\d?(?:[.:]\d\d)?[ap]m|\d\d?[.:]\d\d[–—-]?"
     rf"|[£$€]\d[\d,]*(?:\.\d\d)?|{MONTH_PATTERN}|{WEEKDAY_PATTERN})[.,;:!?)]*",
@@ -41,7 +46,7 @@ def count_confident_characters(words: Sequence[Word]) -> int:
 
 def remove_noise(lines: Sequence[Line]) -> list[Line]:
     text_lines = []
-    for line in filter(_is_text_line, lines):
+    for line in filter(is_text_line, lines):
         if words := tuple(word for word in line.words if not _is_noise_word(word)):
             text_lines.append(Line(words))
     return text_lines
@@ -72,14 +77,17 @@ def _is_noise_word(word: Word) -> bool:
     return not is_confident(word) if letter_count == 0 else letter_count <= 2 and _is_doubtful(word)
 
 
-def _is_text_line(line: Line) -> bool:
+def is_text_line(line: Line) -> bool:
     words = [word for word in line.words if any(map(str.isalnum, word.text))]
     if any(
         sum(map(str.isalnum, word.text)) >= 4 and (word.confidence or 0) >= _MIN_LINE_CONFIDENCE
         for word in words
     ):
         return True
-    if has_date_time_or_amount(line.text) and not all(map(_is_doubtful, words)):
+    if has_date_time_or_amount(line.text) and any(
+        (is_well_formed_value(word.text) and len(word.text) > 2) or not _is_doubtful(word)
+        for word in words
+    ):
         return True
     is_single_letter = len(words) == 1 and len(words[0].text) == 1 and words[0].text.isalpha()
     return not is_single_letter and (get_mean_confidence(words) or 0) >= _MIN_PAGE_CONFIDENCE
@@ -91,11 +99,13 @@ def _is_unread_text(line: Line) -> bool:
         glyph_count >= _MIN_UNREAD_GLYPH_COUNT
         and line.font_size >= 12
         and line.box.width >= 5 * line.box.height
-        and not _is_text_line(line)
+        and not is_text_line(line)
     )
 
 
 def _has_doubtful_value(line: Line) -> bool:
+    if _IMPOSSIBLE_VALUE.search(line.text):
+        return True
     return has_date_time_or_amount(line.text) and any(
         _is_doubtful(word) and re.search(r"[\d£$€]", word.text) for word in line.words
     )

@@ -1,21 +1,24 @@
 """Reads again, one at a time, the lines that the whole-page pass missed or was unsure of."""
 
 import statistics
+from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import accumulate
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
 
 from gatepost.documents.layout.geometry import Box, Line, Word, list_words
-from gatepost.documents.layout.lines import group_lines
+from gatepost.documents.layout.lines import group_bands, group_lines
 from gatepost.documents.ocr.corrections import correct_words
 from gatepost.documents.ocr.ink import find_glyph_boxes, threshold_ink
-from gatepost.documents.ocr.quality import is_confident, is_well_formed_value
+from gatepost.documents.ocr.quality import is_confident, is_text_line, is_well_formed_value
 from gatepost.documents.ocr.tesseract import LINE_SEGMENTATION, recognise_words
 
-_MAX_LINE_COUNT = 24
+# The total width of the lines to read again, in multiples of their font size.
+_MAX_TOTAL_WIDTH = 600
 _MAX_UNREAD_GLYPH_COUNT = 600
 _TARGET_FONT_SIZE = 36
 # Widening separates the strokes of "11" and of condensed type.
@@ -28,8 +31,10 @@ _AGREEMENT_BONUS = 0.15
 
 def reread_weak_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
     """Returns all lines. A glyph that no pass could read is a word with empty text."""
+    # Where the first pass read only noise, its boxes are unreliable too.
+    words = list_words(filter(is_text_line, group_lines(words)))
     lines = group_lines([*words, *_find_unread_glyphs(words, ink)])
-    weak_lines = sorted(filter(_is_weak, lines), key=_get_priority)[-_MAX_LINE_COUNT:]
+    weak_lines = _select_weak_lines(lines)
     if not weak_lines:
         return lines
     crops = [(line, *crop) for line in weak_lines for crop in _crop_line(line, gray, ink)]
@@ -37,10 +42,37 @@ def reread_weak_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> lis
     readings = {line: [[word for word in line.words if word.text]] for line in weak_lines}
     for (line, box, image), result in zip(crops, results, strict=True):
         readings[line].append([_map_to_page(word, box, image) for word in correct_words(result)])
-    return group_lines(
+    merged_words = [
+        word for line in lines for word in _merge_readings(readings.get(line, [])) or line.words
+    ]
+    return group_lines(_remove_duplicates(merged_words))
+
+
+def _select_weak_lines(lines: Sequence[Line]) -> list[Line]:
+    weak_lines = sorted(filter(_is_weak, lines), key=_get_priority, reverse=True)
+    total_widths = accumulate(line.box.width / line.font_size + 2 for line in weak_lines)
+    return weak_lines[: bisect(list(total_widths), _MAX_TOTAL_WIDTH)]
+
+
+def _remove_duplicates(words: Sequence[Word]) -> list[Word]:
+    """Removes fragments that were read from the glyphs of a longer word."""
+    bands = [list_words(band) for band in group_bands(group_lines(words))]
+    return [
         word
-        for line in lines
-        for word in _merge_readings(readings.get(line, [])) or list_words([line])
+        for band in bands
+        for word in band
+        if not any(_is_fragment(word, other) for other in band)
+    ]
+
+
+def _is_fragment(word: Word, other: Word) -> bool:
+    return (
+        len(word.text) < len(other.text)
+        and word.box.top < other.box.bottom
+        and word.box.bottom > other.box.top
+        and word.box.measure_horizontal_overlap(other.box) > 0.7 * word.box.width
+        and (word.text in other.text or not is_confident(word))
+        and not is_well_formed_value(word.text)
     )
 
 

@@ -16,12 +16,12 @@ def measure_text_angle(ink: MatLike, glyph_boxes: MatLike) -> float:
     """Returns the clockwise angle of the text lines in degrees. It can be wrong by 180."""
     if len(glyph_boxes) < _MIN_GLYPH_COUNT:
         return 0.0
-    points = _sample_glyph_pixels(ink, glyph_boxes)
+    points = sample_glyph_pixels(ink, glyph_boxes)
     angle = _measure_neighbour_direction(glyph_boxes)
     for offsets in (np.arange(-8, 9), np.arange(-8, 9) / 10):
         # Among equal scores, the first is the closest to the previous estimate.
         candidates = [angle + float(offset) for offset in sorted(offsets, key=abs)]
-        angle = max(candidates, key=lambda candidate: _score_alignment(points, candidate))
+        angle = max(candidates, key=lambda candidate: score_alignment(points, candidate))
     return angle
 
 
@@ -55,7 +55,7 @@ def _measure_neighbour_direction(boxes: MatLike) -> float:
     return float(angles[np.maximum(20 - deviations, 0).sum(axis=0).argmax()])
 
 
-def _sample_glyph_pixels(ink: MatLike, boxes: MatLike) -> MatLike:
+def sample_glyph_pixels(ink: MatLike, boxes: MatLike) -> MatLike:
     is_glyph = np.zeros(ink.shape, bool)
     for left, top, width, height in boxes.tolist():
         is_glyph[top : top + height, left : left + width] = True
@@ -63,9 +63,9 @@ def _sample_glyph_pixels(ink: MatLike, boxes: MatLike) -> MatLike:
     return points[:: len(points) // _MAX_SAMPLE_COUNT + 1]
 
 
-def _score_alignment(points: MatLike, angle: float) -> float:
+def score_alignment(points: MatLike, angle: float) -> float:
     """Measures how sharply the (y, x) `points` concentrate in lines at `angle`."""
     radians = np.radians(angle)
     offsets = points @ (np.cos(radians), -np.sin(radians))
-    profile = np.bincount(((offsets - offsets.min()) / 3).astype(int))
+    profile = np.pad(np.bincount(((offsets - offsets.min()) / 3).astype(int)), 2)
     return float(np.square(profile[2:] - profile[:-2]).sum())

@@ -6,13 +6,14 @@ import statistics
 import subprocess
 from collections.abc import Sequence
 from io import BytesIO
-from itertools import groupby
+from itertools import groupby, pairwise
 
 from cv2.typing import MatLike
 from PIL import Image
 
 from gatepost.documents import limits
-from gatepost.documents.layout.geometry import Word, create_text_box
+from gatepost.documents.layout.geometry import Word, create_text_box, get_median_font_size
+from gatepost.documents.layout.lines import MIN_GUTTER_WIDTH
 from gatepost.documents.text import normalise_line
 
 PAGE_SEGMENTATION = 3
@@ -46,7 +47,8 @@ def recognise_words(images: Sequence[MatLike], segmentation_mode: int) -> list[l
     word_rows = [row for row in rows if len(row) == 12 and normalise_line(row[11])]
     pages: list[list[Word]] = [[] for _ in images]
     for (page_number, *_), line_rows in groupby(word_rows, key=lambda row: row[1:5]):
-        pages[int(page_number) - 1] += _align_words([_parse_word(row) for row in line_rows])
+        for segment in _split_at_gutters([_parse_word(row) for row in line_rows]):
+            pages[int(page_number) - 1] += _align_words(segment)
     return pages
 
 
@@ -58,6 +60,17 @@ def _parse_word(row: list[str]) -> Word:
     font_size = max(height, 1) / (ascent + descent)
     box = create_text_box(left, left + width, top + ascent * font_size, font_size)
     return Word(text, box, font_size, confidence=max(float(row[10]), 0) / 100)
+
+
+def _split_at_gutters(words: list[Word]) -> list[list[Word]]:
+    """One Tesseract line can cross table cells that have different baselines."""
+    min_gap = MIN_GUTTER_WIDTH * get_median_font_size(words)
+    segments = [[words[0]]]
+    for previous, word in pairwise(words):
+        if word.box.left - previous.box.right > min_gap:
+            segments.append([])
+        segments[-1].append(word)
+    return segments
 
 
 def _align_words(words: list[Word]) -> list[Word]:
