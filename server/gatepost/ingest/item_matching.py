@@ -108,10 +108,8 @@ def _is_same_occurrence(mention: Mention, item: Item, is_sibling: bool) -> bool:
 
 def _is_unannounced_move(mention: Mention, item: Item) -> bool:
     """The same fingerprint on another date, with nothing to mark a second occurrence."""
-    extracted, match = mention.extracted, mention.match
-    if extracted.date is None or item.date is None:
-        return False
-    if compute_fingerprint(extracted.title, match.school, match.child_ids) != item.fingerprint:
+    extracted = mention.extracted
+    if extracted.date is None or item.date is None or not _has_same_fingerprint(mention, item):
         return False
     is_held = item.date <= mention.received_date and not item.weekdays
     is_second_occurrence = (
@@ -125,6 +123,15 @@ def _is_unannounced_move(mention: Mention, item: Item) -> bool:
     )
     interval = min(abs(extracted.date - item.date), abs(mention.sent_at - item.message_sent_at))
     return not is_second_occurrence and interval <= FINGERPRINT_WINDOW
+
+
+def _has_same_fingerprint(mention: Mention, item: Item) -> bool:
+    """A distinctive title that names nobody ("Museum trip") implies the item's children."""
+    is_distinctive = mention.title_keywords - EVENT_KIND_KEYWORDS
+    owner = item if is_distinctive and not mention.names_audience else mention.match
+    return item.fingerprint == compute_fingerprint(
+        mention.extracted.title, owner.school, owner.child_ids
+    )
 
 
 def _is_supplement(mention: Mention, item: Item) -> bool:

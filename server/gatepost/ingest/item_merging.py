@@ -33,6 +33,8 @@ def initialize_item(item: Item, mention: Mention) -> None:
     item.is_date_uncertain = extracted.is_date_uncertain
     assign_match(item, mention.match)
     record_value(item, "title", extracted.title)
+    for title in extracted.alternative_titles:
+        record_value(item, "alternative_title", title)
     if extracted.previous_date:
         record_value(item, "date", extracted.previous_date)
     merge_mention(item, mention)

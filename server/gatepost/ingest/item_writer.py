@@ -11,7 +11,7 @@ from gatepost.ingest import partial_changes
 from gatepost.ingest.item_matching import FINGERPRINT_WINDOW, find_duplicate, match_item
 from gatepost.ingest.item_merging import initialize_item, merge_mention
 from gatepost.ingest.mentions import Mention, SourceContext
-from gatepost.ingest.review_reasons import list_update_reasons
+from gatepost.ingest.review_reasons import list_repeat_reasons, list_update_reasons
 from gatepost.ingest.stated_values import is_older_mention
 from gatepost.items.changes import Snapshot, list_changes, take_snapshot
 from gatepost.items.models import Item, ItemSource, PendingChange
@@ -49,6 +49,8 @@ class ItemWriter:
 
     def update_item(self, item: Item, mention: Mention) -> None:
         if mention.digest in item.mention_digests:
+            if not is_older_mention(item, mention):
+                self.review_reasons += list_repeat_reasons(item, mention)
             self._link_item(item, mention)
             return
         previous = take_snapshot(item)
@@ -64,12 +66,12 @@ class ItemWriter:
         self._save_item(item, mention, previous)
 
     def _update_whole_item(self, item: Item, mention: Mention) -> None:
-        old_date, old_status = item.date, item.status
+        old_date, previous = item.date, take_snapshot(item)
         merge_mention(item, mention)
         if item.visibility == "deleted" and old_date not in (None, item.date):
             item.visibility = "visible"
         if item.visibility == "visible" and item.id not in self.linked_items:
-            self.review_reasons += list_update_reasons(item, mention, old_status)
+            self.review_reasons += list_update_reasons(item, mention, previous)
 
     def _split_session(self, series: Item, mention: Mention) -> bool:
         date = partial_changes.find_changed_session(series, mention)

@@ -17,7 +17,7 @@ from gatepost.extractor.schema import ExtractedItem
 from gatepost.families.models import Family
 from gatepost.ingest.item_writer import ItemWriter
 from gatepost.ingest.mentions import SourceContext, load_source_context
-from gatepost.ingest.review_reasons import list_review_reasons
+from gatepost.ingest.review_reasons import MAX_ITEM_COUNT, list_review_reasons
 from gatepost.items.models import Item, PendingChange
 from gatepost.items.review_status import update_linked_sources, update_source_status
 from gatepost.local_time import convert_to_local
@@ -56,8 +56,9 @@ def ingest_document(
 
     session.execute(delete(PendingChange).where(PendingChange.source_id == source.id))
     writer = ItemWriter(session, context)
+    extracted_items = extraction.items[:MAX_ITEM_COUNT]
     writer.apply_mentions(
-        [context.create_mention(_add_sent_at(item, document)) for item in extraction.items]
+        [context.create_mention(_add_sent_at(item, document)) for item in extracted_items]
     )
     reasons = list_review_reasons(context, document, extraction, writer.linked_items.values())
     source.review_reasons = reasons + writer.review_reasons

@@ -3,11 +3,13 @@
 from collections.abc import Collection
 
 from gatepost.documents.model import Document
-from gatepost.extractor.schema import Extraction, ItemStatus, UnresolvedCode
+from gatepost.extractor.schema import Extraction, UnresolvedCode
 from gatepost.ingest.mentions import Mention, SourceContext
-from gatepost.items.changes import TRACKED_FIELDS
+from gatepost.items.changes import TRACKED_FIELDS, Snapshot
 from gatepost.items.models import Item
+from gatepost.items.occurrences import occurs_on
 from gatepost.items.review_status import OTHER_YEAR_GROUPS_CODE
+from gatepost.money import format_money
 from gatepost.sources.models import ReviewReason
 
 UNRESOLVED_MESSAGES: dict[UnresolvedCode, str] = {
@@ -18,6 +20,9 @@ UNRESOLVED_MESSAGES: dict[UnresolvedCode, str] = {
     "link_only": "This is only a link, and we never open links. Open it and paste what it says.",
 }
 DETAIL_FIELDS = {*TRACKED_FIELDS, "date_shift_days", "requests"} - {"title", "status"}
+# Bounds the time for which one source holds the family's lock.
+MAX_ITEM_COUNT = 500
+ITEM_LIMIT_MESSAGE = f"We kept the first {MAX_ITEM_COUNT} items. Add the rest as another message."
 OTHER_YEAR_GROUPS_MESSAGE = "This seems to be for other year groups, so nothing was added."
 
 
@@ -31,6 +36,8 @@ def list_review_reasons(
         for text in extraction.unresolved
         if not context.match_audience(text.audience).is_other_year_group
     ]
+    if len(extraction.items) > MAX_ITEM_COUNT:
+        reasons.append(_create_reason("limit_exceeded", ITEM_LIMIT_MESSAGE))
     # Forwarding rules pass on mail for every year group, but a parent adds a source for a reason.
     is_for_others = items and all(item.visibility == "other_year_group" for item in items)
     if is_for_others and context.source.kind != "email":
@@ -38,17 +45,39 @@ def list_review_reasons(
     return list({tuple(reason.values()): reason for reason in reasons}.values())
 
 
-def list_update_reasons(item: Item, mention: Mention, old_status: ItemStatus) -> list[ReviewReason]:
-    """Return the doubts that remain after `mention` was merged into `item`."""
+def list_update_reasons(item: Item, mention: Mention, previous: Snapshot) -> list[ReviewReason]:
+    """Return the doubts that remain after `mention` changed `item` from `previous`."""
     extracted = mention.extracted
     if item.status != "scheduled" and extracted.date and not mention.is_update:
         message = f"An earlier message said that “{item.title}” is {item.status}. Is it back on?"
         return [_create_reason("status_conflict", message, extracted.source_excerpt)]
     has_details = extracted.model_dump(include=DETAIL_FIELDS, exclude_defaults=True)
-    if mention.is_update and old_status == item.status == "scheduled" and not has_details:
+    if (
+        mention.is_update
+        and previous["status", None] == item.status == "scheduled"
+        and not has_details
+    ):
         message = f"Something about “{item.title}” has changed, but we couldn’t tell what."
         return [_create_reason("unread_change", message, extracted.source_excerpt)]
+    # A passing mention of another price may be for an extra, such as a lunch on a trip.
+    old_cost = previous["cost_minor", None]
+    is_passing = item.date and not (extracted.date or mention.is_update)
+    if is_passing and old_cost and int(old_cost) != item.cost_minor:
+        old_price = format_money(int(old_cost), item.currency)
+        message = f"“{item.title}” was {old_price}. We took this as its new cost. Is it an extra?"
+        return [_create_reason("uncertain_item", message, extracted.source_excerpt)]
     return []
+
+
+def list_repeat_reasons(item: Item, mention: Mention) -> list[ReviewReason]:
+    """The same words may be a late copy of a cancellation that was reversed, or a second one."""
+    extracted = mention.extracted
+    if extracted.status == "scheduled" or item.status != "scheduled":
+        return []
+    if item.visibility != "visible" or (extracted.date and not occurs_on(item, extracted.date)):
+        return []
+    message = f"“{item.title}” was back on. Is this an old message, or is it off again?"
+    return [_create_reason("status_conflict", message, extracted.source_excerpt)]
 
 
 def _create_reason(code: str, message: str, source_excerpt: str | None = None) -> ReviewReason:

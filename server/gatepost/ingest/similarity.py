@@ -34,7 +34,11 @@ class Similarity(IntEnum):
 def compare_titles(mention: Mention, item: Item) -> Similarity:
     """Compare with the item's current title and with those that messages gave it."""
     titles = {item.title, *item.stated_values.get("title", [])}
-    return max(_compare_title(mention, item, title) for title in titles)
+    similarity = max(_compare_title(mention, item, title) for title in titles)
+    is_follow_up = mention.is_update or mention.extracted.date in (None, item.date)
+    if is_follow_up and _shares_alternative_title(mention, item):
+        return max(similarity, Similarity.SIMILAR)
+    return similarity
 
 
 def has_compatible_audience(mention: Mention, item: Item) -> bool:
@@ -60,6 +64,18 @@ def is_known_date(item: Item, date: dt.date | None) -> bool:
         occurs_on(item, date)
         or date in item.excluded_dates
         or str(date) in item.stated_values.get("date", [])
+    )
+
+
+def _shares_alternative_title(mention: Mention, item: Item) -> bool:
+    """Return True for "Pantomime" and a "Cinderella trip" whose letter also said "pantomime"."""
+    titles = [mention.extracted.title, *mention.extracted.alternative_titles]
+    item_titles = [item.title, *item.stated_values.get("alternative_title", [])]
+    return any(
+        (keywords & item_keywords) - QUALIFIER_KEYWORDS - EVENT_KIND_KEYWORDS
+        and (keywords <= item_keywords or item_keywords <= keywords)
+        for keywords in map(extract_keywords, titles)
+        for item_keywords in map(extract_keywords, item_titles)
     )
 
 

@@ -60,9 +60,7 @@ def sync_tasks(session: Session, item: Item, now: dt.datetime, origin: Item | No
             if origin:
                 _copy_state(session.get(Task, planned.get_id(origin)), task)
             elif planned.request.type != "bring":
-                # A task that was ticked before its child was known stays ticked.
-                unassigned_task_id = replace(planned, discriminator=None).get_id(item)
-                _copy_state(tasks_by_id.get(unassigned_task_id), task)
+                _inherit_state(session, item, planned, task, tasks_by_id)
         _update_task(task, planned)
         session.add(task)
     for task in tasks_by_id.values():
@@ -90,6 +88,22 @@ def _plan_bring_tasks(item: Item, request: ItemRequest, today: dt.date) -> list[
         return [PlannedTask(request, item.child_ids, date, date, date) for date in dates]
     due_date = request.due_date or item.date or item.deadline
     return [PlannedTask(request, item.child_ids, due_date, due_date)]
+
+
+def _inherit_state(
+    session: Session, item: Item, planned: PlannedTask, task: Task, tasks_by_id: dict[UUID, Task]
+) -> None:
+    """Keep a tick when "Check child" is raised or settled. One tick passes to only one task."""
+    if planned.discriminator:
+        discriminators: list[UUID | None] = [None]
+    else:
+        discriminators = [*planned.child_ids]
+    task_ids = [replace(planned, discriminator=value).get_id(item) for value in discriminators]
+    predecessors = [tasks_by_id[task_id] for task_id in task_ids if task_id in tasks_by_id]
+    if predecessors:
+        predecessor = min(predecessors, key=lambda candidate: candidate.done)
+        _copy_state(predecessor, task)
+        session.delete(tasks_by_id.pop(predecessor.id))
 
 
 def _copy_state(original: Task | None, task: Task) -> None:

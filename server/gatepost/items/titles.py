@@ -63,6 +63,8 @@ def compute_fingerprint(title: str, school: str | None, child_ids: Iterable[UUID
 
 
 def _remove_plural(word: str) -> str:
+    if word.endswith(("blies", "ties")) and word != "ties":
+        return word[:-3] + "y"
     if word.endswith(("ches", "shes", "sses", "xes")):
         return word[:-2]
     is_plural = len(word) > 3 and word.endswith("s") and not word.endswith(("ss", "mas"))

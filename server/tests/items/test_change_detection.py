@@ -20,6 +20,7 @@ def list_dates(pipeline):
         pytest.param(
             TRIP | {"title": "Visit to the MUSEUM", "date": "2027-03-19"}, id="fingerprint"
         ),
+        pytest.param({"title": "Museum trip", "date": "2027-03-19"}, id="no audience"),
         pytest.param(TRIP_MOVE, id="similar title"),
         pytest.param(
             TRIP_MOVE | {"title": "Event", "previous_date": "2027-03-12"}, id="previous date"

@@ -106,3 +106,25 @@ def test_removal_keeps_items_that_another_source_mentions(pipeline, session):
 
     assert pipeline.get_item().source_excerpt == "Remember the disco"
     assert pipeline.list_tasks() == []
+
+
+def test_repeated_cancellation_of_a_reinstated_item_needs_review(pipeline):
+    cancellation = create_update("Disco", status="cancelled")
+    for item in (DISCO, cancellation, create_update("Disco")):
+        pipeline.ingest_items(item)
+
+    assert list_reason_codes(pipeline.ingest_items(cancellation)) == ["status_conflict"]
+
+
+def test_passing_mention_of_another_price_needs_review(pipeline):
+    pipeline.ingest_items(TRIP)
+
+    source = pipeline.ingest_items({"title": "Museum trip", "cost_minor": 250})
+
+    assert list_reason_codes(source) == ["uncertain_item"]
+
+
+def test_items_beyond_the_limit_need_review(pipeline):
+    source = pipeline.ingest_items(*[DISCO] * 500, TRIP)
+
+    assert (pipeline.get_item().title, list_reason_codes(source)) == ("Disco", ["limit_exceeded"])
