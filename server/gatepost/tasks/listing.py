@@ -36,6 +36,7 @@ class ListedTask:
         return self.due_date is None or self.due_date <= date
 
 
+IS_CHILD_UNCERTAIN = Item.match_confidence < MIN_MATCH_CONFIDENCE
 DONE_BY_NAME = select(User.display_name).where(User.id == Task.done_by).scalar_subquery()
 
 # One column per field of `ListedTask`.
@@ -47,7 +48,7 @@ TASK_QUERY = select(
     Task.type,
     Task.title,
     Task.child_ids,
-    (Item.match_confidence < MIN_MATCH_CONFIDENCE).label("is_child_uncertain"),
+    IS_CHILD_UNCERTAIN.label("is_child_uncertain"),
     Task.amount_minor,
     Item.currency,
     Item.action_url,

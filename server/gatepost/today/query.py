@@ -14,6 +14,7 @@ from sqlalchemy import (
     Date,
     DateTime,
     Select,
+    SQLColumnExpression,
     Text,
     Uuid,
     any_,
@@ -27,9 +28,9 @@ from sqlalchemy import (
 )
 
 from gatepost.families.models import Child
-from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item, ItemChange
+from gatepost.items.models import Item, ItemChange
 from gatepost.sources.models import Source
-from gatepost.tasks.listing import TASK_QUERY
+from gatepost.tasks.listing import IS_CHILD_UNCERTAIN, TASK_QUERY
 from gatepost.tasks.models import Task
 from gatepost.today.records import FamilyRecords
 
@@ -42,7 +43,23 @@ LAST_DATE = bindparam("last_date", type_=Date())
 SINCE = bindparam("since", type_=DateTime(timezone=True))
 UNCERTAIN_SINCE = bindparam("uncertain_since", type_=DateTime(timezone=True))
 
-IS_CHILD_UNCERTAIN = Item.match_confidence < MIN_MATCH_CONFIDENCE
+
+def _is_on_or_after(
+    column: SQLColumnExpression[Any], start: ColumnElement[Any]
+) -> ColumnElement[bool]:
+    """Return `column >= start` as a closed range.
+
+    PostgreSQL expects an open range to match a third of the family's history. With a long history
+    it would then reject the prepared plan, and plan every execution again.
+    """
+    return column.between(start, literal_column("'infinity'"))
+
+
+def _collect_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Return an SQL array of the rows of `query`, in their order."""
+    return func.array(select(query.subquery().table_valued()).scalar_subquery())
+
+
 IS_UNCERTAIN = IS_CHILD_UNCERTAIN | Item.is_date_uncertain
 
 CHILDREN = (
@@ -57,17 +74,19 @@ CHANGES = select(
     ItemChange.new_value,
     ItemChange.changed_at,
 ).where(
-    ItemChange.family_id == FAMILY_ID, ItemChange.changed_at >= SINCE, ~ItemChange.is_parent_edit
+    ItemChange.family_id == FAMILY_ID,
+    _is_on_or_after(ItemChange.changed_at, SINCE),
+    ~ItemChange.is_parent_edit,
 )
 ITEM_IDS = union_all(
     select(Item.id).where(
         Item.family_id == FAMILY_ID,
-        Item.last_date >= FIRST_DATE,
+        _is_on_or_after(Item.last_date, FIRST_DATE),
         (func.coalesce(Item.date, Item.deadline) <= LAST_DATE) | IS_UNCERTAIN,
     ),
     select(Item.id).where(
         Item.family_id == FAMILY_ID,
-        Item.created_at >= func.least(SINCE, UNCERTAIN_SINCE),
+        _is_on_or_after(Item.created_at, func.least(SINCE, UNCERTAIN_SINCE)),
         (Item.created_at >= SINCE) | IS_UNCERTAIN,
     ),
     CHANGES.with_only_columns(ItemChange.item_id),
@@ -97,26 +116,20 @@ ITEMS = select(
 ).where(Item.id == any_(func.array(ITEM_IDS.scalar_subquery())), Item.visibility == "visible")
 TASKS = TASK_QUERY.where(
     Task.family_id == FAMILY_ID,
-    Task.last_listed_date >= FIRST_DATE,
+    _is_on_or_after(Task.last_listed_date, FIRST_DATE),
     Task.due_date.is_(None) | (Task.due_date <= LAST_DATE),
     Item.visibility == "visible",
     Item.status == "scheduled",
 )
 NEWS = (
     select(Source.id.label("source_id"), func.unnest(Source.news).label("text"), Source.received_at)
-    .where(Source.family_id == FAMILY_ID, Source.received_at >= SINCE)
+    .where(Source.family_id == FAMILY_ID, _is_on_or_after(Source.received_at, SINCE))
     .order_by(Source.received_at)
 )
 # A bound parameter in place of the literal would not match the partial index.
 UNRESOLVED_SOURCE_COUNT = select(func.count()).where(
     Source.family_id == FAMILY_ID, Source.status != literal_column("'done'")
 )
-
-
-def _collect_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
-    """Return an SQL array of the rows of `query`, in their order."""
-    return func.array(select(query.subquery().table_valued()).scalar_subquery())
-
 
 RECORDS = select(
     _collect_rows(CHILDREN).label("children"),

@@ -12,6 +12,8 @@ from gatepost.items.schemas import ItemChangeSchema
 from gatepost.tasks.listing import ListedTask
 from gatepost.today.serialization import NOT_SERIALIZED, MinuteTime, serialize_with_schema
 
+MIN_INSTANT = dt.datetime.min.replace(tzinfo=dt.UTC)
+
 
 @dataclass(kw_only=True)
 class AgendaChild:
@@ -47,7 +49,7 @@ class AgendaItem:
     )
     excluded_dates: Annotated[list[dt.date], NOT_SERIALIZED] = field(default_factory=list)
     last_date: Annotated[dt.date | None, NOT_SERIALIZED] = None
-    created_at: Annotated[dt.datetime, NOT_SERIALIZED] = dt.datetime.min.replace(tzinfo=dt.UTC)
+    created_at: Annotated[dt.datetime, NOT_SERIALIZED] = MIN_INSTANT
 
     @property
     def is_uncertain(self) -> bool:

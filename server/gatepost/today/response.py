@@ -54,7 +54,7 @@ def build_today_response(
         items=[occurrence.item for occurrence in agenda.occurrences],
         to_check=_select_other_days(agenda, agenda.uncertain_items),
         changed=_select_other_days(agenda, certain_changed_items),
-        coming_up=agenda.coming_up,
+        coming_up=[entry for entry in agenda.coming_up if not entry.item.is_uncertain],
         news=[headline for headline in agenda.news if headline.received_at >= yesterday_start],
         unresolved_source_count=agenda.unresolved_source_count,
         has_sources=agenda.has_sources,

@@ -25,7 +25,8 @@ def serialize_with_schema(schema: Schema) -> PlainSerializer:
 
 
 def render_json_response(body: object) -> Response:
-    return Response(_get_type_adapter(body.__class__).dump_json(body), mimetype="application/json")
+    body_type: type = type(body)
+    return Response(_get_type_adapter(body_type).dump_json(body), mimetype="application/json")
 
 
 @functools.cache

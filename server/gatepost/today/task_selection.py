@@ -25,6 +25,6 @@ def list_tasks(records: FamilyRecords) -> list[ListedTask]:
     return listed_tasks
 
 
-def _get_sort_key(task: ListedTask) -> tuple[dt.date, str, str, UUID]:
-    """The key ignores `done`, so that a row stays in position when it is ticked."""
-    return task.due_date or dt.date.max, task.item_title, task.title, task.id
+def _get_sort_key(task: ListedTask) -> tuple[dt.date, bool, str, str, UUID]:
+    """A day's bring tasks sort first. `done` is ignored, so a ticked row keeps its position."""
+    return task.due_date or dt.date.max, task.type != "bring", task.item_title, task.title, task.id

@@ -74,13 +74,16 @@ def test_change_is_shown_for_three_days(client, session, family, clock, day_coun
     assert [(change["field"], change["oldValue"]) for change in item["changes"]] == expected
 
 
-@pytest.mark.parametrize(("day_count", "expected_key"), [(0, "items"), (30, "toCheck")])
+@pytest.mark.parametrize(
+    ("day_count", "expected_key"), [(0, "items"), (1, "toCheck"), (30, "toCheck")]
+)
 def test_changed_uncertain_item_is_in_one_section(client, session, family, day_count, expected_key):
     create_changed_item(session, family, date=TODAY + day_count * DAY, match_confidence=0.3)
 
     today = client.get("/today").json
 
-    assert [key for key in ("items", "toCheck", "changed") if today[key]] == [expected_key]
+    section_keys = ("items", "toCheck", "changed", "comingUp")
+    assert [key for key in section_keys if today[key]] == [expected_key]
 
 
 def test_tasks_are_overdue_due_within_two_days_or_undated(client, session, family):
