@@ -1,7 +1,6 @@
 """Fixtures shared by all server tests. Database tests run on PostgreSQL."""
 
 import pytest
-from gatepost.extractor.grammar import GrammarExtractor
 from hypothesis import HealthCheck, settings
 from procrastinate.periodic import PeriodicRegistry
 from sqlalchemy import text
@@ -11,6 +10,7 @@ from dev.config import create_dev_config
 from dev.database import create_temporary_database
 from gatepost.accounts.tokens import issue_session_token
 from gatepost.app import create_app
+from gatepost.extractor.grammar import GrammarExtractor
 from gatepost.models import load_metadata
 from gatepost.services import Services
 from gatepost.web.context import RUNTIME_EXTENSION

@@ -20,6 +20,7 @@ from gatepost.accounts.models import RateLimitCounter
 from gatepost.accounts.tokens import hash_token
 from gatepost.web.context import get_request_time, get_runtime
 from gatepost.web.errors import ApiError
+from gatepost.web.transaction import get_session
 
 # One IPv6 subscriber controls a whole network of this size.
 IPV6_PREFIX_LENGTH = 64
@@ -52,16 +53,14 @@ def limit_failures(limit: RateLimit, account_key: str) -> Iterator[None]:
     enforce_rate_limit(limit, account_key)
     yield
     subject_hashes = [hash_token(_get_client_key()), hash_token(account_key)]
-    # The request's session may be open by now, so this uses the other connection pool.
-    with get_runtime().autocommit_engine.connect() as connection:
-        connection.execute(
-            update(RateLimitCounter)
-            .where(
-                RateLimitCounter.subject_hash.in_(subject_hashes),
-                RateLimitCounter.limit_name == limit.name,
-            )
-            .values(attempt_count=RateLimitCounter.attempt_count - 1)
+    get_session().execute(
+        update(RateLimitCounter)
+        .where(
+            RateLimitCounter.subject_hash.in_(subject_hashes),
+            RateLimitCounter.limit_name == limit.name,
         )
+        .values(attempt_count=RateLimitCounter.attempt_count - 1)
+    )
 
 
 def _count_attempt(limit: RateLimit, subject: str, max_count: int) -> None:

@@ -5,7 +5,7 @@ from typing import Protocol, TypeVar, cast
 from uuid import UUID
 
 from flask import Response, abort, g, request
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy.orm import Session
 
 from gatepost.families.revision import begin_family_write
 from gatepost.web.context import get_membership, get_runtime
@@ -15,7 +15,8 @@ READ_METHODS = frozenset({"GET", "HEAD"})
 
 
 class FamilyRecord(Protocol):
-    family_id: Mapped[UUID]
+    @property
+    def family_id(self) -> UUID: ...
 
 
 Record = TypeVar("Record", bound=FamilyRecord)
