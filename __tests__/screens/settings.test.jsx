@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { useTaskQueueStore } from '../../stores/taskQueueStore';
 import {
   createAccount,
   createFamily,
@@ -7,6 +8,7 @@ import {
   findHeading,
   pressButton,
   renderApp,
+  setNetworkConnected,
 } from '../support';
 
 test('the family is renamed', async () => {
@@ -52,4 +54,15 @@ test('signing out ends the session on the server', async () => {
   expect(server.getRequests('POST /auth/logout')[0].headers.Authorization).toBe(
     'Bearer test-token',
   );
+});
+
+test('signing out warns about ticks that have not synced', async () => {
+  await renderApp('/settings');
+  await findHeading('Settings');
+  await setNetworkConnected(false);
+  useTaskQueueStore.setState({ updates: [{ taskId: 'task-1', changes: { done: true } }] });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/Ticks that haven’t synced yet will be lost/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
@@ -93,7 +93,7 @@ describe('Item detail', () => {
   test('deletes the item after confirmation', async () => {
     const server = await renderItemRoute('/items/item-1', {}, { 'DELETE /items/item-1': {} });
 
-    await pressButton(/Delete item/);
+    await userEvent.press(await screen.findByRole('button', { name: /Delete item/ }));
     expect(server.getRequests('DELETE /items/item-1')).toHaveLength(0);
     await pressButton('Delete');
 
