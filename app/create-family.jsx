@@ -37,7 +37,7 @@ export default function CreateFamilyScreen() {
       header={
         <Header
           title="Set up your family"
-          subtitle="One space, shared by both parents"
+          subtitle="Shared by both parents"
           trailing={accountButton}
         />
       }

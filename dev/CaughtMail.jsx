@@ -10,15 +10,22 @@ async function fetchCaughtMails({ signal }) {
   return response.data;
 }
 
+function getMailPurpose(text) {
+  return text.includes('gatepost://join') ? 'join' : 'signIn';
+}
+
 /** The newest mail to `email` that the development server caught instead of delivering. */
-export function CaughtMail({ email }) {
+export function CaughtMail({ email, purpose }) {
   const { data: mails } = useQuery({
     queryKey: ['caughtMails'],
     queryFn: fetchCaughtMails,
     refetchInterval: POLL_INTERVAL_MS,
     meta: { persist: false },
   });
-  const mail = mails?.find(({ recipients }) => recipients.includes(email.toLowerCase()));
+  const mail = mails?.find(
+    ({ recipients, text }) =>
+      recipients.includes(email.toLowerCase()) && getMailPurpose(text) === purpose,
+  );
 
   return (
     <Card variant="filled">

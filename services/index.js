@@ -20,7 +20,8 @@ import { tokenStorage } from './tokenStorage';
  * @property {string} apiUrl
  * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces the default HTTP transport.
  * @property {import('react').ComponentType} [SignInAccessory] Rendered below the sign-in form.
- * @property {import('react').ComponentType<{email: string}>} [CodeAccessory] Rendered below a code field.
+ * @property {import('react').ComponentType<{email: string, purpose: 'signIn' | 'join'}>}
+ *   [CodeAccessory] Rendered below a code field.
  */
 
 export const deviceServices = {

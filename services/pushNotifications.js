@@ -1,5 +1,16 @@
 import { isRunningInExpoGo } from 'expo';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  addPushTokenListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getDevicePushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 /** @typedef {'granted' | 'denied' | 'undetermined' | 'unsupported'} PushPermission */
@@ -10,9 +21,9 @@ const ANDROID_CHANNEL_ID = 'briefs';
 /** Android shows no permission prompt until a channel exists. */
 async function createAndroidChannel() {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+  await setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Briefs',
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
   });
 }
 
@@ -37,9 +48,9 @@ function subscribeToToken(listener) {
     listener({ platform: type, token: data });
   }
 
-  const subscription = Notifications.addPushTokenListener(emitToken);
+  const subscription = addPushTokenListener(emitToken);
   // This fails offline and without Google Play services. With no token, briefs come by email.
-  Notifications.getDevicePushTokenAsync().then(emitToken, () => {});
+  getDevicePushTokenAsync().then(emitToken, () => {});
   return () => subscription.remove();
 }
 
@@ -49,11 +60,11 @@ function subscribeToToken(listener) {
  */
 function subscribeToTaps(listener) {
   function emitUrl(response) {
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     listener(response.notification.request.content.data?.url);
   }
 
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -61,15 +72,15 @@ function subscribeToTaps(listener) {
       shouldSetBadge: false,
     }),
   });
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) emitUrl(launchResponse);
-  const subscription = Notifications.addNotificationResponseReceivedListener(emitUrl);
+  const subscription = addNotificationResponseReceivedListener(emitUrl);
   return () => subscription.remove();
 }
 
 export const pushNotifications = {
-  getPermission: () => resolvePermission(Notifications.getPermissionsAsync),
-  requestPermission: () => resolvePermission(Notifications.requestPermissionsAsync),
+  getPermission: () => resolvePermission(getPermissionsAsync),
+  requestPermission: () => resolvePermission(requestPermissionsAsync),
   openSystemSettings: () => Linking.openSettings(),
   subscribeToToken,
   subscribeToTaps,

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 
 import { briefListQuery } from '../../api/briefs';
 import { BriefRow } from '../../components/briefs/BriefRow';
+import { useFamilyDate } from '../../components/items/useFamilyDate';
 import { EmptyState, Header, IconButton, PagedList, Screen } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getLocalDateTime } from '../../utils/dates';
 
 function openBriefSettings() {
   router.push('/brief-settings');
@@ -13,8 +12,7 @@ function openBriefSettings() {
 
 export default function BriefsScreen() {
   const query = usePagedQuery(briefListQuery);
-  const { family } = useAccount();
-  const today = getLocalDateTime(family?.timeZone).date;
+  const today = useFamilyDate();
   const settingsButton = (
     <IconButton icon="tune" label="Brief settings" onPress={openBriefSettings} />
   );

@@ -1,7 +1,19 @@
 import { signOut } from '../../api/session';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { confirmAction } from '../../stores/confirmationStore';
+import { useTaskQueueStore } from '../../stores/taskQueueStore';
 import { Button } from '../ui';
+
+function describeSignOut(isOffline) {
+  const hasUnsentTicks = useTaskQueueStore.getState().updates.length > 0;
+  return [
+    'Your family’s data is removed from this phone, and is back when you sign in.',
+    hasUnsentTicks && 'Ticks that haven’t synced yet will be lost.',
+    isOffline && 'You’re offline, so this phone may keep getting notifications.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export function SignOutButton() {
   const isOffline = useIsOffline();
@@ -10,11 +22,8 @@ export function SignOutButton() {
     const isConfirmed = await confirmAction({
       icon: 'logout',
       title: 'Sign out?',
-      message: isOffline
-        ? 'You’re offline, so ticks that haven’t synced will be lost, and this phone may keep getting notifications.'
-        : 'Your family’s data is removed from this phone, and is back when you sign in.',
+      message: describeSignOut(isOffline),
       confirmLabel: 'Sign out',
-      destructive: isOffline,
     });
     if (isConfirmed) await signOut();
   }

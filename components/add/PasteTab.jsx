@@ -1,10 +1,11 @@
 import * as Clipboard from 'expo-clipboard';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { confirmAction } from '../../stores/confirmationStore';
 import { showToast } from '../../stores/toastStore';
-import { Button, Column, Input, Row } from '../ui';
+import { Banner, Button, Column, Input, Row } from '../ui';
 import { countCharacters, MAX_PASTE_LENGTH } from './limits';
 
 function formatCount(count) {
@@ -16,6 +17,10 @@ export function PasteTab({ control, disabled }) {
   const { value: text, onChange } = useController({ control, name: 'paste' }).field;
   const characterCount = countCharacters(text);
   const counter = `${formatCount(characterCount)} of ${formatCount(MAX_PASTE_LENGTH)} characters`;
+  const lengthError =
+    characterCount > MAX_PASTE_LENGTH ? `Too long: ${counter}. Add it in parts.` : null;
+  const windowHeight = useWindowDimensions().height;
+  useAnnouncement(lengthError);
 
   async function appendClipboardText() {
     const clipboardText = await Clipboard.getStringAsync().catch(() => '');
@@ -49,6 +54,8 @@ export function PasteTab({ control, disabled }) {
           <Button small variant="text" label="Clear" disabled={disabled} onPress={clearText} />
         )}
       </Row>
+      {/* Above the input, where neither the keyboard nor a small screen hides it. */}
+      {lengthError && <Banner tone="error" message={lengthError} />}
       <Input
         multiline
         label="Message text"
@@ -57,8 +64,7 @@ export function PasteTab({ control, disabled }) {
         onChangeText={onChange}
         readOnly={disabled}
         hint={counter}
-        error={characterCount > MAX_PASTE_LENGTH ? `Too long: ${counter}. Add it in parts.` : ''}
-        inputStyle={styles.input}
+        inputStyle={{ minHeight: windowHeight / 4 }}
       />
     </Column>
   );
@@ -66,5 +72,4 @@ export function PasteTab({ control, disabled }) {
 
 const styles = StyleSheet.create({
   actions: { justifyContent: 'space-between' },
-  input: { minHeight: 220 },
 });

@@ -64,6 +64,8 @@ export function PdfTab({ control, disabled }) {
           icon="picture-as-pdf"
           title="A newsletter or term dates"
           message={`One PDF of up to ${MAX_FILE_MEGABYTES} MB. Scanned pages work too.`}
+          disabled={disabled}
+          onPress={selectPdf}
         />
       )}
     </>

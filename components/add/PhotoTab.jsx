@@ -51,6 +51,8 @@ export function PhotoTab({ control, disabled }) {
           icon="document-scanner"
           title="A letter, flyer or screenshot"
           message={`Get the whole page in, in good light. Add up to ${MAX_PHOTO_COUNT} pages of one message.`}
+          disabled={isLocked}
+          onPress={choosePhotos}
         />
       ) : (
         <Column gap="sm">

@@ -2,18 +2,17 @@ import { router } from 'expo-router';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSubscription } from '../../hooks/useSubscription';
 import { Banner, Button, Text } from '../ui';
 
 const PAYMENT_REQUIRED = 402;
 
-function SubmissionError({ error }) {
-  useAnnouncement(error.message);
-  if (error.status !== PAYMENT_REQUIRED) return <Banner tone="error" message={error.message} />;
+function UpgradeNotice() {
   return (
     <Banner
       tone="warning"
       icon="workspace-premium"
-      message={error.message}
+      message="Your family needs a subscription to add new messages."
       actionLabel="Upgrade"
       onAction={() => router.push('/account')}
     />
@@ -28,9 +27,17 @@ function SubmissionError({ error }) {
  */
 export function SubmitControls({ error, isComplete, isSubmitting, onSubmit }) {
   const isOffline = useIsOffline();
+  const { subscription } = useSubscription();
+  // The cached state can be out of date, so it shows the notice but does not disable the button.
+  const needsUpgrade = error
+    ? error.status === PAYMENT_REQUIRED
+    : subscription?.state === 'expired';
+  useAnnouncement(error?.message);
+
   return (
     <>
-      {error && <SubmissionError error={error} />}
+      {needsUpgrade && <UpgradeNotice />}
+      {error && !needsUpgrade && <Banner tone="error" message={error.message} />}
       {isOffline && (
         <Text variant="caption" color="textSecondary" align="center">
           Needs a connection

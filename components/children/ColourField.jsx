@@ -15,7 +15,6 @@ export function ColourField({ control }) {
         {CHILD_COLOURS.map((colour) => {
           const { text, fill } = childColours[colour];
           const isSelected = colour === field.value;
-          const swatchColors = { backgroundColor: fill, borderColor: isSelected ? text : fill };
           return (
             <Touchable
               key={colour}
@@ -23,10 +22,11 @@ export function ColourField({ control }) {
               aria-label={colour}
               aria-checked={isSelected}
               onPress={() => field.onChange(colour)}
-              style={styles.target}
             >
-              <View style={[styles.swatch, swatchColors]}>
-                <Icon name={isSelected ? 'check-circle' : 'circle'} size={20} color={text} />
+              <View style={[styles.ring, isSelected && { borderColor: fill }]}>
+                <View style={[styles.swatch, { backgroundColor: fill }]}>
+                  {isSelected && <Icon name="check" size={20} color={text} />}
+                </View>
               </View>
             </Touchable>
           );
@@ -37,13 +37,15 @@ export function ColourField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  group: { marginHorizontal: -spacing.xs },
-  target: { width: '25%', height: MIN_TARGET_SIZE, padding: spacing.xs },
-  swatch: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
+  // Two rows of four: eight 48 dp targets do not fit the width of a phone.
+  group: { maxWidth: 4 * (MIN_TARGET_SIZE + spacing.sm), columnGap: spacing.sm },
+  ring: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    padding: spacing.xxs,
     borderWidth: 2,
+    borderColor: 'transparent',
     borderRadius: radii.pill,
   },
+  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

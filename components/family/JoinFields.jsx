@@ -20,7 +20,7 @@ export function JoinFields({ control, onSubmit }) {
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />
-      {CodeAccessory && user && <CodeAccessory email={user.email} />}
+      {CodeAccessory && user && <CodeAccessory email={user.email} purpose="join" />}
     </>
   );
 }

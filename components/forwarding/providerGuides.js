@@ -6,7 +6,7 @@ export const PROVIDER_GUIDES = [
     steps: [
       'On a computer, open Gmail’s settings and choose See all settings, then Forwarding and POP/IMAP.',
       'Choose Add a forwarding address and paste your Gatepost address.',
-      'Come back here. Gmail’s confirmation appears on this page: open it and confirm.',
+      'Come back here. Gmail’s confirmation appears below your address: open it and confirm.',
       'Reload Gmail, and leave Disable forwarding selected. Otherwise all your email is forwarded.',
       'Open the search options, put the school’s address in From, and choose Create filter.',
       'Tick Forward it, pick your Gatepost address and create the filter.',

@@ -39,7 +39,7 @@ export function RequestFields({ control }) {
             small
             variant="tonal"
             icon="add"
-            label={label}
+            label={`Add ${label.toLowerCase()}`}
             onPress={() => append({ type, title: '' })}
           />
         ))}

@@ -8,6 +8,7 @@ import { IconButton, SettingsRow } from '../ui';
 export function InviteRow({ invite }) {
   const { user, isOwner } = useAccount();
   const revocation = useApiMutation(revokeInvite, { successMessage: 'Invite revoked' });
+  const expiryText = `Expires ${formatDate(invite.expiryDate)}`;
   const canRevoke = isOwner || invite.createdBy === user?.id;
 
   async function confirmRevocation() {
@@ -25,8 +26,8 @@ export function InviteRow({ invite }) {
     <SettingsRow
       icon={invite.email ? 'mail-outline' : 'vpn-key'}
       tone="neutral"
-      title={invite.email ?? 'Shared code'}
-      subtitle={`Expires ${formatDate(invite.expiryDate)}`}
+      title={invite.email ? 'Emailed code' : 'Shared code'}
+      subtitle={invite.email ? `${invite.email}\n${expiryText}` : expiryText}
       trailing={
         canRevoke && (
           <IconButton

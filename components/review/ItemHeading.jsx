@@ -7,13 +7,13 @@ import { useFamilyDate } from '../items/useFamilyDate';
 import { Column, Icon, Text, Touchable } from '../ui';
 
 /**
- * An item's title, date, time, location and cost. Opens the item when pressed.
+ * An item's title, date, time and cost. Opens the item when pressed.
  *
  * @param {{item: import('../../api/items').Item, prefix?: string}} props
  */
 export function ItemHeading({ item, prefix }) {
   const days = formatItemDays(item, useFamilyDate());
-  const details = joinDetails([prefix, days, formatItemTime(item), item.location]);
+  const details = joinDetails([prefix, days, formatItemTime(item)]);
 
   return (
     <Touchable onPress={() => router.push(`/items/${item.id}`)} style={styles.heading}>

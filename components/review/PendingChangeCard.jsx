@@ -34,7 +34,7 @@ export function PendingChangeCard({ change }) {
       message="Something has changed. Which item is this about?"
       excerpt={change.sourceExcerpt}
     >
-      <Column gap="none">
+      <Column gap="sm">
         {change.candidates.map(({ id, title, date, childIds }) => (
           <Checkbox
             key={id}

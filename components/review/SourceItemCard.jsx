@@ -15,8 +15,9 @@ import { Badge, Button, Card, Column, Icon, Row, Separator, Text } from '../ui';
 import { ItemHeading } from './ItemHeading';
 import { hasQuestions, ItemQuestions } from './ItemQuestions';
 
-function listDetails({ requests, deadline, notes }, today) {
+function listDetails({ location, requests, deadline, notes }, today) {
   return [
+    ...(location ? [{ key: 'location', icon: 'place', text: location }] : []),
     ...requests.map(({ id, type, title }) => ({
       key: id,
       icon: TASK_TYPES[type].icon,

@@ -66,7 +66,7 @@ export function CodeStep({ pendingCode: { email, nonce }, linkCode, onResend, on
           onPress={resend.mutate}
         />
       </Column>
-      {CodeAccessory && <CodeAccessory email={email} />}
+      {CodeAccessory && <CodeAccessory email={email} purpose="signIn" />}
     </StepScreen>
   );
 }

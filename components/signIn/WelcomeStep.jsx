@@ -9,13 +9,13 @@ const BENEFITS = [
     icon: 'forward-to-inbox',
     tone: 'accent',
     title: 'Send it anything',
-    detail: 'Forward an email, paste a chat or snap a flyer.',
+    detail: 'Emails, group chats, flyers and PDFs.',
   },
   {
     icon: 'wb-twilight',
     tone: 'warning',
     title: 'Two short briefs a day',
-    detail: 'What each child needs, and what has changed.',
+    detail: 'What’s on, and what has changed.',
   },
   {
     icon: 'task-alt',

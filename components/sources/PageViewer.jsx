@@ -9,12 +9,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { Header, IconButton, Row, Text } from '../ui';
 import { PageImage } from './PageImage';
 
+const MAX_ZOOM_SCALE = 4;
+
 function ZoomablePage({ sourceId, page }) {
   const [frame, setFrame] = useState(null);
   return (
     <View style={styles.frame} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
       {frame && (
-        <ResumableZoom key={page.id} extendGestures>
+        <ResumableZoom key={page.id} extendGestures maxScale={MAX_ZOOM_SCALE}>
           <PageImage
             sourceId={sourceId}
             page={page}

@@ -1,6 +1,7 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
+import { openLink } from '../../utils/links';
 import { Card, IconButton, IconTile, Row, Text, Touchable } from '../ui';
 
 /** The data's licence, CC BY 4.0, requires a link beside it. */
@@ -25,7 +26,7 @@ export function WeatherSuggestion({ summary, onClose }) {
         )}
       </Row>
       <Text>{summary}</Text>
-      <Touchable role="link" onPress={() => Linking.openURL(ATTRIBUTION_URL)} style={styles.link}>
+      <Touchable role="link" onPress={() => openLink(ATTRIBUTION_URL)} style={styles.link}>
         <Text variant="caption" color="hint" style={styles.linkText}>
           Weather data by Open-Meteo.com
         </Text>
