@@ -24,7 +24,7 @@ def straighten_lines(ink: MatLike, gray: MatLike) -> tuple[MatLike, MatLike]:
     displacement = _estimate_displacement(ink)
     if displacement is None:
         return ink, gray
-    rows, columns = np.indices(ink.shape, np.float32)
+    columns, rows = np.meshgrid(*(np.arange(size, dtype=np.float32) for size in ink.shape[::-1]))
     straight_ink, straight_gray = (
         cv2.remap(image, columns, rows + displacement, cv2.INTER_CUBIC, None, cv2.BORDER_REPLICATE)
         for image in (ink, gray)

@@ -66,7 +66,7 @@ def _estimate_background(rgb: MatLike) -> MatLike:
     small = _shrink_image(rgb, max(rgb.shape) // 2)
     is_background = _find_background(small) > 0
     if not is_background.any():
-        return np.full_like(rgb, 255)
+        return np.full(rgb.shape, 255, np.uint8)
     labels = cv2.distanceTransformWithLabels(
         (~is_background).astype(np.uint8), cv2.DIST_L2, 3, labelType=cv2.DIST_LABEL_PIXEL
     )[1]

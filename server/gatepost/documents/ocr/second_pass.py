@@ -32,7 +32,7 @@ _AGREEMENT_BONUS = 0.15
 def reread_weak_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
     """Returns all lines. A glyph that no pass could read is a word with empty text."""
     # Where the first pass read only noise, its boxes are unreliable too.
-    words = list_words(filter(is_text_line, group_lines(words)))
+    words = list_words(line for line in group_lines(words) if is_text_line(line))
     lines = group_lines([*words, *_find_unread_glyphs(words, ink)])
     weak_lines = _select_weak_lines(lines)
     if not weak_lines:
