@@ -66,11 +66,12 @@ def _estimate_background(rgb: MatLike) -> MatLike:
     small = _shrink_image(rgb, max(rgb.shape) // 2)
     is_background = _find_background(small) > 0
     if not is_background.any():
-        return np.full(rgb.shape, 255, np.uint8)
+        return np.full_like(rgb, 255)
     labels = cv2.distanceTransformWithLabels(
         (~is_background).astype(np.uint8), cv2.DIST_L2, 3, labelType=cv2.DIST_LABEL_PIXEL
     )[1]
-    return cv2.resize(small[is_background].take(labels.astype(int) - 1, axis=0), rgb.shape[1::-1])
+    background: MatLike = small[is_background].take(labels.astype(int) - 1, axis=0)
+    return cv2.resize(background, rgb.shape[1::-1])
 
 
 def _find_background(rgb: MatLike) -> MatLike:
