@@ -23,9 +23,9 @@ from dev.seed import seed_database
 from dev.services import create_dev_services
 from gatepost.adapters.system_clock import SystemClock
 from gatepost.config import Config
+from gatepost.job_queue import QUEUE_NAMES
 from gatepost.runtime import Runtime
 from gatepost.services import Clock
-from gatepost.worker import CONCURRENCY_BY_QUEUE
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
 
@@ -73,7 +73,7 @@ def create_processes(config: Config, clock: Clock, api_host: str, api_port: int)
         Process(name="listener", target=run_listener_process, args=(config, clock)),
         *(
             Process(name=queue_name, target=run_worker_process, args=(config, clock, queue_name))
-            for queue_name in CONCURRENCY_BY_QUEUE
+            for queue_name in QUEUE_NAMES
         ),
     ]
 

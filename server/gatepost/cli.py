@@ -3,9 +3,10 @@
 import click
 
 from gatepost.ingest.smtp_listener import run_listener
+from gatepost.job_queue import QUEUE_NAMES
 from gatepost.notices.commands import NOTICE_COMMANDS
 from gatepost.production import create_production_runtime
-from gatepost.worker import CONCURRENCY_BY_QUEUE, run_worker
+from gatepost.worker import run_worker
 
 
 @click.group()
@@ -14,7 +15,7 @@ def main() -> None:
 
 
 @main.command("worker")
-@click.argument("queue_name", type=click.Choice(list(CONCURRENCY_BY_QUEUE)))
+@click.argument("queue_name", type=click.Choice(QUEUE_NAMES))
 def start_worker(queue_name: str) -> None:
     """Run the jobs of one queue."""
     run_worker(create_production_runtime(), queue_name)

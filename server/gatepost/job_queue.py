@@ -8,6 +8,11 @@ from sqlalchemy.orm import Session
 
 from gatepost.runtime import Runtime
 
+# Each has workers of its own, so that none delays another.
+QUEUE_NAMES = ("ocr", "ingest", "briefs")
+# Every worker also serves this queue, which holds only short periodic jobs.
+MAINTENANCE_QUEUE = "maintenance"
+
 # This connector never opens: `defer_job` uses the caller's connection, and workers replace it.
 job_queue = App(connector=PsycopgConnector())
 

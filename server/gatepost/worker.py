@@ -6,7 +6,7 @@ from contextlib import contextmanager
 
 from procrastinate import App, JobContext, PsycopgConnector
 
-from gatepost.job_queue import job_queue
+from gatepost.job_queue import MAINTENANCE_QUEUE, job_queue
 from gatepost.runtime import Runtime
 from gatepost.sources.isolated_extractor import enable_process_isolation
 
@@ -19,8 +19,6 @@ JOB_MODULES = (
 )
 CONCURRENCY_BY_QUEUE = {"ocr": 2, "ingest": 4, "briefs": 8}
 SOURCE_QUEUES = ("ocr", "ingest")
-# Every worker also serves this queue, which holds only short periodic jobs.
-MAINTENANCE_QUEUE = "maintenance"
 HEARTBEAT_INTERVAL_SECONDS = 5
 STALLED_WORKER_TIMEOUT_SECONDS = 30
 

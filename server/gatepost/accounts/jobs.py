@@ -3,9 +3,8 @@
 from procrastinate import JobContext
 
 from gatepost.accounts.deletion import purge_expired_records
-from gatepost.job_queue import get_job_runtime, job_queue
+from gatepost.job_queue import MAINTENANCE_QUEUE, get_job_runtime, job_queue
 from gatepost.subscriptions.renewal import review_due_subscriptions
-from gatepost.worker import MAINTENANCE_QUEUE
 
 
 @job_queue.periodic(cron="*/15 * * * *")

@@ -1,18 +1,23 @@
 """The one error format of the API: `{code, message, fields}`."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
 from flask import Flask, Response, jsonify
 from marshmallow import Schema, fields
-from werkzeug.exceptions import HTTPException, MethodNotAllowed
+from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import HTTPException, MethodNotAllowed, ServiceUnavailable
 
 INVALID_INPUT_MESSAGE = "Check the highlighted details and try again."
 DEFAULT_MESSAGE = "Something went wrong. Try again."
 MESSAGE_BY_STATUS = {
     HTTPStatus.NOT_FOUND: "This is no longer here. It may have been deleted.",
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "That is too large to send.",
+    HTTPStatus.SERVICE_UNAVAILABLE: "Gatepost isn’t available right now. Try again in a moment.",
 }
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorSchema(Schema):
@@ -63,6 +68,7 @@ class NotInFamilyError(ApiError):
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
     app.register_error_handler(HTTPException, _render_http_exception)
+    app.register_error_handler(OperationalError, _render_database_error)
 
 
 def _render_api_error(error: ApiError) -> Response:
@@ -74,6 +80,11 @@ def _render_api_error(error: ApiError) -> Response:
 
 def _render_http_exception(exception: HTTPException) -> Response:
     return _render_api_error(_convert_http_exception(exception))
+
+
+def _render_database_error(error: OperationalError) -> Response:
+    logger.error("database unavailable", exc_info=error)
+    return _render_http_exception(ServiceUnavailable())
 
 
 def _convert_http_exception(exception: HTTPException) -> ApiError:

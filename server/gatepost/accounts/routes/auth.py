@@ -35,6 +35,7 @@ blueprint = Blueprint("auth", __name__)
 
 @blueprint.post("/auth/signup")
 @set_access_level(AccessLevel.ANONYMOUS)
+@blueprint.doc(security=[])
 @blueprint.arguments(SignUpSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def sign_up(email: str, nonce: str, password: str, display_name: str) -> None:
@@ -44,6 +45,7 @@ def sign_up(email: str, nonce: str, password: str, display_name: str) -> None:
 
 @blueprint.post("/auth/link/request")
 @set_access_level(AccessLevel.ANONYMOUS)
+@blueprint.doc(security=[])
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def request_code(email: str, nonce: str, new_password: str | None = None) -> None:
@@ -53,6 +55,7 @@ def request_code(email: str, nonce: str, new_password: str | None = None) -> Non
 
 @blueprint.post("/auth/link/verify")
 @set_access_level(AccessLevel.ANONYMOUS)
+@blueprint.doc(security=[])
 @blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, SessionSchema)
 def verify_code(nonce: str, code: str) -> dict[str, object]:
@@ -67,6 +70,7 @@ def verify_code(nonce: str, code: str) -> dict[str, object]:
 
 @blueprint.post("/auth/login")
 @set_access_level(AccessLevel.ANONYMOUS)
+@blueprint.doc(security=[])
 @blueprint.arguments(LoginSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, SessionSchema)
 def log_in(email: str, password: str) -> dict[str, object]:
