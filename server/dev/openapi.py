@@ -1,6 +1,7 @@
 """Prints the OpenAPI description of the API. Opens no database connection."""
 
 import json
+from typing import Any
 
 from flask import Flask
 
@@ -8,10 +9,9 @@ from gatepost.blueprints import BLUEPRINTS
 from gatepost.web.openapi import create_api
 
 
-def main() -> None:
-    api = create_api(Flask("gatepost"), BLUEPRINTS)
-    print(json.dumps(api.spec.to_dict(), indent=2, sort_keys=True, ensure_ascii=False))
+def create_specification() -> dict[str, Any]:
+    return dict(create_api(Flask("gatepost"), BLUEPRINTS).spec.to_dict())
 
 
 if __name__ == "__main__":
-    main()
+    print(json.dumps(create_specification(), indent=2, sort_keys=True, ensure_ascii=False))
