@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -7,6 +6,7 @@ import {
 
 import { queryClient } from './queryClient';
 
+const STORAGE_KEY = 'gatepost.queryCache';
 /** Increment when the shape of a cached response changes incompatibly. */
 const CACHE_VERSION = '1';
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
@@ -51,12 +51,13 @@ function serializeCache({ clientState, ...metadata }) {
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'gatepost.queryCache',
-  throttleTime: 0,
-  serialize: serializeCache,
-});
+// TanStack's AsyncStorage persister throttles by Date.now(), so it stops writing when the device's
+// clock is set back, and it can write after a later removal. AsyncStorage itself keeps call order.
+const persister = {
+  persistClient: (cache) => AsyncStorage.setItem(STORAGE_KEY, serializeCache(cache)),
+  restoreClient: async () => JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)),
+  removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+};
 
 const persistOptions = {
   queryClient,
@@ -67,6 +68,7 @@ const persistOptions = {
     shouldDehydrateQuery: ({ state, meta }) =>
       meta?.persist !== false &&
       state.data !== undefined &&
+      state.error?.status !== 404 &&
       Date.now() - state.dataUpdatedAt < MAX_AGE_MS,
   },
 };
@@ -76,23 +78,23 @@ export async function restoreCache() {
   await persistQueryClientRestore(persistOptions).catch(() => {});
 }
 
-export function saveCache() {
-  return persistQueryClientSave(persistOptions);
+/** Stores the cache. If storage is full, the app continues with the copy in memory. */
+export async function saveCache() {
+  await persistQueryClientSave(persistOptions).catch(() => {});
 }
 
 export async function clearCache() {
   queryClient.clear();
-  // The empty cache replaces the contents of any write that is still scheduled.
-  await saveCache();
   await persister.removeClient();
 }
 
-/** Saves the cache whenever a query's data changes. Returns a function that unsubscribes. */
+/** Saves the cache when a query's data changes or is deleted. Returns a function that stops. */
 export function startCachePersistence() {
   const savedData = new WeakMap();
   let savedAt = 0;
 
   return queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.error?.status === 404) saveCache();
     if (action?.type !== 'success') return;
     const isUnchanged = savedData.get(query) === query.state.data;
     if (isUnchanged && Date.now() - savedAt < UNCHANGED_SAVE_INTERVAL_MS) return;

@@ -1,4 +1,4 @@
-import { addEventListener, refresh } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
@@ -27,6 +27,8 @@ function handleAppStateChange(appState) {
 
 /** Reports connectivity and foreground state to TanStack Query. Returns a function that stops. */
 export function startConnectivityMonitor() {
+  // By default NetInfo polls a Google URL on iOS. Only the reachability of our server matters.
+  configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromStore = useConnectivityStore.subscribe((state) =>
     onlineManager.setOnline(!selectIsOffline(state)),
   );

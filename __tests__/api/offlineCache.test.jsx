@@ -141,3 +141,37 @@ test('cached data is hidden after a 404', async () => {
   expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
   expect(screen.queryByText('Sports day')).toBeNull();
 });
+
+test('data that answered 404 does not return after an offline cold start', async () => {
+  const { server, restartApp } = await renderCachedBrief();
+  server.setHandlers({ 'GET /today': createErrorResponse(404, 'not_found') });
+  await act(refreshQueries);
+  server.setReachable(false);
+
+  await restartApp();
+
+  expect(await screen.findByText('Can’t reach Gatepost')).toBeOnTheScreen();
+});
+
+test('new data is stored after the device’s clock is set back', async () => {
+  const { server, restartApp } = await renderCachedBrief();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() - DAY_MS);
+  server.setHandlers({ 'GET /today': { text: 'Museum trip' } });
+  await act(refreshQueries);
+  server.setReachable(false);
+
+  await restartApp();
+
+  expect(await screen.findByText('Museum trip')).toBeOnTheScreen();
+});
+
+test('an unreadable cache is replaced by fetched data', async () => {
+  const { restartApp } = await renderCachedBrief();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await AsyncStorage.setItem('gatepost.queryCache', '{"timestamp":');
+
+  await restartApp();
+
+  expect(await screen.findByText('Sports day')).toBeOnTheScreen();
+});
