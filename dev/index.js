@@ -6,7 +6,8 @@ import { Platform } from 'react-native';
 import { AppRoot } from '../components/AppRoot';
 import { deviceServices } from '../services';
 import { CaughtMail } from './CaughtMail';
-import { installPreviewPolyfills, previewServices } from './previewServices';
+import { installPreviewPolyfills } from './previewPolyfills';
+import { previewServices } from './previewServices';
 import { TestLogins } from './TestLogins';
 
 const DEFAULT_API_PORT = '8400';

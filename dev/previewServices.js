@@ -1,5 +1,3 @@
-import { TextInput } from 'react-native';
-
 import { previewBriefServices } from './previewBriefServices';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewFileServices } from './previewFileServices';
@@ -19,13 +17,3 @@ export const previewServices = {
   ...previewFileServices,
   ...previewShareServices,
 };
-
-export function installPreviewPolyfills() {
-  // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
-  TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
-
-  // Fields draw their own focus border; phones have no focus ring.
-  const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none; }';
-  document.head.append(style);
-}

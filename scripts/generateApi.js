@@ -8,6 +8,7 @@ const path = require('node:path');
 
 const {
   PYTHON_PATH,
+  ROOT_DIRECTORY,
   SERVER_DIRECTORY,
   exitWithMessage,
   requireServerPackages,
@@ -49,7 +50,7 @@ async function generateFileContents() {
 async function main() {
   requireServerPackages();
   for (const [relativePath, content] of Object.entries(await generateFileContents())) {
-    const filePath = path.join(__dirname, '..', relativePath);
+    const filePath = path.join(ROOT_DIRECTORY, relativePath);
     if (!process.argv.includes('--check')) {
       fs.writeFileSync(filePath, content);
     } else if (fs.readFileSync(filePath, 'utf8') !== content) {
