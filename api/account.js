@@ -1,19 +1,27 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']['Account']} Account */
 
-/** @returns {Promise<Account>} */
-async function fetchAccount({ signal }) {
-  const response = await apiClient.get('/me', { signal });
-  return response.data;
-}
-
-export const accountQuery = { queryKey: ['account'], queryFn: fetchAccount, staleTime: 30_000 };
+/** Its data is an {@link Account}. */
+export const accountQuery = { ...createQuery(['account'], '/me'), staleTime: 30_000 };
 
 /** @param {Account} account Replaces the cached account. The route guards then navigate. */
 export function storeAccount(account) {
   queryClient.setQueryData(accountQuery.queryKey, account);
+}
+
+/** Refetches the account. The route guards then navigate. */
+export function refreshAccount() {
+  return queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
+}
+
+export function removeFamilyFromAccount() {
+  queryClient.setQueryData(
+    accountQuery.queryKey,
+    (account) => account && { ...account, role: null, family: null },
+  );
 }
 
 /**

@@ -1,14 +1,10 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 
 /** @typedef {import('./schema').components['schemas']['Child']} Child */
 
-/** @returns {Promise<Child[]>} */
-async function fetchChildren({ signal }) {
-  const response = await apiClient.get('/children', { signal });
-  return response.data;
-}
-
-export const childrenQuery = { queryKey: ['children'], queryFn: fetchChildren, staleTime: 30_000 };
+/** Its data is an array of {@link Child}. */
+export const childrenQuery = { ...createQuery(['children'], '/children'), staleTime: 30_000 };
 
 /** @param {import('./schema').components['schemas']['ChildInput']} details */
 export async function createChild(details) {

@@ -1,14 +1,10 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 
 /** @typedef {import('./schema').components['schemas']['ForwardingStatus']} ForwardingStatus */
 
-/** @returns {Promise<ForwardingStatus>} */
-async function fetchForwardingStatus({ signal }) {
-  const response = await apiClient.get('/forwarding', { signal });
-  return response.data;
-}
-
-export const forwardingQuery = { queryKey: ['forwarding'], queryFn: fetchForwardingStatus };
+/** Its data is a {@link ForwardingStatus}. */
+export const forwardingQuery = createQuery(['forwarding'], '/forwarding');
 
 /** @returns {Promise<ForwardingStatus>} */
 export async function startForwardingTest() {

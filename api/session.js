@@ -1,11 +1,9 @@
-// Owns the session token, and the removal of an account's or a family's data from the device.
-import { matchQuery } from '@tanstack/react-query';
-
+// Owns the session token, and the removal of an account's data from the device.
 import { resolveConfirmation } from '../stores/confirmationStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
-import { accountQuery } from './account';
-import { clearCache, restoreCache, saveCache } from './cachePersistence';
+import { accountQuery, removeFamilyFromAccount } from './account';
+import { clearCache, restoreCache } from './cachePersistence';
 import { apiClient } from './client';
 import { ApiError } from './errors';
 import { queryClient } from './queryClient';
@@ -19,22 +17,14 @@ function setBearerToken(token) {
   apiClient.defaults.sessionId = Symbol('session');
 }
 
-function runCleanupCallbacks() {
+/** Clears everything outside the query cache that holds the data of a family. */
+export function runCleanupCallbacks() {
   resolveConfirmation(false);
   return Promise.all([...cleanupCallbacks].map((callback) => callback()));
 }
 
 function clearAccountData() {
   return Promise.all([clearCache(), runCleanupCallbacks()]);
-}
-
-function isAccountQuery(query) {
-  return matchQuery({ queryKey: accountQuery.queryKey, exact: true }, query);
-}
-
-function clearFamilyData() {
-  queryClient.removeQueries({ predicate: (query) => !isAccountQuery(query) });
-  return Promise.all([saveCache(), runCleanupCallbacks()]);
 }
 
 /**
@@ -82,43 +72,6 @@ export async function clearSession() {
 export async function signOut() {
   apiClient.post('/auth/logout').catch(() => {});
   await clearSession();
-}
-
-/** Refetches the account, after creating or joining a family. The route guards then navigate. */
-export function refreshAccount() {
-  return queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
-}
-
-function removeFamilyFromAccount() {
-  queryClient.setQueryData(
-    accountQuery.queryKey,
-    (account) => account && { ...account, role: null, family: null },
-  );
-}
-
-/** Drops the family after the user chose to leave it, without the "Not in this family" notice. */
-export function clearFamily() {
-  removeFamilyFromAccount();
-  useSessionStore.setState({ hasLostFamily: false });
-}
-
-/**
- * Clears a family's data when the account stops belonging to it, whether a 403 or GET /me reports
- * that first. Returns a function that unsubscribes.
- */
-export function startMembershipMonitor() {
-  const familyIds = new WeakMap();
-
-  return queryClient.getQueryCache().subscribe(({ query }) => {
-    if (!isAccountQuery(query)) return;
-    const previousFamilyId = familyIds.get(query);
-    const familyId = query.state.data?.family?.id;
-    if (familyId === previousFamilyId) return;
-
-    familyIds.set(query, familyId);
-    useSessionStore.setState({ hasLostFamily: !familyId });
-    if (previousFamilyId) clearFamilyData();
-  });
 }
 
 apiClient.interceptors.response.use(

@@ -1,14 +1,10 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 
 /** @typedef {import('./schema').components['schemas']['Subscription']} Subscription */
 
-/** @returns {Promise<Subscription>} */
-async function fetchSubscription({ signal }) {
-  const response = await apiClient.get('/subscription', { signal });
-  return response.data;
-}
-
-export const subscriptionQuery = { queryKey: ['subscription'], queryFn: fetchSubscription };
+/** Its data is a {@link Subscription}. */
+export const subscriptionQuery = createQuery(['subscription'], '/subscription');
 
 /** @returns {Promise<Subscription>} */
 export async function purchaseSubscription() {

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -9,6 +8,7 @@ import { useAppStartup } from '../hooks/useAppStartup';
 import { useTheme } from '../hooks/useTheme';
 import { ConfirmationHost } from './ui/ConfirmationHost';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { SheetProvider } from './ui/SheetProvider';
 import { ToastHost } from './ui/ToastHost';
 
 function createNavigationTheme({ isDark, colors }) {
@@ -28,7 +28,7 @@ export function AppProviders({ children }) {
         <ThemeProvider value={createNavigationTheme(theme)}>
           <StatusBar style="auto" />
           <ErrorBoundary>
-            <PortalProvider>{children}</PortalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </ErrorBoundary>
           <ConfirmationHost />
           <ToastHost />

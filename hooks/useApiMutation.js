@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { refreshQueries } from '../api/queryClient';
+import { confirmAction } from '../stores/confirmationStore';
 import { showToast } from '../stores/toastStore';
 import { applyServerErrors } from '../utils/forms';
 
@@ -9,8 +10,7 @@ import { applyServerErrors } from '../utils/forms';
  * useMutation for a write to the server. Success refreshes every query. A failure is always shown:
  * in `form` if there is one, otherwise as a toast, unless `onError` replaces both.
  *
- * The result also has `submitForm`, which validates `form` and passes its values to `mutationFn`.
- * It ignores calls while a submission is in progress.
+ * The result also has `submitForm` and `mutateAfterConfirmation`.
  *
  * @param {(variables: any) => Promise<any>} mutationFn
  * @param {object} [options]
@@ -39,6 +39,7 @@ export function useApiMutation(mutationFn, { form, successMessage, onSuccess, on
     },
   });
 
+  /** Validates `form` and passes its values to `mutationFn`, unless a submission is in progress. */
   function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
@@ -49,5 +50,10 @@ export function useApiMutation(mutationFn, { form, successMessage, onSuccess, on
     });
   }
 
-  return { ...mutation, submitForm };
+  /** Opens a destructive confirmation, and passes `variables` to `mutationFn` if it is confirmed. */
+  async function mutateAfterConfirmation(dialogProps, variables) {
+    if (await confirmAction({ destructive: true, ...dialogProps })) mutation.mutate(variables);
+  }
+
+  return { ...mutation, submitForm, mutateAfterConfirmation };
 }

@@ -10,7 +10,8 @@ import { useEffect } from 'react';
 import { startCachePersistence } from '../api/cachePersistence';
 import { configureApiClient } from '../api/client';
 import { startConnectivityMonitor } from '../api/connectivity';
-import { restoreSession, startMembershipMonitor } from '../api/session';
+import { startMembershipMonitor } from '../api/membership';
+import { restoreSession } from '../api/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { useServices } from './useServices';
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** Written only by api/session.js. */
+/** Written only by api/session.js and api/membership.js. */
 export const useSessionStore = create(() => ({
   /** @type {'restoring' | 'signedOut' | 'signedIn'} */
   status: 'restoring',

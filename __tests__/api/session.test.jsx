@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { refreshAccount } from '../../api/account';
 import { apiClient } from '../../api/client';
-import { refreshAccount, registerSessionCleanup, signOut, startSession } from '../../api/session';
+import { registerSessionCleanup, signOut, startSession } from '../../api/session';
 import { Text } from '../../components/ui';
 import { useChildren } from '../../hooks/useChildren';
 import { createAccount, createChild, createErrorResponse, renderComponent } from '../support';

@@ -32,7 +32,7 @@ test('the owner replaces the forwarding address after confirmation', async () =>
 
   await pressButton('Replace');
 
-  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('new@example.com')).toBeOnTheScreen();
 });
 
 test('a member is offered none of the owner’s actions', async () => {

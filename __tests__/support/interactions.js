@@ -13,3 +13,8 @@ export async function fillField(label, text) {
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
 }
+
+/** Waits for the tab or segment named `name`, then presses it. */
+export async function openTab(name) {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
+import { refreshAccount } from '../../api/account';
 import { getExportDownload } from '../../api/family';
-import { refreshAccount } from '../../api/session';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
@@ -31,7 +31,7 @@ export function ExportRow() {
       trailing={isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
       aria-busy={isPending}
       disabled={isPending}
-      onPress={() => mutate()}
+      onPress={mutate}
     />
   );
 }

@@ -5,10 +5,10 @@ import { useTaskQueueStore } from '../../stores/taskQueueStore';
 import { Button } from '../ui';
 
 function describeSignOut(isOffline) {
-  const hasUnsentTicks = useTaskQueueStore.getState().updates.length > 0;
+  const hasQueuedUpdates = useTaskQueueStore.getState().updates.length > 0;
   return [
     'Your family’s data is removed from this phone, and is back when you sign in.',
-    hasUnsentTicks && 'Ticks that haven’t synced yet will be lost.',
+    hasQueuedUpdates && 'Ticks that haven’t synced yet will be lost.',
     isOffline && 'You’re offline, so this phone may keep getting notifications.',
   ]
     .filter(Boolean)

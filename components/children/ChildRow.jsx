@@ -1,3 +1,4 @@
+import { joinDetails } from '../../utils/text';
 import { ChildAvatar, Column, Icon, Row, SwipeRow, Text } from '../ui';
 import { useChildDeletion } from './useChildDeletion';
 
@@ -14,7 +15,7 @@ export function ChildRow({ child, onPress }) {
         <ChildAvatar child={child} size={48} />
         <Column flex gap="none">
           <Text variant="subheading">{child.name}</Text>
-          <Text color="textSecondary">{[child.yearGroup, ...child.classNames].join(' · ')}</Text>
+          <Text color="textSecondary">{joinDetails([child.yearGroup, ...child.classNames])}</Text>
           {Boolean(child.school) && (
             <Text variant="caption" weight="regular" color="textSecondary">
               {child.school}

@@ -11,7 +11,7 @@ export function ColourField({ control }) {
 
   return (
     <Field label="Colour">
-      <Row wrap gap="none" role="radiogroup" style={styles.group}>
+      <Row wrap gap="none" role="radiogroup">
         {CHILD_COLOURS.map((colour) => {
           const { text, fill } = childColours[colour];
           const isSelected = colour === field.value;
@@ -22,6 +22,7 @@ export function ColourField({ control }) {
               aria-label={colour}
               aria-checked={isSelected}
               onPress={() => field.onChange(colour)}
+              style={styles.option}
             >
               <View style={[styles.ring, isSelected && { borderColor: fill }]}>
                 <View style={[styles.swatch, { backgroundColor: fill }]}>
@@ -38,9 +39,8 @@ export function ColourField({ control }) {
 
 const styles = StyleSheet.create({
   // Two rows of four: eight 48 dp targets do not fit the width of a phone.
-  group: { maxWidth: 4 * (MIN_TARGET_SIZE + spacing.sm), columnGap: spacing.sm },
+  option: { width: '25%' },
   ring: {
-    width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     padding: spacing.xxs,
     borderWidth: 2,

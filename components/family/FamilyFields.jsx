@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { timeZonesQuery } from '../../api/family';
@@ -9,14 +10,16 @@ import { Field, Row, SelectField, TextField, TimeField } from '../ui';
 
 /** "America/New_York" becomes "New York (America)". */
 function formatTimeZone(timeZone) {
-  const [region, ...places] = timeZone.replaceAll('_', ' ').split('/');
-  return places.length > 0 ? `${places.at(-1)} (${region})` : region;
+  const [region, ...locations] = timeZone.replaceAll('_', ' ').split('/');
+  return locations.length > 0 ? `${locations.at(-1)} (${region})` : region;
 }
 
 /** The fields `name`, `timeZone`, `morningTime` and `eveningTime`. */
 export function FamilyFields({ control }) {
   const { data: timeZones = [] } = useQuery(timeZonesQuery);
-  const timeZoneOptions = [...new Set([getDeviceTimeZone(), ...timeZones])].map((timeZone) => ({
+  const selectedTimeZone = useWatch({ control, name: 'timeZone' });
+  const orderedTimeZones = new Set([selectedTimeZone, getDeviceTimeZone(), ...timeZones]);
+  const timeZoneOptions = [...orderedTimeZones].map((timeZone) => ({
     value: timeZone,
     label: formatTimeZone(timeZone),
   }));
@@ -27,7 +30,7 @@ export function FamilyFields({ control }) {
         control={control}
         name="name"
         label="Family name"
-        placeholder="The Okafors"
+        hint="Shown to anyone you invite."
         rules={createLengthRules(fieldLimits.FamilyInput.name, 'Enter a family name.')}
         autoCapitalize="words"
       />

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { storeAccount } from '../../api/account';
-import { refreshAccount } from '../../api/session';
+import { refreshAccount, storeAccount } from '../../api/account';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useInviteLinkStore } from '../../stores/inviteLinkStore';
 import { applyServerErrors } from '../../utils/forms';

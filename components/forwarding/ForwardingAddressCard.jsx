@@ -1,14 +1,8 @@
-import * as Clipboard from 'expo-clipboard';
-
-import { showToast } from '../../stores/toastStore';
-import { Button, Card, Column, Text } from '../ui';
+import { Card, Column, CopyButton, Row, Text } from '../ui';
 
 /** The family's forwarding address with a copy button. `children` appear between the two. */
 export function ForwardingAddressCard({ address, children }) {
-  async function copyAddress() {
-    await Clipboard.setStringAsync(address);
-    showToast('Address copied');
-  }
+  const [localPart, domain] = address.split('@');
 
   return (
     <Card variant="summary">
@@ -16,12 +10,18 @@ export function ForwardingAddressCard({ address, children }) {
         <Text variant="overline" color="accent">
           Your forwarding address
         </Text>
-        <Text selectable variant="subheading" weight="bold">
-          {address}
-        </Text>
+        {/* Two elements, so that a narrow screen breaks the line at the @ sign. */}
+        <Row wrap gap="none" accessible aria-label={address}>
+          <Text variant="subheading" weight="bold">
+            {localPart}
+          </Text>
+          <Text variant="subheading" weight="medium">
+            @{domain}
+          </Text>
+        </Row>
       </Column>
       {children}
-      <Button icon="content-copy" label="Copy address" onPress={copyAddress} />
+      <CopyButton label="Copy address" text={address} successMessage="Address copied" />
     </Card>
   );
 }

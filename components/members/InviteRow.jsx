@@ -1,7 +1,6 @@
 import { revokeInvite } from '../../api/members';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { formatDate } from '../../utils/dates';
 import { IconButton, SettingsRow } from '../ui';
 
@@ -11,15 +10,14 @@ export function InviteRow({ invite }) {
   const expiryText = `Expires ${formatDate(invite.expiryDate)}`;
   const canRevoke = isOwner || invite.createdBy === user?.id;
 
-  async function confirmRevocation() {
-    const isConfirmed = await confirmAction({
+  function confirmRevocation() {
+    const dialogProps = {
       icon: 'link-off',
       title: 'Revoke this invite?',
       message: 'Its code stops working at once.',
       confirmLabel: 'Revoke',
-      destructive: true,
-    });
-    if (isConfirmed) revocation.mutate(invite.id);
+    };
+    revocation.mutateAfterConfirmation(dialogProps, invite.id);
   }
 
   return (

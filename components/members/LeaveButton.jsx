@@ -1,7 +1,6 @@
 import { leaveFamily } from '../../api/members';
-import { clearFamily } from '../../api/session';
+import { clearFamily } from '../../api/membership';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { Button } from '../ui';
 
 export function LeaveButton() {
@@ -10,15 +9,13 @@ export function LeaveButton() {
     onSuccess: clearFamily,
   });
 
-  async function confirmLeaving() {
-    const isConfirmed = await confirmAction({
+  function confirmLeaving() {
+    leave.mutateAfterConfirmation({
       icon: 'exit-to-app',
       title: 'Leave this family?',
       message: 'You’ll lose its messages, tasks and briefs, and need a new invite to come back.',
       confirmLabel: 'Leave',
-      destructive: true,
     });
-    if (isConfirmed) leave.mutate();
   }
 
   return (

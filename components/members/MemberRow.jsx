@@ -1,22 +1,23 @@
+import { StyleSheet } from 'react-native';
+
 import { removeMember } from '../../api/members';
+import { spacing } from '../../constants';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { Badge, Column, IconButton, SettingsRow } from '../ui';
 
 function RemoveButton({ member: { userId, displayName } }) {
   const removal = useApiMutation(removeMember, { successMessage: `${displayName} removed` });
 
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
+  function confirmRemoval() {
+    const dialogProps = {
       icon: 'person-remove',
       title: `Remove ${displayName}?`,
       message:
         'They lose access at once and get no more briefs. They still know the forwarding address, which you can replace in Settings.',
       confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (isConfirmed) removal.mutate(userId);
+    };
+    removal.mutateAfterConfirmation(dialogProps, userId);
   }
 
   return (
@@ -38,12 +39,17 @@ export function MemberRow({ member }) {
       icon="person"
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
-      trailing={
-        <Column>
-          {member.role === 'owner' && <Badge label="Owner" tone="accent" />}
-          {isOwner && !isCurrentUser && <RemoveButton member={member} />}
+      trailing={isOwner && !isCurrentUser && <RemoveButton member={member} />}
+    >
+      {member.role === 'owner' && (
+        <Column style={styles.role}>
+          <Badge label="Owner" tone="accent" />
         </Column>
-      }
-    />
+      )}
+    </SettingsRow>
   );
 }
+
+const styles = StyleSheet.create({
+  role: { marginTop: spacing.xs },
+});

@@ -5,6 +5,7 @@ import { signOut } from '../../api/session';
 import { useAccount } from '../../hooks/useAccount';
 import { useSessionStore } from '../../stores/sessionStore';
 import { Button, Header, QueryState, Screen } from '../ui';
+import { useUnusableInviteNotice } from './useUnusableInviteNotice';
 
 const FAMILY_ROUTES = [
   '(tabs)',
@@ -33,6 +34,8 @@ export function RootStack() {
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   const { user, family, isOwner, query } = useAccount();
   const isMotionReduced = useReducedMotion();
+  const hasFamily = isSignedIn && family !== null;
+  useUnusableInviteNotice(hasFamily);
 
   if (isSignedIn && !user) {
     return (
@@ -45,7 +48,6 @@ export function RootStack() {
     );
   }
 
-  const hasFamily = isSignedIn && family !== null;
   const homeRoute = getHomeRoute(isSignedIn, hasFamily);
 
   return (

@@ -4,7 +4,6 @@ import { storeAccount } from '../../api/account';
 import { replaceForwardAddress } from '../../api/family';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { SettingsGroup, SettingsRow } from '../ui';
 
 function ReplaceAddressRow() {
@@ -13,16 +12,14 @@ function ReplaceAddressRow() {
     onSuccess: storeAccount,
   });
 
-  async function confirmReplacement() {
-    const isConfirmed = await confirmAction({
+  function confirmReplacement() {
+    replacement.mutateAfterConfirmation({
       icon: 'autorenew',
       title: 'Replace the address?',
       message:
         'The current address stops working for good. Everyone in the family will need to update their forwarding rules.',
       confirmLabel: 'Replace',
-      destructive: true,
     });
-    if (isConfirmed) replacement.mutate();
   }
 
   return (

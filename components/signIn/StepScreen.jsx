@@ -1,17 +1,9 @@
-import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
-
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { Header, Screen, Text } from '../ui';
 
 /** A step after Welcome. The arrow and Android's back button both call `onBack`. */
 export function StepScreen({ title, introduction, onBack, children }) {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBack(onBack);
 
   return (
     <Screen header={<Header title={title} onBack={onBack} />}>

@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants';
+import { radii, spacing } from '../../constants';
 import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { useInviteLinkStore } from '../../stores/inviteLinkStore';
 import { Banner, Button, Column, IconTile, Logo, Row, Screen, Text } from '../ui';
 
 const BENEFITS = [
@@ -27,6 +29,8 @@ const BENEFITS = [
 
 export function WelcomeStep({ hasUnusableLink, onChangeMode }) {
   const { SignInAccessory } = useServices();
+  const { colors } = useTheme();
+  const hasInviteLink = useInviteLinkStore((state) => state.code !== null);
 
   return (
     <Screen
@@ -45,8 +49,18 @@ export function WelcomeStep({ hasUnusableLink, onChangeMode }) {
           message="A link works for 15 minutes, on the phone that asked for it. Ask for a new one."
         />
       )}
-      <Column align="center" gap="lg">
-        <Logo size={84} />
+      {hasInviteLink && (
+        <Banner
+          tone="accent"
+          icon="group-add"
+          title="You’ve been invited to a family"
+          message="Create an account, or sign in, to join it."
+        />
+      )}
+      <Column align="center" gap="xl">
+        <View style={[styles.logo, { boxShadow: `0 8px 40px 8px ${colors.accentBorder}` }]}>
+          <Logo size={84} />
+        </View>
         <Column gap="xs">
           <Text role="heading" variant="display" align="center">
             Gatepost
@@ -79,4 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.xxl,
   },
+  logo: { borderRadius: radii.xxl },
 });

@@ -54,7 +54,7 @@ export function Banner({
         )}
         {Boolean(message) && <Text color={text}>{message}</Text>}
         {actionLabel && (
-          <Touchable onPress={() => onAction()} style={styles.action}>
+          <Touchable onPress={onAction} style={styles.action}>
             <Text weight="bold" color={text}>
               {actionLabel}
             </Text>

@@ -94,6 +94,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useServices } from '../../hooks/useServices';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { DATE_FORMAT, formatDate } from '../../utils/dates';
 import { PickerButton } from './PickerButton';
 
@@ -24,15 +23,14 @@ const MODES = {
 };
 
 function DateTimeField({ mode, control, name, rules, label, clearable = false, ...buttonProps }) {
-  const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name, rules });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { icon, placeholder, formatValue, getDefaultValue } = MODES[mode];
-
-  function confirmValue(value) {
-    setIsPickerOpen(false);
-    field.onChange(value);
-  }
+  const { openPicker, picker } = useDateTimePicker({
+    mode,
+    title: label,
+    initialValue: field.value || getDefaultValue(),
+    onConfirm: field.onChange,
+  });
 
   return (
     <>
@@ -42,19 +40,11 @@ function DateTimeField({ mode, control, name, rules, label, clearable = false, .
         placeholder={placeholder}
         valueText={field.value && formatValue(field.value)}
         error={fieldState.error?.message}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         onClear={clearable ? () => field.onChange(null) : undefined}
         {...buttonProps}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode={mode}
-          title={label}
-          initialValue={field.value || getDefaultValue()}
-          onConfirm={confirmValue}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -14,24 +14,12 @@ import { Touchable } from './Touchable';
  * @param {boolean} [props.filled] Draws a circle behind the icon.
  * @param {boolean} [props.disabled]
  */
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color,
-  filled,
-  disabled,
-  style,
-  ...pressableProps
-}) {
+export function IconButton({ icon, label, color, filled, disabled, style, ...pressableProps }) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
-        onPress();
-      }}
       style={[styles.button, filled && { backgroundColor: colors.surface2 }, style]}
       pressedStyle={{ backgroundColor: colors.disabledFill }}
       {...pressableProps}

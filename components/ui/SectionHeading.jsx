@@ -22,7 +22,7 @@ export function SectionHeading({ title, icon, tone, actionLabel, onAction }) {
         {title}
       </Text>
       {actionLabel && (
-        <Touchable onPress={() => onAction()} style={styles.action}>
+        <Touchable onPress={onAction} style={styles.action}>
           <Text variant="label" color="accent">
             {actionLabel}
           </Text>

@@ -1,85 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, radii, spacing } from '../../constants';
-import { useTheme } from '../../hooks/useTheme';
-import { Icon } from './Icon';
-import { Input } from './Input';
+import { ChipGroup } from './Chip';
 import { PickerButton } from './PickerButton';
+import { SearchableOptionList } from './SearchableOptionList';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-const MAX_SEARCH_RESULT_COUNT = 50;
-
-function filterOptions(options, searchText) {
-  const terms = searchText.toLowerCase().split(/\s+/);
-  return options.filter(({ label, value }) =>
-    terms.every((term) => `${label} ${value}`.toLowerCase().includes(term)),
-  );
-}
-
-function OptionList({ options, selectedValue, onSelect }) {
-  const { text, fill } = useTheme().tones.accent;
-  return (
-    <View role="radiogroup">
-      {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(value)}
-            style={[styles.option, isSelected && { backgroundColor: fill }]}
-          >
-            <Text
-              variant={isSelected ? 'subheading' : 'bodyLarge'}
-              color={isSelected ? text : 'text'}
-            >
-              {label}
-            </Text>
-            {isSelected && <Icon name="check" size={20} color={text} />}
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
-
-function SearchableOptionList({ options, ...listProps }) {
-  const [searchText, setSearchText] = useState('');
-  const matches = filterOptions(options, searchText);
-  const hiddenCount = matches.length - MAX_SEARCH_RESULT_COUNT;
-
-  return (
-    <>
-      <Input
-        label="Search"
-        labelHidden
-        placeholder="Search"
-        icon="search"
-        autoCorrect={false}
-        onChangeText={setSearchText}
-      />
-      <OptionList options={matches.slice(0, MAX_SEARCH_RESULT_COUNT)} {...listProps} />
-      {matches.length === 0 && (
-        <Text color="hint" align="center">
-          Nothing matches. Try another word.
-        </Text>
-      )}
-      {hiddenCount > 0 && (
-        <Text color="hint" align="center">
-          Search to see {hiddenCount} more.
-        </Text>
-      )}
-    </>
-  );
-}
 
 /**
- * A form field that picks one of `options` in a sheet.
+ * A form field that picks one of `options` in a sheet: from chips, or from a `searchable` list.
  *
  * @param {import('./TextField').FormFieldProps & {options: import('./Chip').Option[],
  *   searchable?: boolean, placeholder?: string, icon?: string}} props
@@ -96,7 +24,7 @@ export function SelectField({
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
-  const List = searchable ? SearchableOptionList : OptionList;
+  const Options = searchable ? SearchableOptionList : ChipGroup;
 
   function selectValue(value) {
     setIsOpen(false);
@@ -119,21 +47,8 @@ export function SelectField({
         fullHeight={searchable}
         onClose={() => setIsOpen(false)}
       >
-        <List options={options} selectedValue={field.value} onSelect={selectValue} />
+        <Options options={options} value={field.value} onChange={selectValue} />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-  },
-});

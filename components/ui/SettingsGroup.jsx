@@ -41,9 +41,19 @@ export function SettingsGroup({ title, children }) {
  * @param {import('../../constants/colors').Tone} [props.tone] "error" also colours the title.
  * @param {import('react').ReactNode} [props.leading] Replaces the icon tile.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.
+ * @param {import('react').ReactNode} [props.children] Shown below the subtitle.
  * @param {() => void} [props.onPress]
  */
-export function SettingsRow({ title, subtitle, icon, tone, leading, trailing, ...containerProps }) {
+export function SettingsRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  ...containerProps
+}) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
@@ -59,6 +69,7 @@ export function SettingsRow({ title, subtitle, icon, tone, leading, trailing, ..
             {subtitle}
           </Text>
         )}
+        {children}
       </Column>
       {trailing ?? (isPressable && <Icon name="chevron-right" color="hint" />)}
     </Container>

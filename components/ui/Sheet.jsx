@@ -1,13 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useEffectEvent, useId } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { createContext, useEffect, useId } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, spacing } from '../../constants';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useTheme } from '../../hooks/useTheme';
 import { confirmDiscard } from '../../stores/confirmationStore';
+import { registerOpenSheet, useSheetStore } from '../../stores/sheetStore';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -20,28 +22,26 @@ export const IsInSheetContext = createContext(false);
 function OpenSheet({ title, onClose, hasUnsavedChanges = false, fullHeight = false, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const portalKey = useId();
+  const sheetId = useId();
+  const isTopmost = useSheetStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
+  useAndroidBack(requestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+    return registerOpenSheet(sheetId);
+  }, [sheetId]);
 
   // The portal draws the sheet above the tab bar and removes it when this component unmounts.
   return (
     <Portal>
       <Animated.View
-        key={portalKey}
+        key={sheetId}
+        aria-hidden={!isTopmost}
         exiting={FadeOut.duration(durations.short)}
         style={StyleSheet.absoluteFill}
       >
@@ -69,7 +69,6 @@ function OpenSheet({ title, onClose, hasUnsavedChanges = false, fullHeight = fal
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <Column
               gap="lg"
-              aria-modal
               onAccessibilityEscape={requestClose}
               style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
             >

@@ -22,7 +22,7 @@ export function Skeleton({ width = '100%', height = 14, radius = radii.sm }) {
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: durations.shimmer / 2 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: durations.skeletonCycle / 2 }), -1, true));
   }, [opacity]);
 
   return (

@@ -8,7 +8,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /**
- * A Card that reveals a delete button when swiped left. Screen readers get a "delete" action.
+ * A Card that reveals a delete button when swiped left. Screen readers get a "delete" action
+ * instead of the button, which is mounted behind the card at all times.
  *
  * @param {object} props Other props go to Card.
  * @param {string} props.deleteLabel For example "Delete Maya".
@@ -24,7 +25,8 @@ export function SwipeRow({ deleteLabel, onDelete, ...cardProps }) {
     }
     return (
       <Touchable
-        aria-label={deleteLabel}
+        aria-hidden
+        testID="swipe-delete-button"
         onPress={handlePress}
         style={[styles.deleteButton, { backgroundColor: colors.error }]}
       >

@@ -19,7 +19,7 @@ export function Text({ variant = 'body', weight, color = 'text', align, style, .
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         textVariants[variant],
-        { color: colors[color] ?? color, textAlign: align, flexShrink: 1 },
+        { color: colors[color] ?? color, textAlign: align, flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { ChildAvatar, ChildTag } from './ChildAvatar';
 export { Chip, ChipGroup, MultiSelectChips } from './Chip';
+export { CopyButton } from './CopyButton';
 export { DateField, TimeField } from './DateTimeField';
 export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';

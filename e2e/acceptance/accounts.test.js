@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { fillField, findHeading, pressButton } from '../../__tests__/support';
+import { fillField, findHeading, openTab, pressButton } from '../../__tests__/support';
 import {
   addProcessedSource,
   createCoParent,
@@ -13,10 +13,6 @@ import {
 } from './support';
 
 const server = setUpServer();
-
-async function openTab(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-}
 
 async function enterMailedCode(email) {
   await findHeading('Check your email');
@@ -68,7 +64,7 @@ test('acceptance check 1: a new family has a copyable address and an empty Today
   await pressButton('Copy address');
   const address = await Clipboard.getStringAsync();
   expect(address).toMatch(/^[a-z0-9]{10}@in\.gatepost\.example$/);
-  expect(screen.getByText(address)).toBeOnTheScreen();
+  expect(screen.getByLabelText(address)).toBeOnTheScreen();
 });
 
 test('acceptance check 11: Delete everything empties the owner’s phone', async () => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { refreshAccount } from '../../../api/account';
 import { apiClient } from '../../../api/client';
-import { clearFamily, refreshAccount, signOut, startSession } from '../../../api/session';
+import { clearFamily } from '../../../api/membership';
+import { signOut, startSession } from '../../../api/session';
 import RootLayout from '../../../app/_layout';
 import TabsLayout from '../../../app/(tabs)/_layout';
 import NotFoundScreen from '../../../app/+not-found';

@@ -1,7 +1,7 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { Sheet } from '../../../components/ui';
+import { Sheet, Text } from '../../../components/ui';
 import { pressButton, renderComponent } from '../../support';
 
 test('Android back closes the sheet instead of the screen', async () => {
@@ -27,4 +27,17 @@ test.each([
   await pressButton(answer);
 
   expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('a screen reader reaches only the topmost sheet', async () => {
+  await renderComponent(
+    <>
+      <Text role="heading">Children</Text>
+      <Sheet visible title="Add child">
+        <Sheet visible title="Year group" />
+      </Sheet>
+    </>,
+  );
+
+  expect(await screen.findByRole('heading')).toHaveTextContent('Year group');
 });
