@@ -1,16 +1,11 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {Schemas['BriefSettings']} BriefSettings */
 
-/** @returns {Promise<BriefSettings>} */
-async function fetchBriefSettings({ signal }) {
-  const response = await apiClient.get('/brief-settings', { signal });
-  return response.data;
-}
-
-export const briefSettingsQuery = { queryKey: ['briefSettings'], queryFn: fetchBriefSettings };
+export const briefSettingsQuery = createQuery(['briefSettings'], '/brief-settings');
 
 function cacheSettings(response) {
   queryClient.setQueryData(briefSettingsQuery.queryKey, response.data);

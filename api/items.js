@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
 /**
@@ -6,25 +7,10 @@ import { queryClient } from './queryClient';
  * @typedef {Schemas['Item']} Item
  * @typedef {Schemas['ItemDetail']} ItemDetail
  * @typedef {Schemas['ItemChange']} ItemChange
- * @typedef {Schemas['SourceReview']} SourceReview
  */
-
-function createQuery(queryKey, path) {
-  async function fetchBody({ signal }) {
-    const response = await apiClient.get(path, { signal });
-    return response.data;
-  }
-  return { queryKey, queryFn: fetchBody };
-}
-
-export const senderMappingsQuery = createQuery(['senderMappings'], '/sender-mappings');
 
 export function createItemQuery(itemId) {
   return createQuery(['item', itemId], `/items/${encodeURIComponent(itemId)}`);
-}
-
-export function createSourceReviewQuery(sourceId) {
-  return createQuery(['sourceReview', sourceId], `/sources/${encodeURIComponent(sourceId)}/items`);
 }
 
 /**
@@ -76,26 +62,4 @@ export async function deleteItem(itemId) {
 export async function restoreItem(itemId) {
   const response = await apiClient.post(`/items/${itemId}/restore`);
   return response.data;
-}
-
-export async function settleReviewReason(sourceId, reasonId) {
-  await apiClient.delete(`/sources/${sourceId}/review-reasons/${reasonId}`);
-}
-
-/** With no `itemIds`, the change becomes a new item. */
-export async function resolvePendingChange(changeId, itemIds) {
-  await apiClient.post(`/pending-changes/${changeId}/resolution`, { itemIds });
-}
-
-export async function deletePendingChange(changeId) {
-  await apiClient.delete(`/pending-changes/${changeId}`);
-}
-
-/** @param {Schemas['SenderMappingInput']} mapping */
-export async function createSenderMapping(mapping) {
-  await apiClient.post('/sender-mappings', mapping);
-}
-
-export async function deleteSenderMapping(mappingId) {
-  await apiClient.delete(`/sender-mappings/${mappingId}`);
 }

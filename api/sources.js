@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
 /**
@@ -13,12 +14,7 @@ const FILE_TRANSFER_TIMEOUT_MS = 90_000;
 export const sourceListQuery = { queryKey: ['sources'], path: '/sources' };
 
 export function createSourceQuery(sourceId) {
-  /** @returns {Promise<Source>} */
-  async function fetchSource({ signal }) {
-    const response = await apiClient.get(`/sources/${encodeURIComponent(sourceId)}`, { signal });
-    return response.data;
-  }
-  return { queryKey: ['source', sourceId], queryFn: fetchSource };
+  return createQuery(['source', sourceId], `/sources/${encodeURIComponent(sourceId)}`);
 }
 
 /** @param {Source} source */

@@ -1,5 +1,5 @@
 import { apiClient } from './client';
-import { updateCachedToday } from './todayCache';
+import { updateCachedToday } from './today';
 
 /** @typedef {import('./schema').components['schemas']['WeatherArea']} WeatherArea */
 /** @typedef {import('./schema').components['schemas']['WeatherNote']} WeatherNote */

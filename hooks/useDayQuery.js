@@ -1,25 +1,15 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
-import { useTaskQueueStore } from '../stores/taskQueueStore';
 import { getLocalDateTime } from '../utils/dates';
-import { applyQueuedUpdates, isTaskExpired } from '../utils/tasks';
 import { useAccount } from './useAccount';
+import { useClockValue } from './useClockValue';
+import { useDisplayedTasks } from './useDisplayedTasks';
 import { usePollingInterval } from './usePollingInterval';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
-const CLOCK_CHECK_INTERVAL_MS = 5000;
 /** How long a response stays current if it arrives after `dayEndsAt` on a fast device clock. */
 const CLOCK_SKEW_VALIDITY_MS = 60_000;
-
-function subscribeToClock(onChange) {
-  const timer = setInterval(onChange, CLOCK_CHECK_INTERVAL_MS);
-  const unsubscribeFromFocus = focusManager.subscribe(onChange);
-  return () => {
-    clearInterval(timer);
-    unsubscribeFromFocus();
-  };
-}
 
 /** The server's date until that day ends, and afterwards the device's date in `timeZone`. */
 function getFamilyDate({ data, dataUpdatedAt }, timeZone) {
@@ -32,28 +22,28 @@ function getFamilyDate({ data, dataUpdatedAt }, timeZone) {
   return getLocalDateTime(timeZone).date;
 }
 
+/** A bring task ends with its day. Only a list cached on an earlier day can still contain it. */
+function isTaskExpired({ type, dueDate }, today) {
+  return type === 'bring' && dueDate !== null && dueDate < today;
+}
+
 /**
  * Polls Today or Tasks. `today` is the family's current date, which is later than `query.data.date`
- * for a copy cached on an earlier day. `tasks` has the queued updates applied, so that no poll
- * reverts a tick.
+ * for a copy cached on an earlier day.
  *
  * @param {{queryKey: string[], queryFn: Function}} queryOptions
  */
 export function useDayQuery(queryOptions) {
-  const { user, family } = useAccount();
+  const { family } = useAccount();
   const query = useQuery({ ...queryOptions, refetchInterval: usePollingInterval() });
   useRefetchOnFocus(query);
 
-  const today = useSyncExternalStore(subscribeToClock, () =>
-    getFamilyDate(query, family?.timeZone),
-  );
-  const updates = useTaskQueueStore((state) => state.updates);
+  const today = useClockValue(() => getFamilyDate(query, family?.timeZone));
   const cachedTasks = query.data?.tasks;
-  const tasks = useMemo(() => {
-    if (!cachedTasks || !user) return [];
-    const currentTasks = cachedTasks.filter((task) => !isTaskExpired(task, today));
-    return applyQueuedUpdates(currentTasks, updates, user);
-  }, [cachedTasks, today, updates, user]);
+  const currentTasks = useMemo(
+    () => (cachedTasks ?? []).filter((task) => !isTaskExpired(task, today)),
+    [cachedTasks, today],
+  );
 
-  return { query, today, tasks };
+  return { query, today, tasks: useDisplayedTasks(currentTasks) };
 }

@@ -27,12 +27,15 @@ export function formatShortDate(date) {
   return formatDate(date, 'D MMM');
 }
 
-/** "Yesterday", "Today", "Tomorrow" or "Fri 12 Mar", with the year if it is not that of `today`. */
-export function formatRelativeDate(date, today) {
-  const dayName = RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
-  if (dayName) return dayName;
+/** "Fri 12 Mar", with the year if it is not that of `today`. */
+export function formatAbsoluteDate(date, today) {
   const isSameYear = dayjs.utc(date).year() === dayjs.utc(today).year();
   return isSameYear ? formatDate(date) : formatDate(date, 'ddd D MMM YYYY');
+}
+
+/** "Yesterday", "Today", "Tomorrow" or the absolute date. */
+export function formatRelativeDate(date, today) {
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatAbsoluteDate(date, today);
 }
 
 /** "09:00–15:30", or "09:00" if `endTime` is null. */

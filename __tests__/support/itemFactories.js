@@ -1,7 +1,4 @@
-import { createChild } from './factories';
-
-export const MAYA = createChild({ id: 'maya' });
-export const IRIS = createChild({ id: 'iris', name: 'Iris', yearGroup: 'Year 8' });
+import { IRIS, MAYA } from './sampleChildren';
 
 /** The body of GET /items/item-1. */
 export function createItem(overrides) {
@@ -65,3 +62,14 @@ export const REVIEW_REASON = {
   sourceExcerpt: 'The big dig is on 9 May.',
   draft: { title: 'Big dig', date: '2027-05-09', costMinor: null },
 };
+
+/** Handlers that keep item-1 and apply updates to it, in a family with Maya and Iris. */
+export function createItemHandlers(overrides) {
+  const item = createItem(overrides);
+  return {
+    'GET /children': [MAYA, IRIS],
+    'GET /items/item-1': () => item,
+    'PATCH /items/item-1': ({ body }) =>
+      Object.assign(item, body, body.childIds && { isChildUncertain: false }),
+  };
+}

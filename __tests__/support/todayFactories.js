@@ -1,9 +1,6 @@
-import { createChild } from './factories';
+import { LEO, MAYA } from './sampleChildren';
 
-export const TODAY = '2027-03-01';
-export const MAYA = createChild();
-export const LEO = createChild({ id: 'child-2', name: 'Leo', yearGroup: 'Year 1', colour: 'teal' });
-
+const TODAY = '2027-03-01';
 const HOUR_MS = 60 * 60 * 1000;
 
 export function createListedTask(overrides) {

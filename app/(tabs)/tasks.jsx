@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { tasksQuery } from '../../api/tasks';
 import { ALL_TYPES, TaskFilters } from '../../components/tasks/TaskFilters';
+import { summarizeTasks } from '../../components/tasks/taskLabels';
 import { TaskList } from '../../components/tasks/TaskList';
 import { TasksEmptyState } from '../../components/tasks/TasksEmptyState';
 import { Header, Screen } from '../../components/ui';
 import { useDayQuery } from '../../hooks/useDayQuery';
-import { summarizeTasks } from '../../utils/tasks';
 
 export default function TasksScreen() {
   const { query, today, tasks } = useDayQuery(tasksQuery);

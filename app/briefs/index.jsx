@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { briefListQuery } from '../../api/briefs';
 import { BriefRow } from '../../components/briefs/BriefRow';
-import { useFamilyDate } from '../../components/items/useFamilyDate';
 import { EmptyState, Header, IconButton, PagedList, Screen } from '../../components/ui';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 function openBriefSettings() {

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
-import { createItem, createSourceReviewQuery } from '../../api/items';
+import { createItem } from '../../api/items';
+import { createSourceReviewQuery } from '../../api/review';
 import { ItemForm } from '../../components/items/ItemForm';
 import { Header, QueryState, Screen } from '../../components/ui';
 import { useChildren } from '../../hooks/useChildren';

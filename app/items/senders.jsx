@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { senderMappingsQuery } from '../../api/items';
+import { senderMappingsQuery } from '../../api/senderMappings';
 import { SenderMappingRow } from '../../components/review/SenderMappingRow';
 import { EmptyState, Header, QueryState, Screen, SettingsGroup, Text } from '../../components/ui';
 

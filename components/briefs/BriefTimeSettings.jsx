@@ -1,20 +1,19 @@
-import { useState } from 'react';
-
 import { updateBriefSettings } from '../../api/briefSettings';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useServices } from '../../hooks/useServices';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { BRIEF_SLOTS } from '../../utils/briefs';
 import { SettingsGroup, SettingsRow, Text } from '../ui';
 
 function BriefTimeRow({ slot, subtitle, time, onChange }) {
-  const { DateTimePicker } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label, icon, tone } = BRIEF_SLOTS[slot];
-
-  function confirmTime(newTime) {
-    setIsPickerOpen(false);
-    if (newTime !== time) onChange(newTime);
-  }
+  const { openPicker, picker } = useDateTimePicker({
+    mode: 'time',
+    title: label,
+    initialValue: time,
+    onConfirm: (newTime) => {
+      if (newTime !== time) onChange(newTime);
+    },
+  });
 
   return (
     <>
@@ -30,17 +29,9 @@ function BriefTimeRow({ slot, subtitle, time, onChange }) {
             {time}
           </Text>
         }
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          title={label}
-          initialValue={time}
-          onConfirm={confirmTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

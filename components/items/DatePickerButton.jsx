@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
-import { useServices } from '../../hooks/useServices';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { Button } from '../ui';
-import { useFamilyDate } from './useFamilyDate';
 
 /**
  * A button that opens the date picker. Other props go to Button.
@@ -10,27 +8,18 @@ import { useFamilyDate } from './useFamilyDate';
  * @param {{label: string, initialDate?: string | null, onConfirm: (date: string) => void}} props
  */
 export function DatePickerButton({ label, initialDate, onConfirm, ...buttonProps }) {
-  const { DateTimePicker } = useServices();
   const today = useFamilyDate();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function confirmDate(date) {
-    setIsOpen(false);
-    onConfirm(date);
-  }
+  const { openPicker, picker } = useDateTimePicker({
+    mode: 'date',
+    title: label,
+    initialValue: initialDate ?? today,
+    onConfirm,
+  });
 
   return (
     <>
-      <Button small label={label} onPress={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && (
-        <DateTimePicker
-          mode="date"
-          title={label}
-          initialValue={initialDate ?? today}
-          onConfirm={confirmDate}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
+      <Button small label={label} onPress={openPicker} {...buttonProps} />
+      {picker}
     </>
   );
 }

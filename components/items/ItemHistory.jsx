@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
 import { useAccount } from '../../hooks/useAccount';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { formatRelativeDate, getLocalDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { SettingsGroup, SettingsRow } from '../ui';
 import { describeChange } from './changeLabels';
-import { joinDetails } from './itemLabels';
-import { useFamilyDate } from './useFamilyDate';
 
 function describeAuthor({ isParentEdit, changedByName }) {
   if (!isParentEdit) return 'From a message';

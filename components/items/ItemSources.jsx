@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { formatRelativeDate } from '../../utils/dates';
 import { SOURCE_KINDS } from '../sources/sourceLabels';
 import { SettingsGroup, SettingsRow } from '../ui';
 import { Excerpt } from './Excerpt';
-import { useFamilyDate } from './useFamilyDate';
 
 /**
  * The messages that mention an item, each with its sentence.

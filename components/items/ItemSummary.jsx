@@ -1,20 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { useChildren } from '../../hooks/useChildren';
-import { formatShortDate } from '../../utils/dates';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
+import { formatAbsoluteDate, formatShortDate } from '../../utils/dates';
 import { getLinkHost, openLink } from '../../utils/links';
-import { ChildTags } from '../today/ChildTags';
+import { formatList, joinDetails } from '../../utils/text';
 import { Button, Card, Column, IconTile, Row, Separator, Text } from '../ui';
 import { ChangedChip } from './ChangedChip';
-import {
-  formatCost,
-  formatDay,
-  formatItemDays,
-  formatItemTime,
-  formatList,
-  joinDetails,
-} from './itemLabels';
-import { useFamilyDate } from './useFamilyDate';
+import { ChildTags } from './ChildTags';
+import { formatCost, formatItemDays, formatItemTime } from './itemLabels';
 
 function listFacts(item, today) {
   const { excludedDates, location, isOutdoor, costMinor, currency, deadline } = item;
@@ -32,7 +26,7 @@ function listFacts(item, today) {
       label: 'Cost',
       text: costMinor !== null && formatCost(costMinor, currency),
     },
-    { icon: 'flag', label: 'Deadline', text: deadline && formatDay(deadline, today) },
+    { icon: 'flag', label: 'Deadline', text: deadline && formatAbsoluteDate(deadline, today) },
   ].filter(({ text }) => text);
 }
 

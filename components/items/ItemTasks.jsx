@@ -1,11 +1,9 @@
-import { useAccount } from '../../hooks/useAccount';
 import { useChildren } from '../../hooks/useChildren';
-import { useTaskQueueStore } from '../../stores/taskQueueStore';
-import { applyQueuedUpdates } from '../../utils/tasks';
+import { useDisplayedTasks } from '../../hooks/useDisplayedTasks';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { setTaskDone } from '../tasks/taskActions';
 import { TaskRow } from '../tasks/TaskRow';
 import { SettingsGroup } from '../ui';
-import { useFamilyDate } from './useFamilyDate';
 
 /**
  * An item's tasks, which can be ticked here. Renders nothing if there are none.
@@ -13,11 +11,9 @@ import { useFamilyDate } from './useFamilyDate';
  * @param {{tasks: import('../../api/items').ItemDetail['tasks']}} props
  */
 export function ItemTasks({ tasks }) {
-  const { user } = useAccount();
   const { children } = useChildren();
   const today = useFamilyDate();
-  const updates = useTaskQueueStore((state) => state.updates);
-  const displayedTasks = user ? applyQueuedUpdates(tasks, updates, user) : [];
+  const displayedTasks = useDisplayedTasks(tasks);
   if (displayedTasks.length === 0) return null;
 
   return (

@@ -1,6 +1,12 @@
-import { selectChildren } from '../../utils/agenda';
-import { formatDate, formatShortDate, formatTimeRange } from '../../utils/dates';
+import { selectChildren } from '../../utils/children';
+import {
+  countDaysBetween,
+  formatAbsoluteDate,
+  formatShortDate,
+  formatTimeRange,
+} from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+import { formatList } from '../../utils/text';
 
 /** @typedef {import('../../api/items').Item} Item */
 
@@ -14,22 +20,12 @@ export const WEEKDAY_LABELS = {
   sun: 'Sun',
 };
 
-/** "Maya", "Maya and Leo" or "Maya, Leo and Iris". */
-export function formatList(words) {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
-}
-
 export function formatWeekdays(weekdays) {
   return formatList(weekdays.map((weekday) => WEEKDAY_LABELS[weekday]));
 }
 
 export function formatCost(costMinor, currency) {
   return costMinor === 0 ? 'Free' : formatMoney(costMinor, currency);
-}
-
-/** "Fri 12 Mar", with the year if it is not that of `today`. */
-export function formatDay(date, today) {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : 'ddd D MMM YYYY');
 }
 
 /**
@@ -48,8 +44,8 @@ export function formatItemDays({ date, endDate, weekdays }, today) {
   }
   const isRange = endDate && endDate !== date;
   return isRange
-    ? `${formatDay(date, today)} – ${formatDay(endDate, today)}`
-    : formatDay(date, today);
+    ? `${formatAbsoluteDate(date, today)} – ${formatAbsoluteDate(endDate, today)}`
+    : formatAbsoluteDate(date, today);
 }
 
 /** @param {Item} item */
@@ -58,11 +54,13 @@ export function formatItemTime({ startTime, endTime }) {
   return endTime ? `Until ${endTime}` : null;
 }
 
-/** Joins the parts of a summary line that have a value. */
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function formatChildNames(familyChildren, childIds) {
   return formatList(selectChildren(familyChildren, childIds).map(({ name }) => name));
+}
+
+/** "Day 2 of 3" for an item that spans days, otherwise null. */
+export function formatDayProgress(item, date) {
+  if (!item.endDate || item.endDate === item.date || item.weekdays.length > 0) return null;
+  const dayCount = countDaysBetween(item.date, item.endDate) + 1;
+  return `Day ${countDaysBetween(item.date, date) + 1} of ${dayCount}`;
 }

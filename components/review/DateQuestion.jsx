@@ -1,6 +1,6 @@
+import { useFamilyDate } from '../../hooks/useFamilyDate';
+import { formatAbsoluteDate } from '../../utils/dates';
 import { DatePickerButton } from '../items/DatePickerButton';
-import { formatDay } from '../items/itemLabels';
-import { useFamilyDate } from '../items/useFamilyDate';
 import { useItemUpdate } from '../items/useItemUpdate';
 import { Button, Column, Row, Text } from '../ui';
 
@@ -13,7 +13,7 @@ export function DateQuestion({ item }) {
   return (
     <Column gap="sm">
       <Text variant="label">
-        {item.date ? `Is ${formatDay(item.date, today)} right?` : 'Which day is this?'}
+        {item.date ? `Is ${formatAbsoluteDate(item.date, today)} right?` : 'Which day is this?'}
       </Text>
       <Row wrap gap="sm">
         <Button

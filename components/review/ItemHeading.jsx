@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
-import { formatCost, formatItemDays, formatItemTime, joinDetails } from '../items/itemLabels';
-import { useFamilyDate } from '../items/useFamilyDate';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
+import { joinDetails } from '../../utils/text';
+import { formatCost, formatItemDays, formatItemTime } from '../items/itemLabels';
 import { Column, Icon, Text, Touchable } from '../ui';
 
 /**

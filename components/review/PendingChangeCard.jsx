@@ -1,17 +1,18 @@
 import { useState } from 'react';
 
-import { deletePendingChange, resolvePendingChange } from '../../api/items';
+import { deletePendingChange, resolvePendingChange } from '../../api/review';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useChildren } from '../../hooks/useChildren';
 import { formatDate } from '../../utils/dates';
-import { formatChildNames, joinDetails } from '../items/itemLabels';
+import { joinDetails } from '../../utils/text';
+import { formatChildNames } from '../items/itemLabels';
 import { Button, Checkbox, Column, Row } from '../ui';
 import { ReviewCard } from './ReviewCard';
 
 /**
  * Asks which items an ambiguous change is about.
  *
- * @param {{change: import('../../api/items').SourceReview['pendingChanges'][0]}} props
+ * @param {{change: import('../../api/review').SourceReview['pendingChanges'][0]}} props
  */
 export function PendingChangeCard({ change }) {
   const { children } = useChildren();

@@ -1,4 +1,4 @@
-import { settleReviewReason } from '../../api/items';
+import { settleReviewReason } from '../../api/review';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { Button, Row } from '../ui';
 import { AddItemButton } from './AddItemButton';
@@ -13,7 +13,7 @@ const EXISTING_ITEM_CODES = [
 ];
 
 /**
- * @param {{reason: import('../../api/items').SourceReview['reviewReasons'][0],
+ * @param {{reason: import('../../api/review').SourceReview['reviewReasons'][0],
  *   sourceId: string}} props
  */
 export function ReviewReasonCard({ reason, sourceId }) {

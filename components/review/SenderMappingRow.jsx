@@ -1,10 +1,10 @@
-import { deleteSenderMapping } from '../../api/items';
+import { deleteSenderMapping } from '../../api/senderMappings';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useChildren } from '../../hooks/useChildren';
 import { formatChildNames } from '../items/itemLabels';
 import { IconButton, SettingsRow } from '../ui';
 
-/** @param {{mapping: import('../../api/items').Schemas['SenderMapping']}} props */
+/** @param {{mapping: import('../../api/senderMappings').SenderMapping}} props */
 export function SenderMappingRow({ mapping: { id, senderAddress, childIds } }) {
   const { children } = useChildren();
   const deletion = useApiMutation(deleteSenderMapping, { successMessage: 'Sender forgotten' });

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { createSenderMapping } from '../../api/items';
+import { createSenderMapping } from '../../api/senderMappings';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useChildren } from '../../hooks/useChildren';
 import { formatChildNames } from '../items/itemLabels';
 import { Banner } from '../ui';
 
-/** @param {{offer: import('../../api/items').Schemas['SenderOffer'], sourceId: string}} props */
+/** @param {{offer: import('../../api/review').SourceReview['senderOffer'], sourceId: string}} props */
 export function SenderOffer({ offer: { senderAddress, childIds }, sourceId }) {
   const names = formatChildNames(useChildren().children, childIds);
   const [isClosed, setIsClosed] = useState(false);

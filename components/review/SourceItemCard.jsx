@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { showToast } from '../../stores/toastStore';
-import { TASK_TYPES } from '../../utils/tasks';
+import { formatAbsoluteDate } from '../../utils/dates';
 import { ChangedChip } from '../items/ChangedChip';
 import { STATUS_LABELS } from '../items/changeLabels';
 import { ChildChips } from '../items/ChildChips';
 import { Excerpt } from '../items/Excerpt';
-import { formatDay } from '../items/itemLabels';
-import { useFamilyDate } from '../items/useFamilyDate';
 import { useItemUpdate } from '../items/useItemUpdate';
+import { TASK_TYPES } from '../tasks/taskLabels';
 import { Badge, Button, Card, Column, Icon, Row, Separator, Text } from '../ui';
 import { ItemHeading } from './ItemHeading';
 import { hasQuestions, ItemQuestions } from './ItemQuestions';
@@ -24,7 +24,7 @@ function listDetails({ location, requests, deadline, notes }, today) {
       text: title,
     })),
     ...(deadline
-      ? [{ key: deadline, icon: 'flag', text: `Deadline ${formatDay(deadline, today)}` }]
+      ? [{ key: deadline, icon: 'flag', text: `Deadline ${formatAbsoluteDate(deadline, today)}` }]
       : []),
     ...notes.map((note) => ({ key: note, icon: 'info-outline', text: note })),
   ];

@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { createSourceReviewQuery } from '../../api/items';
+import { createSourceReviewQuery } from '../../api/review';
 import { Banner, Card, Column, QueryState, SectionHeading, SkeletonList, Text } from '../ui';
 import { AddItemButton } from './AddItemButton';
-import { OtherYearGroupItems, RemovedItemCard } from './HiddenItems';
+import { OtherYearGroupItems } from './OtherYearGroupItems';
 import { PendingChangeCard } from './PendingChangeCard';
+import { RemovedItemCard } from './RemovedItemCard';
 import { ReviewReasonCard } from './ReviewReasonCard';
 import { SenderOffer } from './SenderOffer';
 import { SourceItemCard } from './SourceItemCard';
 
-/** @param {{review: import('../../api/items').SourceReview, sourceId: string}} props */
+/** @param {{review: import('../../api/review').SourceReview, sourceId: string}} props */
 function ReviewSections({ review, sourceId }) {
   const { items, reviewReasons, pendingChanges, news, senderOffer } = review;
   const familyItems = items.filter(({ visibility }) => visibility !== 'other_year_group');

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
 import { useAccount } from '../../hooks/useAccount';
 import { useTaskQueueStore } from '../../stores/taskQueueStore';
-import { selectConfirmedChildren } from '../../utils/agenda';
-import { formatDoneBy, formatDueDate, isTaskOverdue, TASK_TYPES } from '../../utils/tasks';
+import { selectConfirmedChildren } from '../../utils/children';
 import { Badge, ChildTag, Icon, Row, Text } from '../ui';
+import { formatDoneBy, formatDueDate, isTaskOverdue, TASK_TYPES } from './taskLabels';
 
 function StatusLabel({ icon, label, color }) {
   return (
@@ -22,7 +22,7 @@ function StatusLabel({ icon, label, color }) {
  * A task's children, and its due date or who ticked it.
  *
  * @param {object} props
- * @param {import('../../utils/tasks').DisplayedTask} props.task
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask} props.task
  * @param {import('../../api/today').AgendaChild[]} props.familyChildren
  * @param {string} props.today
  */

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants';
-import { TASK_TYPES } from '../../utils/tasks';
 import { ChipGroup } from '../ui';
+import { TASK_TYPES } from './taskLabels';
 
 export const ALL_TYPES = 'all';
 

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
 import { getLinkHost, openLink } from '../../utils/links';
-import { TASK_TYPES } from '../../utils/tasks';
 import { Icon, Text, Touchable } from '../ui';
+import { TASK_TYPES } from './taskLabels';
 
 /**
  * The payment or booking link of an open task, if it has one.

@@ -2,9 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants';
-import { buildTaskRows } from '../../utils/tasks';
 import { Card, PagedList, Text } from '../ui';
 import { TaskRow } from './TaskRow';
+import { buildTaskRows } from './taskRows';
 import { TaskSheet } from './TaskSheet';
 
 function getRowType(row) {
@@ -16,7 +16,7 @@ function getRowType(row) {
  *
  * @param {object} props
  * @param {import('@tanstack/react-query').UseQueryResult} props.query
- * @param {import('../../utils/tasks').DisplayedTask[]} props.tasks
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask[]} props.tasks
  * @param {string} props.today
  * @param {import('react').ReactNode} props.emptyState
  */

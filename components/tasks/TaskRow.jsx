@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
-import { selectConfirmedChildren } from '../../utils/agenda';
+import { selectConfirmedChildren } from '../../utils/children';
 import { formatMoney } from '../../utils/money';
 import { Checkbox, Column, Row, Text, Touchable } from '../ui';
 import { setTaskDone } from './taskActions';
@@ -24,7 +24,7 @@ function getCheckboxLabel(task, familyChildren) {
 
 /**
  * @param {object} props
- * @param {import('../../utils/tasks').DisplayedTask} props.task
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask} props.task
  * @param {import('../../api/today').AgendaChild[]} props.familyChildren
  * @param {string} props.today
  * @param {(taskId: string) => void} props.onOpen

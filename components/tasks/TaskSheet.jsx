@@ -9,7 +9,7 @@ import { TaskDetails } from './TaskDetails';
  * The actions on one task. Closed while `task` is undefined.
  *
  * @param {object} props
- * @param {import('../../utils/tasks').DisplayedTask} [props.task]
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask} [props.task]
  * @param {import('../../api/today').AgendaChild[]} props.familyChildren
  * @param {string} props.today
  * @param {() => void} props.onClose

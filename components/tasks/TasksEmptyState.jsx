@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { TASK_TYPES } from '../../utils/tasks';
 import { EmptyState } from '../ui';
 import { ALL_TYPES } from './TaskFilters';
+import { TASK_TYPES } from './taskLabels';
 
 const TITLES = { form: 'No forms to return', payment: 'Nothing to pay', bring: 'Nothing to bring' };
 

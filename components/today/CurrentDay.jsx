@@ -16,7 +16,7 @@ const COLLAPSED_ROW_COUNT = 5;
  *
  * @param {object} props
  * @param {import('../../api/today').Today} props.day
- * @param {import('../../utils/tasks').DisplayedTask[]} props.tasks
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask[]} props.tasks
  */
 export const CurrentDay = memo(function CurrentDay({ day, tasks }) {
   const { date, children, items, toCheck, changed, comingUp, news } = day;

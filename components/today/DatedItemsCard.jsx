@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
+import { useCollapsedRows } from '../../hooks/useCollapsedRows';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDate, formatShortDate } from '../../utils/dates';
+import { ChildTags } from '../items/ChildTags';
 import { formatItemTime } from '../items/itemLabels';
 import { CardHeading } from './CardHeading';
 import { CardLink } from './CardLink';
-import { ChildTags } from './ChildTags';
 import { ItemRow } from './ItemRow';
 import { RowCard } from './RowCard';
 
@@ -30,15 +29,13 @@ export function DatedItemsCard({
   ...headingProps
 }) {
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { visibleRows, hiddenCount, expandRows } = useCollapsedRows(occurrences, collapsedRowCount);
   if (occurrences.length === 0) return null;
-  const visibleOccurrences = isExpanded ? occurrences : occurrences.slice(0, collapsedRowCount);
-  const hiddenCount = occurrences.length - visibleOccurrences.length;
 
   return (
     <RowCard>
       <CardHeading {...headingProps} />
-      {visibleOccurrences.map(({ date, item }) => (
+      {visibleRows.map(({ date, item }) => (
         <ItemRow
           key={item.id}
           item={item}
@@ -51,11 +48,7 @@ export function DatedItemsCard({
         </ItemRow>
       ))}
       {hiddenCount > 0 && (
-        <CardLink
-          label={`Show ${hiddenCount} more`}
-          icon="expand-more"
-          onPress={() => setIsExpanded(true)}
-        />
+        <CardLink label={`Show ${hiddenCount} more`} icon="expand-more" onPress={expandRows} />
       )}
     </RowCard>
   );

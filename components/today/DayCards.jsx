@@ -1,14 +1,15 @@
 import { useTheme } from '../../hooks/useTheme';
-import { formatDayProgress, groupItemsByChild } from '../../utils/agenda';
 import { applyOpacity } from '../../utils/colors';
-import { formatList, joinDetails } from '../items/itemLabels';
+import { formatList, joinDetails } from '../../utils/text';
+import { ChildTags } from '../items/ChildTags';
+import { formatDayProgress } from '../items/itemLabels';
 import { Text } from '../ui';
 import { CardHeading } from './CardHeading';
-import { ChildTags } from './ChildTags';
+import { groupItemsByChild } from './itemGroups';
 import { ItemRow } from './ItemRow';
 import { RowCard } from './RowCard';
 
-/** @param {import('../../utils/agenda').ItemGroup} group */
+/** @param {import('./itemGroups').ItemGroup} group */
 function getHeadingProps({ kind, children }) {
   if (kind === 'unassigned')
     return { title: 'Which child?', icon: 'help-outline', tone: 'warning' };

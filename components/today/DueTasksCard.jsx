@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { summarizeTasks } from '../../utils/tasks';
+import { summarizeTasks } from '../tasks/taskLabels';
 import { TaskRow } from '../tasks/TaskRow';
 import { TaskSheet } from '../tasks/TaskSheet';
 import { CardHeading } from './CardHeading';
@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 30;
  * Renders nothing if there are no tasks.
  *
  * @param {object} props
- * @param {import('../../utils/tasks').DisplayedTask[]} props.tasks
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask[]} props.tasks
  * @param {import('../../api/today').AgendaChild[]} props.familyChildren
  * @param {string} props.today
  */

@@ -11,7 +11,7 @@ import { TodaySkeleton } from './TodaySkeleton';
  *
  * @param {object} props
  * @param {import('../../api/today').Today} props.day
- * @param {import('../../utils/tasks').DisplayedTask[]} props.tasks
+ * @param {import('../../hooks/useDisplayedTasks').DisplayedTask[]} props.tasks
  * @param {string} props.today
  * @param {boolean} props.hasRefreshFailed
  */

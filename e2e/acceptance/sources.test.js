@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakePhotoPicker } from '../../__tests__/sources/support';
 import { fillField, pressButton } from '../../__tests__/support';
+import { createFakePhotoPicker } from '../../__tests__/support/sourceFactories';
 import { createOwner, httpAdapter, openApp, setUpServer, waitUntil } from './support';
 import { appendFilePart, getFixturePath, sendMail } from './support/uploads';
 

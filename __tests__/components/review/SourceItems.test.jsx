@@ -2,13 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SourceItems } from '../../../components/review/SourceItems';
 import { pressButton, renderComponent } from '../../support';
-import {
-  createItem,
-  createSourceReview,
-  IRIS,
-  MAYA,
-  REVIEW_REASON,
-} from '../../support/itemFactories';
+import { createItem, createSourceReview, REVIEW_REASON } from '../../support/itemFactories';
+import { IRIS, MAYA } from '../../support/sampleChildren';
 
 /** Returns a function that lists the bodies sent to `route`. */
 async function renderReview(review, route = 'PATCH /items/item-1') {

@@ -1,13 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { findHeading, pressButton, renderApp, setAppState } from '../../support';
-import {
-  createAgendaItem,
-  createListedTask,
-  createToday,
-  LEO,
-  MAYA,
-} from '../../support/todayFactories';
+import { findHeading, pressButton, renderApp, setAppState } from '../support';
+import { LEO, MAYA } from '../support/sampleChildren';
+import { createAgendaItem, createListedTask, createToday } from '../support/todayFactories';
 
 async function renderToday(overrides) {
   const app = await renderApp('/', { handlers: { 'GET /today': createToday(overrides) } });

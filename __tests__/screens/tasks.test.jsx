@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 
-import { findHeading, pressButton, renderApp } from '../../support';
-import { createListedTask, createTaskList } from '../../support/todayFactories';
+import { findHeading, pressButton, renderApp } from '../support';
+import { createListedTask, createTaskList } from '../support/todayFactories';
 
 const PAYMENT = createListedTask({
   id: 'task-2',

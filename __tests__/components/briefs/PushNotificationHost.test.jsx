@@ -3,9 +3,9 @@ import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { findHeading, pressButton, renderApp, setAppState } from '../support';
-import { createBrief, createBriefSettingsHandlers } from '../support/briefFactories';
-import { createToday } from '../support/todayFactories';
+import { findHeading, pressButton, renderApp, setAppState } from '../../support';
+import { createBrief, createBriefSettingsHandlers } from '../../support/briefFactories';
+import { createToday } from '../../support/todayFactories';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 

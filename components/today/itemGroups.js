@@ -1,7 +1,7 @@
-import { countDaysBetween } from './dates';
+import { selectConfirmedChildren } from '../../utils/children';
 
-/** @typedef {import('../api/today').AgendaChild} AgendaChild */
-/** @typedef {import('../api/today').AgendaItem} AgendaItem */
+/** @typedef {import('../../api/today').AgendaChild} AgendaChild */
+/** @typedef {import('../../api/today').AgendaItem} AgendaItem */
 
 /**
  * @typedef {object} ItemGroup
@@ -37,21 +37,4 @@ export function groupItemsByChild(items, children) {
     { key: 'everyone', kind: 'everyone', children, items: listItems('everyone') },
     { key: 'unassigned', kind: 'unassigned', children: [], items: listItems('unassigned') },
   ].filter((group) => group.items.length > 0);
-}
-
-/** "Day 2 of 3" for an item that spans days, otherwise null. */
-export function formatDayProgress(item, date) {
-  if (!item.endDate || item.endDate === item.date || item.weekdays.length > 0) return null;
-  const dayCount = countDaysBetween(item.date, item.endDate) + 1;
-  return `Day ${countDaysBetween(item.date, date) + 1} of ${dayCount}`;
-}
-
-/** The children of an item or task, or none while they are only candidates. */
-export function selectConfirmedChildren(children, { childIds, isChildUncertain }) {
-  return isChildUncertain ? [] : selectChildren(children, childIds);
-}
-
-/** The children whose ids are in `childIds`, in the order of `children`. */
-export function selectChildren(children, childIds) {
-  return children.filter((child) => childIds.includes(child.id));
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants';
-import { selectConfirmedChildren } from '../../utils/agenda';
+import { selectConfirmedChildren } from '../../utils/children';
 import { ChildTag, Row, Text } from '../ui';
 
 /**

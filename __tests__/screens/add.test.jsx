@@ -9,7 +9,7 @@ import {
   renderApp,
   setNetworkConnected,
 } from '../support';
-import { createFakePhotoPicker, createSource } from './support';
+import { createFakePhotoPicker, createSource } from '../support/sourceFactories';
 
 const SOURCE = createSource({ status: 'processing' });
 const SERVER_ERROR = createErrorResponse(500, 'internal_server_error', 'Something went wrong.');

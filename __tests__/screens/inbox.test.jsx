@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findHeading, pressButton, renderApp } from '../support';
-import { createSource } from './support';
+import { createSource } from '../support/sourceFactories';
 
 function createPage(sources, nextCursor = null) {
   return { results: sources.map(createSource), nextCursor };

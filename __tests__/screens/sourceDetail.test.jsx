@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
 } from '../support';
-import { createSource } from './support';
+import { createSource } from '../support/sourceFactories';
 
 const FAILED_PDF = { kind: 'pdf', status: 'failed', error: 'This PDF needs a password.' };
 const FILE = { id: 'file-1', fileName: 'Menu.pdf', contentType: 'application/pdf', byteCount: 9 };

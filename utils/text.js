@@ -1,0 +1,9 @@
+/** "Maya", "Maya and Leo" or "Maya, Leo and Iris". */
+export function formatList(words) {
+  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
+}
+
+/** Joins the parts of a summary line that have a value. */
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
