@@ -1,15 +1,21 @@
 """Sends mail through the operator's SMTP relay."""
 
+import re
 import smtplib
 import socket
 import ssl
 from contextlib import closing, suppress
 from email.message import EmailMessage
+from typing import cast
 
 from gatepost.config import Config
 from gatepost.services import PermanentServiceError, TemporaryServiceError
 
 TIMEOUT_SECONDS = 10
+AUTHENTICATION_REQUIRED = 530
+ENHANCED_STATUS_CODE = re.compile(rb"\d\.\d+\.\d+")
+# RFC 3463: mail system, routing and policy. A quota or a wrong setting causes these, and passes.
+RELAY_FAULT_CLASSES = ("5.3.", "5.4.", "5.7.")
 
 
 class SmtpMailSender:
@@ -23,10 +29,9 @@ class SmtpMailSender:
         try:
             self._transmit_message(message)
         except smtplib.SMTPRecipientsRefused as error:
-            reply_code = min(code for code, _ in error.recipients.values())
-            raise _create_refusal_error(reply_code) from None
+            raise _create_refusal_error(*min(error.recipients.values())) from None
         except smtplib.SMTPDataError as error:
-            raise _create_refusal_error(error.smtp_code) from None
+            raise _create_refusal_error(error.smtp_code, cast(bytes, error.smtp_error)) from None
         except OSError as error:
             raise TemporaryServiceError(f"SMTP delivery failed: {error!r}") from error
 
@@ -51,6 +56,11 @@ class SmtpMailSender:
         return smtplib.SMTP(host, port, self._local_hostname, timeout=TIMEOUT_SECONDS)
 
 
-def _create_refusal_error(reply_code: int) -> Exception:
-    error_type = PermanentServiceError if reply_code >= 500 else TemporaryServiceError
-    return error_type(f"SMTP relay refused the message: reply_code={reply_code}")
+def _create_refusal_error(reply_code: int, reply_text: bytes) -> Exception:
+    """The error quotes only codes, because `reply_text` can hold the recipient's address."""
+    match = ENHANCED_STATUS_CODE.match(reply_text)
+    status = match[0].decode() if match else "none"
+    is_relay_fault = reply_code == AUTHENTICATION_REQUIRED or status.startswith(RELAY_FAULT_CLASSES)
+    is_permanent = reply_code >= 500 and not is_relay_fault
+    error_type = PermanentServiceError if is_permanent else TemporaryServiceError
+    return error_type(f"SMTP relay refused the message: reply_code={reply_code} status={status}")

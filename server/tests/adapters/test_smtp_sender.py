@@ -90,6 +90,10 @@ def send_mail(relay):
     [
         ("451 Try later", TemporaryServiceError),
         ("550 Refused", PermanentServiceError),
+        ("550 5.1.1 No such user", PermanentServiceError),
+        ("530 Authentication required", TemporaryServiceError),
+        ("550 5.4.5 Sending quota exceeded", TemporaryServiceError),
+        ("554 5.7.1 Relay access denied", TemporaryServiceError),
         (DISCONNECT, TemporaryServiceError),
     ],
 )
