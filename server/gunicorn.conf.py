@@ -6,3 +6,5 @@ bind = "127.0.0.1:8400"
 worker_class = "gthread"
 threads = 4
 control_socket_disable = True
+# With an invalid setting, gunicorn then exits instead of restarting its workers for ever.
+preload_app = True

@@ -1,5 +1,8 @@
 """The `gatepost` command: background processes and the operator's tools."""
 
+import shutil
+import sys
+
 import click
 
 from gatepost.ingest.smtp_listener import run_listener
@@ -18,6 +21,8 @@ def main() -> None:
 @click.argument("queue_name", type=click.Choice(QUEUE_NAMES))
 def start_worker(queue_name: str) -> None:
     """Run the jobs of one queue."""
+    if queue_name == "ocr" and shutil.which("tesseract") is None:
+        sys.exit("Tesseract is required on PATH for the ocr queue.")
     run_worker(create_production_runtime(), queue_name)
 
 

@@ -1,29 +1,40 @@
 """Settings. Each is read from the environment variable of the same name in upper case."""
 
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import FilePath, HttpUrl, NonNegativeInt, SecretStr
+from email_validator import validate_email
+from pydantic import AfterValidator, Field, FilePath, HttpUrl, NonNegativeInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def _normalize_domain(domain: str) -> str:
+    return validate_email(f"family@{domain.strip()}", check_deliverability=False).ascii_domain
+
+
+def _validate_sender(sender: str) -> str:
+    validate_email(sender, check_deliverability=False, allow_display_name=True)
+    return sender
 
 
 class Config(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    # Both SQLAlchemy and libpq parse this.
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
     # The API's address as phones and mail clients reach it.
     public_url: HttpUrl
     # Reverse proxies in front of the API whose X-Forwarded-For entries are trusted.
     trusted_proxy_count: NonNegativeInt = 0
 
     # Inbound mail.
-    forward_domain: str
+    forward_domain: Annotated[str, AfterValidator(_normalize_domain)]
     listener_host: str = "127.0.0.1"
     listener_port: int = 2525
     listener_tls_certificate: FilePath | None = None
     listener_tls_key: FilePath | None = None
 
     # Outbound mail.
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(_validate_sender)]
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -33,7 +33,7 @@ def find_recipient_family(session: Session, address: str) -> Family | None:
 def check_recipient(runtime: Runtime, address: str) -> SmtpReply:
     """Return the reply to RCPT for the lower-case `address`. A refused family gets a notice."""
     local_part, _, domain = address.rpartition("@")
-    if domain != runtime.config.forward_domain.lower():
+    if domain != runtime.config.forward_domain:
         logger.info("relay refused: domain=%r", domain)
         return SmtpReply.RELAY_DENIED
 
