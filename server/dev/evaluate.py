@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from dev.database import create_temporary_database
 from dev.evaluate_documents import read_cached_document
 from dev.paths import resolve_argument_path
+from dev.sources import ingest_document
 from gatepost.accounts.models import User
 from gatepost.database import create_database_engine
 from gatepost.documents.model import Document, UnreadableDocumentError
@@ -21,7 +22,6 @@ from gatepost.extractor.grammar import GrammarExtractor
 from gatepost.extractor.interface import Extractor
 from gatepost.families.models import Child, Family
 from gatepost.families.school_year import get_school_year
-from gatepost.ingest.pipeline import ingest_document
 from gatepost.items.changes import encode_value
 from gatepost.items.models import Item, ItemChange
 from gatepost.local_time import convert_to_instant

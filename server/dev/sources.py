@@ -5,12 +5,25 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from gatepost.documents.model import Document
-from gatepost.extractor.interface import Extractor
+from gatepost.extractor.interface import Extractor, run_extractor
 from gatepost.families.models import Family
-from gatepost.ingest.pipeline import ingest_document
+from gatepost.ingest.pipeline import IngestResult, apply_extraction, create_extraction_request
 from gatepost.sources.models import Source
 from gatepost.sources.storage import store_read_result, store_submission
 from gatepost.sources.submission import Submission
+
+
+def ingest_document(
+    session: Session,
+    family: Family,
+    source: Source,
+    document: Document,
+    extractor: Extractor,
+    now: datetime,
+) -> IngestResult:
+    request = create_extraction_request(session, family, source, document)
+    extraction = run_extractor(extractor, request)
+    return apply_extraction(session, family, source, document, extraction, now)
 
 
 def add_processed_source(

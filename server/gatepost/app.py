@@ -1,6 +1,6 @@
 """The Flask application factory."""
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from gatepost.blueprints import BLUEPRINTS
@@ -17,8 +17,16 @@ from gatepost.web.transaction import close_session, commit_transaction
 MAX_REQUEST_BYTES = 1024 * 1024
 
 
+class GatepostFlask(Flask):
+    def log_exception(self, exc_info: tuple[object, BaseException | None, object]) -> None:
+        """Flask would log the path, which can hold an unsubscribe key."""
+        self.logger.error(
+            "request failed: %s %s", request.method, request.url_rule, exc_info=exc_info[1]
+        )
+
+
 def create_app(config: Config, services: Services) -> Flask:
-    app = Flask(__name__, static_folder=None)
+    app = GatepostFlask(__name__, static_folder=None)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     app.extensions[RUNTIME_EXTENSION] = Runtime(config, services)
     if config.trusted_proxy_count:

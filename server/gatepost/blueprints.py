@@ -3,6 +3,7 @@
 from gatepost.accounts import routes as account_routes
 from gatepost.briefs import routes as brief_routes
 from gatepost.families import routes as family_routes
+from gatepost.forwarding import routes as forwarding_routes
 from gatepost.health import routes as health_routes
 from gatepost.items import routes as item_routes
 from gatepost.notices import routes as notice_routes
@@ -16,6 +17,7 @@ BLUEPRINTS = (
     account_routes.blueprint,
     brief_routes.blueprint,
     family_routes.blueprint,
+    forwarding_routes.blueprint,
     health_routes.blueprint,
     item_routes.blueprint,
     notice_routes.blueprint,

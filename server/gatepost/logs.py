@@ -2,7 +2,6 @@
 
 import logging
 import traceback
-from types import TracebackType
 
 import psycopg
 
@@ -12,15 +11,10 @@ LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 class RedactingFormatter(logging.Formatter):
     """Omits the text of logged exceptions, which can quote a message, a token or a code."""
 
-    def formatException(  # noqa: N802
-        self, exc_info: tuple[object, BaseException | None, TracebackType | None]
-    ) -> str:
-        _, error, _ = exc_info
-        descriptions = []
-        while error is not None:
-            descriptions.append(_describe_exception(error))
-            error = error.__cause__
-        return "Caused by ".join(descriptions).rstrip()
+    def format(self, record: logging.LogRecord) -> str:
+        if record.exc_info and record.exc_info[1]:
+            record.exc_text = _describe_exception(record.exc_info[1])
+        return super().format(record)
 
 
 def configure_logging() -> None:
@@ -35,4 +29,7 @@ def _describe_exception(error: BaseException) -> str:
     # An error with no SQLSTATE comes from the connection, so it quotes no row.
     is_connection_error = isinstance(error, psycopg.OperationalError) and error.sqlstate is None
     summary = f"{type(error).__name__}: {error}" if is_connection_error else type(error).__name__
-    return f"{summary}\n{''.join(traceback.format_tb(error.__traceback__))}"
+    description = "".join([f"{summary}\n", *traceback.format_tb(error.__traceback__)])
+    if error.__cause__:
+        return f"{description}Caused by {_describe_exception(error.__cause__)}"
+    return description.rstrip()

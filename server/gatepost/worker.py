@@ -4,17 +4,20 @@ import importlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from procrastinate import App, JobContext, PsycopgConnector
+from procrastinate import App, JobContext
 
 from gatepost.job_queue import MAINTENANCE_QUEUE, job_queue
+from gatepost.queue_connector import RetryingConnector
 from gatepost.runtime import Runtime
 from gatepost.sources.isolated_extractor import enable_process_isolation
 
 JOB_MODULES = (
     "gatepost.accounts.jobs",
     "gatepost.briefs.jobs",
+    "gatepost.forwarding.jobs",
     "gatepost.notices.jobs",
     "gatepost.sources.jobs",
+    "gatepost.subscriptions.jobs",
     "gatepost.weather.jobs",
 )
 CONCURRENCY_BY_QUEUE = {"ocr": 2, "ingest": 4, "briefs": 8}
@@ -40,7 +43,7 @@ def connect_job_queue(runtime: Runtime) -> Iterator[App]:
     """Yield the job queue with every job registered, on the database of `runtime`."""
     for module_name in JOB_MODULES:
         importlib.import_module(module_name)
-    connector = PsycopgConnector(conninfo=runtime.config.database_url, min_size=1, max_size=4)
+    connector = RetryingConnector(conninfo=runtime.config.database_url, min_size=1, max_size=2)
     with job_queue.replace_connector(connector) as connected_queue:
         yield connected_queue
 
@@ -55,7 +58,7 @@ def run_worker(runtime: Runtime, queue_name: str) -> None:
             queues=[queue_name, MAINTENANCE_QUEUE],
             concurrency=CONCURRENCY_BY_QUEUE[queue_name],
             additional_context={"runtime": runtime},
-            delete_jobs="successful",
+            delete_jobs="always",
             update_heartbeat_interval=HEARTBEAT_INTERVAL_SECONDS,
             stalled_worker_timeout=STALLED_WORKER_TIMEOUT_SECONDS,
         )

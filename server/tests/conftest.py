@@ -11,6 +11,7 @@ from dev.database import create_temporary_database
 from gatepost.accounts.tokens import issue_session_token
 from gatepost.app import create_app
 from gatepost.extractor.grammar import GrammarExtractor
+from gatepost.logs import RedactingFormatter
 from gatepost.models import load_metadata
 from gatepost.services import Services
 from gatepost.web.context import RUNTIME_EXTENSION
@@ -26,6 +27,13 @@ settings.register_profile(
     suppress_health_check=[HealthCheck.too_slow],
 )
 settings.load_profile("seeded")
+
+
+@pytest.fixture
+def caplog(caplog):
+    """Formats exceptions as the production processes do."""
+    caplog.handler.setFormatter(RedactingFormatter())
+    return caplog
 
 
 @pytest.fixture(scope="session")

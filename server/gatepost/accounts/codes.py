@@ -2,7 +2,6 @@
 
 import hmac
 import secrets
-import unicodedata
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, update
@@ -20,11 +19,6 @@ MAX_ATTEMPT_COUNT = 5
 
 EXPIRED_CODE_MESSAGE = "That code no longer works. Ask for a new one."
 WRONG_CODE_MESSAGE = "That code isn’t right. Use the one in the newest email."
-
-
-def normalize_code(typed_code: str) -> str:
-    """Return the letters and digits of `typed_code`, in upper case."""
-    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", typed_code))).upper()
 
 
 def issue_code(
@@ -77,7 +71,7 @@ def redeem_code(session: Session, nonce: str, typed_code: str, now: datetime) ->
         delete(SignInCode)
         .where(
             SignInCode.nonce_hash == hash_token(nonce),
-            SignInCode.code_hash == _hash_code(normalize_code(typed_code), nonce),
+            SignInCode.code_hash == _hash_code(_extract_digits(typed_code), nonce),
         )
         .returning(SignInCode)
     )
@@ -100,6 +94,11 @@ def _apply_code(session: Session, code: SignInCode, now: datetime) -> User | Non
             now=now,
         )
     return user
+
+
+def _extract_digits(typed_code: str) -> str:
+    """Accept the digits of any script, and a code that was pasted with its subject line or link."""
+    return "".join(str(int(character)) for character in typed_code if character.isdecimal())
 
 
 def _hash_code(code: str, nonce: str) -> str:

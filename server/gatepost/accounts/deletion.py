@@ -1,14 +1,14 @@
-"""Deleting an account, and purging expired records."""
+"""Deleting an account."""
 
 from datetime import datetime
 
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from gatepost.accounts.models import RateLimitCounter, SignInCode, User
+from gatepost.accounts.models import SignInCode, User
 from gatepost.families.deletion import delete_family
 from gatepost.families.members import find_successor, transfer_ownership
-from gatepost.families.models import Invite, Member
+from gatepost.families.models import Member
 from gatepost.services import Billing
 from gatepost.subscriptions.notices import end_subscription_notices
 from gatepost.subscriptions.status import start_trial
@@ -29,8 +29,3 @@ def delete_account(session: Session, user: User, billing: Billing | None, now: d
                 start_trial(session, family, now)
     session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
-
-
-def purge_expired_records(session: Session, now: datetime) -> None:
-    for model in (SignInCode, RateLimitCounter, Invite):
-        session.execute(delete(model).where(model.expires_at <= now))

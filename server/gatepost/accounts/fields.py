@@ -1,5 +1,6 @@
 """Schema fields for addresses, passwords and nonces."""
 
+import unicodedata
 from collections.abc import Mapping
 from typing import Any, Unpack
 
@@ -18,6 +19,11 @@ class EmailAddress(SingleLineText):
 
     def __init__(self, **options: Unpack[FieldOptions]) -> None:
         super().__init__(max_length=MAX_EMAIL_LENGTH, **options)
+
+    def clean_text(self, text: str) -> str:
+        """Undo what copying and phone keyboards add to an address."""
+        text = unicodedata.normalize("NFKC", super().clean_text(text))
+        return text.removeprefix("mailto:").rstrip(".,; ").replace("’", "'")
 
     def _deserialize(
         self, value: object, attr: str | None, data: Mapping[str, Any] | None, **kwargs: object

@@ -1,21 +1,17 @@
-"""Periodic jobs for accounts and their subscriptions."""
+"""The periodic job that deletes expired codes, counters and invites."""
 
 from procrastinate import JobContext
+from sqlalchemy import delete
 
-from gatepost.accounts.deletion import purge_expired_records
+from gatepost.accounts.models import RateLimitCounter, SignInCode
+from gatepost.families.models import Invite
 from gatepost.job_queue import MAINTENANCE_QUEUE, get_job_runtime, job_queue
-from gatepost.subscriptions.renewal import review_due_subscriptions
 
 
 @job_queue.periodic(cron="*/15 * * * *")
 @job_queue.task(name="purge_expired_records", queue=MAINTENANCE_QUEUE, pass_context=True)
-def run_purge(context: JobContext, timestamp: int) -> None:
+def purge_expired_records(context: JobContext, timestamp: int) -> None:
     runtime = get_job_runtime(context)
     with runtime.begin_transaction() as session:
-        purge_expired_records(session, runtime.get_current_time())
-
-
-@job_queue.periodic(cron="20 * * * *")
-@job_queue.task(name="review_due_subscriptions", queue=MAINTENANCE_QUEUE, pass_context=True)
-def run_subscription_review(context: JobContext, timestamp: int) -> None:
-    review_due_subscriptions(get_job_runtime(context))
+        for model in (SignInCode, RateLimitCounter, Invite):
+            session.execute(delete(model).where(model.expires_at <= runtime.get_current_time()))

@@ -1,15 +1,7 @@
 """The mails that answer a sign-up or a request for a sign-in code."""
 
-import logging
-from http import HTTPStatus
-
 from gatepost.accounts.codes import CODE_LIFETIME_MINUTES
-from gatepost.mail.builder import MailContent, MailLink, build_mail
-from gatepost.services import PermanentServiceError, TemporaryServiceError
-from gatepost.web.context import get_request_time, get_runtime
-from gatepost.web.errors import ApiError, InvalidInputError
-
-logger = logging.getLogger(__name__)
+from gatepost.mail.builder import MailContent, MailLink
 
 SIGN_UP_INTRODUCTION = "Enter this code in Gatepost to finish creating your account."
 SIGN_IN_INTRODUCTION = "Enter this code in Gatepost to sign in."
@@ -52,20 +44,3 @@ def compose_code_mail(
         link=MailLink("Open Gatepost", f"gatepost://sign-in?code={code}"),
         footer=UNREQUESTED_FOOTER,
     )
-
-
-def send_mail_now(recipient: str, content: MailContent) -> None:
-    """Send within the request: a queued job would have to store the code unhashed."""
-    runtime = get_runtime()
-    message = build_mail(runtime.config, recipient, content, get_request_time())
-    try:
-        runtime.services.mail_sender.send_message(message)
-    except PermanentServiceError as error:
-        raise InvalidInputError({"email": "We can’t send email to that address."}) from error
-    except TemporaryServiceError as error:
-        logger.warning("Mail delivery failed: %s", error)
-        raise ApiError(
-            HTTPStatus.SERVICE_UNAVAILABLE,
-            "mail_unavailable",
-            "We couldn’t send the email. Try again in a moment.",
-        ) from error

@@ -33,7 +33,7 @@ class CodeRequestSchema(ApiSchema):
 
 class CodeVerificationSchema(ApiSchema):
     nonce = Nonce()
-    code = SingleLineText(required=True, max_length=30)
+    code = SingleLineText(required=True, max_length=60)
 
 
 class PasswordChangeSchema(ApiSchema):

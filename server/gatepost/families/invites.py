@@ -1,13 +1,14 @@
 """Invite codes, of which the database holds only hashes."""
 
+import re
 import secrets
+import unicodedata
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from gatepost.accounts.codes import normalize_code
 from gatepost.accounts.models import User
 from gatepost.accounts.tokens import hash_token
 from gatepost.families.members import MEMBERS_ACTION, add_member, enforce_member_limit
@@ -22,12 +23,17 @@ INVITE_LIFETIME = timedelta(days=7)
 CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 CONFUSABLE_CHARACTERS = str.maketrans("OIL", "011")
 CODE_GROUP_LENGTH = 4
+FORMATTED_CODE = re.compile(r"\b[0-9A-Z]{4}-[0-9A-Z]{4}\b")
 
 INVALID_CODE_MESSAGE = "That code isn’t right, or it has expired or been used. Ask for a new one."
 
 
 def hash_invite_code(typed_code: str) -> str:
-    return hash_token(normalize_code(typed_code).translate(CONFUSABLE_CHARACTERS))
+    """`typed_code` may also be the whole message or link that the code was shared in."""
+    text = unicodedata.normalize("NFKC", typed_code)
+    match = FORMATTED_CODE.search(text)
+    code = "".join(filter(str.isalnum, match[0] if match else text))
+    return hash_token(code.upper().translate(CONFUSABLE_CHARACTERS))
 
 
 def create_invite(

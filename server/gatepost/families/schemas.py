@@ -127,4 +127,4 @@ class CreatedInviteSchema(InviteSchema):
 
 
 class JoinSchema(ApiSchema):
-    code = SingleLineText(required=True, max_length=30)
+    code = SingleLineText(required=True, max_length=300)

@@ -9,21 +9,18 @@ from sqlalchemy.orm import Session
 from gatepost.documents.model import Document
 from gatepost.extractor.interface import (
     ExtractionRequest,
-    Extractor,
-    InvalidExtractionError,
-    run_extractor,
 )
-from gatepost.extractor.schema import ExtractedItem
+from gatepost.extractor.schema import ExtractedItem, Extraction
+from gatepost.families.children import list_children
 from gatepost.families.models import Family
 from gatepost.ingest.item_writer import ItemWriter
-from gatepost.ingest.mentions import SourceContext, load_source_context
+from gatepost.ingest.mentions import load_source_context
 from gatepost.ingest.review_reasons import MAX_ITEM_COUNT, list_review_reasons
 from gatepost.items.models import Item, PendingChange
 from gatepost.items.review_status import update_linked_sources, update_source_status
 from gatepost.local_time import convert_to_local
 from gatepost.sources.models import Source
 
-UNREADABLE_MESSAGE = "Couldn't read this – try pasting the text."
 # A headline that another source carried within this period is not listed again.
 NEWS_REPEAT_WINDOW = dt.timedelta(days=30)
 
@@ -36,24 +33,33 @@ class IngestResult:
     changed_items: list[Item] = field(default_factory=list)
 
 
-def ingest_document(
+def create_extraction_request(
+    session: Session, family: Family, source: Source, document: Document
+) -> ExtractionRequest:
+    children = list_children(session, family.id)
+    labels = [label for child in children for label in (child.year_group, *child.class_names)]
+    return ExtractionRequest(
+        document=document,
+        received_at=convert_to_local(source.received_at, family.time_zone),
+        time_zone=family.time_zone,
+        child_names=tuple(dict.fromkeys(child.name for child in children)),
+        group_labels=tuple(dict.fromkeys(labels)),
+        school_names=tuple(dict.fromkeys(child.school for child in children if child.school)),
+    )
+
+
+def apply_extraction(
     session: Session,
     family: Family,
     source: Source,
     document: Document,
-    extractor: Extractor,
+    extraction: Extraction,
     now: dt.datetime,
 ) -> IngestResult:
     """Run in a transaction that has locked `family`. Ignores a source that is not processing."""
     if source.status != "processing":
         return IngestResult()
     context = load_source_context(session, family, source, now)
-    try:
-        extraction = run_extractor(extractor, _create_request(context, document))
-    except InvalidExtractionError:
-        source.status, source.error = "failed", UNREADABLE_MESSAGE
-        return IngestResult()
-
     session.execute(delete(PendingChange).where(PendingChange.source_id == source.id))
     writer = ItemWriter(session, context)
     extracted_items = extraction.items[:MAX_ITEM_COUNT]
@@ -68,19 +74,6 @@ def ingest_document(
     update_source_status(session, source)
     return IngestResult(
         _filter_visible(writer.created_items), _filter_visible(writer.changed_items)
-    )
-
-
-def _create_request(context: SourceContext, document: Document) -> ExtractionRequest:
-    children, time_zone = context.children, context.family.time_zone
-    labels = [label for child in children for label in (child.year_group, *child.class_names)]
-    return ExtractionRequest(
-        document=document,
-        received_at=convert_to_local(context.source.received_at, time_zone),
-        time_zone=time_zone,
-        child_names=tuple(dict.fromkeys(child.name for child in children)),
-        group_labels=tuple(dict.fromkeys(labels)),
-        school_names=tuple(dict.fromkeys(child.school for child in children if child.school)),
     )
 
 

@@ -12,11 +12,11 @@ from gatepost.documents.mail.summary import summarise_mail
 from gatepost.documents.model import InputFile
 from gatepost.families.models import Family
 from gatepost.families.revision import begin_family_write
+from gatepost.forwarding.probe import find_test_id, finish_test
+from gatepost.forwarding.status import get_or_create_forwarding_state
 from gatepost.ingest.smtp_recipients import find_recipient_family, publish_daily_limit_notice
 from gatepost.ingest.smtp_replies import SmtpReply
 from gatepost.runtime import Runtime
-from gatepost.sources.forwarding import get_or_create_forwarding_state
-from gatepost.sources.forwarding_probe import find_test_id, finish_test
 from gatepost.sources.intake import DailyLimitError, submit_source
 from gatepost.sources.submission import Submission, compute_idempotency_key
 
@@ -49,7 +49,8 @@ def deliver_mail(runtime: Runtime, addresses: Sequence[str], content: bytes) -> 
 
 def _parse_mail(content: bytes) -> InboundMail:
     summary = summarise_mail(content)
-    identity = summary.message_id.encode() if summary.message_id else content
+    # A sender that writes the empty id "<>" writes it in every mail.
+    identity = (summary.message_id or "").strip("<> ").encode() or content
     submission = Submission(
         "email",
         files=(InputFile(MAIL_FILE_NAME, content),),

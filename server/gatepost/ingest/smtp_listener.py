@@ -16,7 +16,6 @@ from gatepost.ingest.smtp_delivery import deliver_mail
 from gatepost.ingest.smtp_recipients import check_recipient
 from gatepost.ingest.smtp_replies import SmtpReply
 from gatepost.runtime import Runtime
-from gatepost.sources.redaction import format_redacted_exception
 
 # The minimum that RFC 5321 section 4.5.3.1.8 requires.
 MAX_RECIPIENT_COUNT = 100
@@ -48,7 +47,7 @@ class InboundMailHandler:
 
     async def handle_exception(self, error: Exception) -> str:
         """Replace aiosmtpd's reply, a permanent 500 that quotes the exception."""
-        logger.error("SMTP command raised %s", format_redacted_exception(error))
+        logger.error("SMTP command failed", exc_info=error)
         return SmtpReply.INTERNAL_ERROR
 
     async def _run_in_thread(self, compute_reply: Callable[[], SmtpReply]) -> str:

@@ -1,12 +1,13 @@
 """Bounds the attempts to process a source, including those that end with the worker's death."""
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select, update
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, undefer
 
 from gatepost.families.models import Family
@@ -40,25 +41,20 @@ def begin_source_write(runtime: Runtime, source_id: UUID) -> Iterator[SourceTran
             yield None
 
 
-def begin_attempt(runtime: Runtime, source_id: UUID, exhausted_message: str) -> bool:
-    """Commit the attempt before its work starts, and return whether the work should run.
-
-    After MAX_ATTEMPT_COUNT attempts, the source fails with `exhausted_message`.
-    """
-    with runtime.begin_transaction() as session:
-        attempt_count = session.scalar(
-            update(Source)
-            .where(
-                Source.id == source_id,
-                Source.status == "processing",
-                Source.attempt_count < MAX_ATTEMPT_COUNT,
-            )
-            .values(attempt_count=Source.attempt_count + 1)
-            .returning(Source.attempt_count)
-        )
-    if attempt_count is None:
+def run_attempt(
+    runtime: Runtime, source_id: UUID, run_stage: Callable[[], None], exhausted_message: str
+) -> None:
+    """Call `run_stage` or, after MAX_ATTEMPT_COUNT calls, fail with `exhausted_message`."""
+    if not _adjust_attempt_count(runtime, source_id, 1):
         fail_source(runtime, source_id, exhausted_message)
-    return attempt_count is not None
+        return
+    try:
+        run_stage()
+    except DBAPIError as error:
+        # The source did not cause a dropped connection, so that attempt does not count.
+        if error.connection_invalidated:
+            _adjust_attempt_count(runtime, source_id, -1)
+        raise
 
 
 def fail_source(runtime: Runtime, source_id: UUID, message: str) -> None:
@@ -67,3 +63,20 @@ def fail_source(runtime: Runtime, source_id: UUID, message: str) -> None:
             transaction.source.status = "failed"
             transaction.source.error = message
             logger.info("source failed: source_id=%s", source_id)
+
+
+def _adjust_attempt_count(runtime: Runtime, source_id: UUID, increment: int) -> bool:
+    """Commit the new count. Return False if it is out of bounds or the source is not processing."""
+    new_count = Source.attempt_count + increment
+    with runtime.begin_transaction() as session:
+        updated_id = session.scalar(
+            update(Source)
+            .where(
+                Source.id == source_id,
+                Source.status == "processing",
+                new_count.between(0, MAX_ATTEMPT_COUNT),
+            )
+            .values(attempt_count=new_count)
+            .returning(Source.id)
+        )
+    return updated_id is not None

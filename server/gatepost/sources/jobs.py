@@ -2,35 +2,23 @@
 
 import logging
 from collections.abc import Callable
-from datetime import UTC, datetime
 from functools import partial
 from uuid import UUID
 
 from procrastinate import JobContext, RetryStrategy
-from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from gatepost.documents.isolation import ReaderProcessError
 from gatepost.documents.limits import READ_TIMEOUT_SECONDS
 from gatepost.job_queue import defer_job, get_job_runtime, job_queue
 from gatepost.runtime import Runtime
-from gatepost.services import TemporaryServiceError
-from gatepost.sources.forwarding_probe import send_test_mail
 from gatepost.sources.ingestion import attempt_ingest
 from gatepost.sources.reading import attempt_read
-from gatepost.sources.redaction import format_redacted_exception
 
 # A mail that exceeds this on the `ingest` queue moves to `ocr`, which releases the family's lock.
 FAST_READ_TIMEOUT_SECONDS = 5
 # Outlasts a database outage. `Source.attempt_count` bounds the retries of every other error.
 UNLIMITED_RETRY = RetryStrategy(wait=2)
-OVERDUE_JOB_IDS = text("""
-    SELECT id FROM procrastinate_jobs AS job
-    WHERE status = 'doing' AND task_name IN ('read_source', 'ingest_source') AND NOT EXISTS (
-        SELECT FROM procrastinate_events
-        WHERE job_id = job.id AND at > now() - make_interval(secs => :max_seconds)
-    )
-""").bindparams(max_seconds=READ_TIMEOUT_SECONDS + 30)
 
 logger = logging.getLogger(__name__)
 attempt_fast_read = partial(attempt_read, timeout_seconds=FAST_READ_TIMEOUT_SECONDS)
@@ -69,36 +57,16 @@ def ingest_source(context: JobContext, family_id: str, source_id: str) -> None:
         defer_next_job(session, family_id, source_id)
 
 
-@job_queue.periodic(cron="* * * * *")
-@job_queue.task(name="retry_overdue_source_jobs", queue="maintenance", pass_context=True)
-def retry_overdue_source_jobs(context: JobContext, timestamp: int) -> None:
-    """Queue again each job whose worker is alive but lost its connection while finishing it."""
-    runtime = get_job_runtime(context)
-    with runtime.session_factory() as session:
-        job_ids = session.scalars(OVERDUE_JOB_IDS).all()
-    for job_id in job_ids:
-        context.app.job_manager.retry_job_by_id(job_id, datetime.fromtimestamp(timestamp, UTC))
-
-
-@job_queue.task(
-    name="send_forwarding_test",
-    queue="briefs",
-    pass_context=True,
-    retry=RetryStrategy(max_attempts=4, wait=20, retry_exceptions=[TemporaryServiceError]),
-)
-def send_forwarding_test(context: JobContext, family_id: str) -> None:
-    send_test_mail(get_job_runtime(context), UUID(family_id))
-
-
 def _run_stage(
     runtime: Runtime, source_id: str, attempt_stage: Callable[[Runtime, UUID], None]
 ) -> bool:
     """Return False when `attempt_stage` raises, so that the stage needs another attempt."""
     try:
         attempt_stage(runtime, UUID(source_id))
-    except Exception as error:
-        is_redacted = isinstance(error, ReaderProcessError)
-        description = str(error) if is_redacted else format_redacted_exception(error)
-        logger.error("attempt failed: source_id=%s: %s", source_id, description)
+    except ReaderProcessError as error:
+        logger.error("attempt failed: source_id=%s: %s", source_id, error)
+        return False
+    except Exception:
+        logger.exception("attempt failed: source_id=%s", source_id)
         return False
     return True

@@ -1,4 +1,4 @@
-"""Sources, their files, and the state of each forwarding address."""
+"""Sources and their files."""
 
 from datetime import datetime
 from typing import Any, Literal, TypedDict
@@ -13,7 +13,6 @@ from gatepost.database import Base, FamilyId, PrimaryKey
 SourceKind = Literal["email", "paste", "photo", "pdf"]
 SourceStatus = Literal["processing", "done", "needs_review", "failed"]
 FileRole = Literal["original", "attachment", "preview"]
-ForwardingTestStatus = Literal["none", "waiting", "received", "failed"]
 
 TEXT_PREFIX_LENGTH = 200
 
@@ -80,18 +79,3 @@ class SourceFile(Base):
     page_number: Mapped[int | None]
     width: Mapped[int | None]
     height: Mapped[int | None]
-
-
-class ForwardingState(Base):
-    """What has arrived at one address. A replacement address starts without a row."""
-
-    __tablename__ = "forwarding_states"
-
-    family_id: Mapped[FamilyId] = mapped_column(primary_key=True)
-    local_part: Mapped[str] = mapped_column(primary_key=True)
-    last_received_at: Mapped[datetime | None]
-    confirmation_url: Mapped[str | None]
-    confirmation_received_at: Mapped[datetime | None]
-    test_id: Mapped[UUID | None]
-    test_status: Mapped[ForwardingTestStatus] = mapped_column(default="none")
-    test_started_at: Mapped[datetime | None]

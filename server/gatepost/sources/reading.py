@@ -1,15 +1,16 @@
 """The first stage of processing: a source's files become text and previews."""
 
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
 
 from gatepost.documents.isolation import read_document_isolated
 from gatepost.documents.limits import READ_TIMEOUT_SECONDS
-from gatepost.documents.model import UnreadableDocumentError
+from gatepost.documents.model import SourceKind, UnreadableDocumentError
 from gatepost.families.models import Family
 from gatepost.runtime import Runtime
-from gatepost.sources.attempts import begin_attempt, begin_source_write, fail_source
+from gatepost.sources.attempts import begin_source_write, fail_source, run_attempt
 from gatepost.sources.models import Source
 from gatepost.sources.storage import load_original_files, store_read_result
 
@@ -29,13 +30,18 @@ def attempt_read(runtime: Runtime, source_id: UUID, timeout_seconds: float) -> N
         ).first()
         if row is None or row.kind == "paste":
             return
-    if not begin_attempt(runtime, source_id, READ_FAILED_MESSAGE):
-        return
+    read_files = partial(_read_files, runtime, source_id, row.kind, row.time_zone, timeout_seconds)
+    run_attempt(runtime, source_id, read_files, READ_FAILED_MESSAGE)
+
+
+def _read_files(
+    runtime: Runtime, source_id: UUID, kind: SourceKind, time_zone: str, timeout_seconds: float
+) -> None:
     with runtime.session_factory() as session:
         files = load_original_files(session, source_id)
 
     try:
-        result = read_document_isolated(row.kind, files, row.time_zone, timeout_seconds)
+        result = read_document_isolated(kind, files, time_zone, timeout_seconds)
     except UnreadableDocumentError as error:
         fail_source(runtime, source_id, str(error))
         return

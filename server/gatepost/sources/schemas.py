@@ -1,4 +1,4 @@
-"""The JSON of sources and of the forwarding address."""
+"""Request and response bodies of the source routes."""
 
 from typing import get_args
 
@@ -6,8 +6,8 @@ from flask_smorest.fields import Upload
 from marshmallow import fields, validate
 
 from gatepost.documents.limits import MAX_PASTE_CHARACTERS
-from gatepost.sources.models import ForwardingTestStatus, SourceKind, SourceStatus
-from gatepost.web.pagination import PageSchema
+from gatepost.sources.models import SourceKind, SourceStatus
+from gatepost.web.pagination import PageQuerySchema, PageSchema
 from gatepost.web.schemas import ApiSchema, LocalDate, LocalTime, Text
 
 
@@ -28,6 +28,12 @@ class UploadFormSchema(SubmissionSchema):
 
 class UploadInputSchema(UploadFormSchema):
     files = fields.List(Upload(), required=True)
+
+
+class SourceQuerySchema(PageQuerySchema):
+    unresolved = fields.Boolean(
+        load_default=False, metadata={"description": "List only sources that are not done."}
+    )
 
 
 class SourceSummarySchema(ApiSchema):
@@ -77,13 +83,3 @@ class SourceSchema(SourceSummarySchema):
 
 class SourcePageSchema(PageSchema):
     results = fields.List(fields.Nested(SourceSummarySchema), required=True)
-
-
-class ForwardingStatusSchema(ApiSchema):
-    address = fields.String(required=True)
-    last_received_date = LocalDate(required=True, allow_none=True)
-    last_received_time = LocalTime(required=True, allow_none=True)
-    confirmation_url = fields.String(required=True, allow_none=True)
-    test_status = fields.String(
-        required=True, validate=validate.OneOf(get_args(ForwardingTestStatus))
-    )

@@ -39,6 +39,8 @@ class SourceDetail(SourceSummary):
 def fetch_source_page(
     session: Session,
     membership: Membership,
+    *,
+    unresolved: bool,
     limit: int,
     cursor: tuple[datetime, UUID] | None = None,
 ) -> Page[SourceSummary]:
@@ -47,6 +49,8 @@ def fetch_source_page(
         .where(Source.family_id == membership.family_id)
         .options(defer(Source.raw_text), undefer(Source.text_prefix))
     )
+    if unresolved:
+        query = query.where(Source.status != "done")
     page = fetch_page(session, query, (Source.received_at, Source.id), limit=limit, cursor=cursor)
     return Page(_summarise_sources(session, page.results, membership.time_zone), page.next_cursor)
 

@@ -1,7 +1,6 @@
 """The state of the subscription that covers a family."""
 
 from datetime import datetime, timedelta
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,7 +10,6 @@ from sqlalchemy.orm import Session
 from gatepost.families.models import Family
 from gatepost.services import Billing, SubscriptionState
 from gatepost.subscriptions.models import Subscription
-from gatepost.web.errors import ApiError
 
 TRIAL_DURATION = timedelta(days=14)
 # How long a paid subscription stays active past `renews_at` while Billing has not answered.
@@ -55,10 +53,3 @@ def is_subscription_expired(
     """Always False when `billing` is None, since nobody could subscribe."""
     subscription = find_subscription(session, family_id) if billing else None
     return subscription is not None and get_effective_state(subscription, now) == "expired"
-
-
-def require_subscription(
-    session: Session, family_id: UUID, billing: Billing | None, now: datetime
-) -> None:
-    if is_subscription_expired(session, family_id, billing, now):
-        raise ApiError(HTTPStatus.PAYMENT_REQUIRED, "subscription_expired", EXPIRED_MESSAGE)

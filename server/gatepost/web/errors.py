@@ -6,6 +6,7 @@ from http import HTTPStatus
 
 from flask import Flask, Response, jsonify
 from marshmallow import Schema, fields
+from procrastinate.exceptions import ConnectorException
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, ServiceUnavailable
 
@@ -69,6 +70,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
     app.register_error_handler(HTTPException, _render_http_exception)
     app.register_error_handler(OperationalError, _render_database_error)
+    app.register_error_handler(ConnectorException, _render_database_error)
 
 
 def _render_api_error(error: ApiError) -> Response:
@@ -82,7 +84,7 @@ def _render_http_exception(exception: HTTPException) -> Response:
     return _render_api_error(_convert_http_exception(exception))
 
 
-def _render_database_error(error: OperationalError) -> Response:
+def _render_database_error(error: Exception) -> Response:
     logger.error("database unavailable", exc_info=error)
     return _render_http_exception(ServiceUnavailable())
 

@@ -7,7 +7,8 @@ from typing import Any, TypedDict, Unpack
 from marshmallow import Schema, fields, validate
 from pydantic.alias_generators import to_camel
 
-from gatepost.text import collapse_whitespace, sanitize_text
+from gatepost.documents.text import normalise_line
+from gatepost.text import sanitize_text
 
 MIN_DATE = dt.date(2000, 1, 1)
 MAX_DATE = dt.date(2099, 12, 31)
@@ -51,10 +52,10 @@ class Text(fields.String):
 
 
 class SingleLineText(Text):
-    """A name or title: line breaks and runs of spaces become one space."""
+    """A name or title, normalised as message text is, so that the two can match."""
 
     def clean_text(self, text: str) -> str:
-        return collapse_whitespace(sanitize_text(text))
+        return normalise_line(text)
 
 
 class LocalDate(fields.Date):

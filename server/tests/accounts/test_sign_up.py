@@ -37,7 +37,17 @@ def test_password_is_stored_as_an_argon2_hash(anonymous_client, mail_sender, ses
     assert session.scalar(select(User.password_hash)).startswith("$argon2id$")
 
 
-@pytest.mark.parametrize("email", [" Sam@Example.ORG ", "Sam Okafor <sam@example.org>"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        " Sam@Example.ORG ",
+        "Sam Okafor <sam@example.org>",
+        "mailto:sam@example.org",
+        "sam@example.org. ",
+        "\u202asam@example.org\u202c",
+        "sam＠example.org",
+    ],
+)
 def test_address_is_normalized(anonymous_client, mail_sender, email):
     sign_up(anonymous_client, email=email)
 
@@ -61,6 +71,12 @@ def test_invalid_field_is_named(anonymous_client, mail_sender, field, value):
 
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
     assert mail_sender.messages == []
+
+
+def test_typographic_apostrophe_in_an_address_is_replaced(anonymous_client, mail_sender):
+    sign_up(anonymous_client, email="o’brien@example.org")
+
+    assert mail_sender.messages[0]["To"] == "o'brien@example.org"
 
 
 def test_unverified_sign_up_leaves_an_existing_password_unchanged(anonymous_client, user):

@@ -133,3 +133,9 @@ def test_move_up_changes_no_item(client, session, family):
 
     session.refresh(item)
     assert (item.child_ids, item.visibility) == ([child.id], "visible")
+
+
+def test_invisible_characters_are_removed_from_a_pasted_name(client):
+    response = client.post("/children", json={"name": "\u200eMaya\u200b", "yearGroup": "Year 4"})
+
+    assert response.json["name"] == "Maya"

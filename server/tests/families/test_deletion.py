@@ -44,16 +44,15 @@ def test_deleting_the_last_account_leaves_only_rate_limit_counters(create_client
     assert list_changed_tables(session, empty_tables) == {"rate_limit_counters"}
 
 
-@pytest.mark.parametrize("table_name", ["families", "sources", "briefs"])
-def test_only_the_familys_queued_jobs_are_deleted(create_client, session, table_name):
+def test_only_the_familys_queued_jobs_are_deleted(create_client, session):
     own_rows, other_rows = fill_all_tables(session, index=1), fill_all_tables(session, index=2)
     for rows in (own_rows, other_rows):
-        defer_job(session, ingest_source, record_id=str(rows[table_name].id))
+        defer_job(session, ingest_source, family_id=str(rows["families"].id))
 
     create_client(own_rows["users"].id).delete("/family", json=CONFIRMATION)
 
     assert session.scalars(text("SELECT args FROM procrastinate_jobs")).all() == [
-        {"record_id": str(other_rows[table_name].id)}
+        {"family_id": str(other_rows["families"].id)}
     ]
 
 

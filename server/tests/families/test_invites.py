@@ -29,6 +29,15 @@ def test_code_joins_as_a_member_in_any_case_and_spacing(new_user_client, invite,
     assert (account["role"], account["family"]["id"]) == ("member", str(family.id))
 
 
+@pytest.mark.parametrize(
+    "template", ["gatepost://join?code={}", "Join our family with the code {}. It works once."]
+)
+def test_code_is_found_in_a_pasted_message(new_user_client, invite, template):
+    response = new_user_client.post("/family/join", json={"code": template.format(invite["code"])})
+
+    assert response.status_code == 200
+
+
 def test_confusable_letters_are_read_as_digits():
     assert hash_invite_code("oil2-abcd") == hash_invite_code("0112-ABCD")
 

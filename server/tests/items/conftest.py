@@ -3,8 +3,8 @@
 import pytest
 from sqlalchemy import select
 
+from dev.sources import ingest_document
 from gatepost.documents.model import Document
-from gatepost.ingest.pipeline import ingest_document
 from gatepost.items.models import Item, ItemChange
 from gatepost.tasks.models import Task
 from tests.factories import create_child, create_source

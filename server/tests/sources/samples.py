@@ -26,7 +26,7 @@ def create_pdf(content=TRIP_TEXT, **options):
 
 
 def create_photo(content=TRIP_TEXT):
-    image = Image.new("RGB", (1200, 500), "white")
+    image = Image.new("RGB", (1800, 500), "white")
     ImageDraw.Draw(image).text((80, 200), content, "black", ImageFont.load_default(44))
     buffer = BytesIO()
     image.save(buffer, "JPEG")

@@ -95,6 +95,13 @@ def test_same_message_id_twice_is_one_source(smtp_client, address, session):
     assert count_rows(session, Source) == 1
 
 
+def test_different_mails_with_an_empty_message_id_are_both_kept(smtp_client, address, session):
+    for body in (b"Disco on 4 March", b"Fair on 5 March"):
+        smtp_client.sendmail(SENDER, address, b"Message-ID: <>\r\n\r\n" + body)
+
+    assert count_rows(session, Source) == 2
+
+
 def test_mails_without_message_id_are_compared_by_content(smtp_client, address, session):
     for body in ("Disco", "Disco", "Fair"):
         smtp_client.sendmail(SENDER, address, create_mail(body, Message_ID=None))

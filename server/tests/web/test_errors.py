@@ -20,3 +20,16 @@ def test_unhandled_exception_reveals_no_detail(app, client):
 
     assert response.status_code == 500
     assert response.json["message"] == "Something went wrong. Try again."
+
+
+def test_unhandled_exception_logs_neither_its_text_nor_the_path(app, client, caplog):
+    app.testing = False
+
+    @app.get("/failing/<key>")
+    def raise_error(key):
+        raise RuntimeError(key) from ValueError(key)
+
+    client.get("/failing/xylophone")
+
+    assert "GET /failing/<key>\nRuntimeError" in caplog.text
+    assert "xylophone" not in caplog.text

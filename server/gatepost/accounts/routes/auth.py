@@ -5,7 +5,7 @@ from http import HTTPStatus
 from flask_smorest import Blueprint
 
 from gatepost.accounts.codes import issue_code, record_code_attempt, redeem_code
-from gatepost.accounts.mails import compose_code_mail, send_mail_now
+from gatepost.accounts.mails import compose_code_mail
 from gatepost.accounts.models import User
 from gatepost.accounts.passwords import hash_password, verify_password
 from gatepost.accounts.rate_limits import (
@@ -28,6 +28,7 @@ from gatepost.accounts.views import describe_account
 from gatepost.web.access import AccessLevel, set_access_level
 from gatepost.web.context import get_caller, get_request_time, get_runtime
 from gatepost.web.errors import InvalidInputError
+from gatepost.web.outgoing_mail import send_mail_now
 from gatepost.web.transaction import get_session
 
 blueprint = Blueprint("auth", __name__)

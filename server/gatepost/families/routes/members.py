@@ -6,7 +6,6 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from gatepost.accounts.current import get_current_family, get_current_user
-from gatepost.accounts.mails import send_mail_now
 from gatepost.accounts.rate_limits import (
     INVITE_LIMIT,
     WRONG_INVITE_LIMIT,
@@ -34,6 +33,7 @@ from gatepost.local_time import convert_to_local
 from gatepost.web.access import AccessLevel, set_access_level
 from gatepost.web.context import get_caller, get_membership, get_request_time
 from gatepost.web.errors import ApiError
+from gatepost.web.outgoing_mail import send_mail_now
 from gatepost.web.transaction import get_family_record, get_session
 
 blueprint = Blueprint("members", __name__)

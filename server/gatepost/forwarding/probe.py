@@ -10,15 +10,15 @@ from sqlalchemy.orm import Session
 from gatepost.families.lifecycle import get_forward_address
 from gatepost.families.models import Family
 from gatepost.families.revision import begin_family_write
-from gatepost.mail.builder import MailContent, build_mail
-from gatepost.runtime import Runtime
-from gatepost.services import PermanentServiceError
-from gatepost.sources.forwarding import (
+from gatepost.forwarding.models import ForwardingTestStatus
+from gatepost.forwarding.status import (
     find_forwarding_state,
     get_or_create_forwarding_state,
     get_test_status,
 )
-from gatepost.sources.models import ForwardingTestStatus
+from gatepost.mail.builder import MailContent, build_mail
+from gatepost.runtime import Runtime
+from gatepost.services import PermanentServiceError
 
 # Some relays replace the Message-ID, so the test has a header of its own.
 TEST_ID_HEADER = "X-Gatepost-Test-Id"

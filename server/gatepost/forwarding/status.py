@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from gatepost.config import Config
 from gatepost.families.lifecycle import get_forward_address
 from gatepost.families.models import Family
+from gatepost.forwarding.models import ForwardingState, ForwardingTestStatus
 from gatepost.local_time import convert_to_local
-from gatepost.sources.models import ForwardingState, ForwardingTestStatus
 
 # Gmail reports no confirmation, so its link is shown for a fixed time.
 CONFIRMATION_LIFETIME = timedelta(days=7)
