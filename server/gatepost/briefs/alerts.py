@@ -2,38 +2,18 @@
 
 import datetime as dt
 from collections.abc import Sequence
-from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from gatepost.briefs.affected_periods import AffectedPeriod, find_unexpired_periods
 from gatepost.briefs.models import BriefSchedule, PendingAlert
-from gatepost.briefs.schedule import ONE_DAY
+from gatepost.briefs.quiet_hours import postpone_past_quiet_hours
 from gatepost.families.models import Family, Member
-from gatepost.items.changes import NetChange, find_net_changes
 from gatepost.items.models import Item
-from gatepost.items.occurrences import occurs_on
-from gatepost.local_time import convert_to_instant, convert_to_local
+from gatepost.local_time import convert_to_instant
 from gatepost.sources.models import Source
-from gatepost.tasks.models import Task
-
-QUIET_HOURS_START = dt.time(21, 30)
-QUIET_HOURS_END = dt.time(6)
-# The hours assumed for an item with no time.
-SCHOOL_DAY_START = dt.time(8, 30)
-SCHOOL_DAY_END = dt.time(18)
-DATE_FIELDS = ("date", "end_date", "excluded_dates")
-
-
-@dataclass(frozen=True)
-class AffectedPeriod:
-    """A parent must know by `start_time`. After `end_time`, telling them is pointless."""
-
-    date: dt.date
-    start_time: dt.time
-    end_time: dt.time
 
 
 def queue_urgent_alerts(
@@ -44,7 +24,7 @@ def queue_urgent_alerts(
     `items` are those that `source` created or changed at `now`. The scheduler sends the alert.
     """
     send_time = postpone_past_quiet_hours(now, family.time_zone)
-    periods_by_item_id = _find_open_periods(session, family, items, now, send_time)
+    periods_by_item_id = find_unexpired_periods(session, family, items, now, send_time)
     if not periods_by_item_id:
         return
     members = select(Member).where(Member.family_id == family.id, Member.brief_channel != "off")
@@ -53,7 +33,7 @@ def queue_urgent_alerts(
             continue
         schedules = session.scalars(select(BriefSchedule).filter_by(user_id=member.user_id)).all()
         for item_id, periods in periods_by_item_id.items():
-            if all(_is_briefed_in_time(period, schedules, family) for period in periods):
+            if all(_has_brief_before(period, schedules, family) for period in periods):
                 continue
             alert = insert(PendingAlert).values(
                 user_id=member.user_id,
@@ -65,77 +45,7 @@ def queue_urgent_alerts(
             session.execute(alert.on_conflict_do_nothing())
 
 
-def postpone_past_quiet_hours(instant: dt.datetime, time_zone: str) -> dt.datetime:
-    local_time = convert_to_local(instant, time_zone)
-    if local_time.time() < QUIET_HOURS_END:
-        return convert_to_instant(local_time.date(), QUIET_HOURS_END, time_zone)
-    if local_time.time() >= QUIET_HOURS_START:
-        return convert_to_instant(local_time.date() + ONE_DAY, QUIET_HOURS_END, time_zone)
-    return instant
-
-
-def _find_open_periods(
-    session: Session,
-    family: Family,
-    items: Sequence[Item],
-    now: dt.datetime,
-    send_time: dt.datetime,
-) -> dict[UUID, list[AffectedPeriod]]:
-    """Return the periods, on the day of `send_time` and the next, that have not ended by then."""
-    local_send_time = convert_to_local(send_time, family.time_zone)
-    dates = (local_send_time.date(), local_send_time.date() + ONE_DAY)
-    item_ids = [item.id for item in items]
-    changes_by_item_id = find_net_changes(session, family.id, now, item_ids)
-    deadline_rows = session.execute(
-        select(Task.item_id, Task.due_date).where(
-            Task.item_id.in_(item_ids), Task.type != "bring", ~Task.done, ~Task.dismissed
-        )
-    )
-    deadlines = {(row.item_id, row.due_date) for row in deadline_rows}
-
-    periods_by_item_id = {}
-    for item in items:
-        changes = changes_by_item_id.get(item.id, [])
-        periods = [
-            _create_event_period(item, changes, date)
-            for date in dates
-            if _affects_date(item, changes, date)
-        ] + [
-            AffectedPeriod(date, SCHOOL_DAY_START, dt.time.max)
-            for date in dates
-            if (item.id, date) in deadlines
-        ]
-        if open_periods := [
-            period
-            for period in periods
-            if dt.datetime.combine(period.date, period.end_time) >= local_send_time
-        ]:
-            periods_by_item_id[item.id] = open_periods
-    return periods_by_item_id
-
-
-def _affects_date(item: Item, changes: list[NetChange], date: dt.date) -> bool:
-    """Return whether `item` falls on `date`, or did before `changes`."""
-    return occurs_on(item, date) or any(
-        (change.field in DATE_FIELDS and date.isoformat() in (change.old_value, change.new_value))
-        or (change.field == "weekdays" and f"{date:%a}".lower() in (change.old_value or ""))
-        for change in changes
-    )
-
-
-def _create_event_period(item: Item, changes: list[NetChange], date: dt.date) -> AffectedPeriod:
-    """The period covers the item's times both before and after `changes`."""
-    previous_times = [
-        dt.time.fromisoformat(change.old_value)
-        for change in changes
-        if change.field in ("start_time", "end_time") and change.old_value
-    ]
-    start_time = item.start_time or SCHOOL_DAY_START
-    times = [start_time, item.end_time or max(start_time, SCHOOL_DAY_END), *previous_times]
-    return AffectedPeriod(date, min(times), max(times))
-
-
-def _is_briefed_in_time(
+def _has_brief_before(
     period: AffectedPeriod, schedules: Sequence[BriefSchedule], family: Family
 ) -> bool:
     start = convert_to_instant(period.date, period.start_time, family.time_zone)

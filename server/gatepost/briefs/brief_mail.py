@@ -9,7 +9,7 @@ from gatepost.briefs.models import Brief, BriefSlot
 from gatepost.briefs.wording import format_long_date
 from gatepost.config import Config
 from gatepost.mail.builder import MailContent, MailLine, MailLink, MailSection, MailTone, build_mail
-from gatepost.weather.suggestions import ATTRIBUTION_LABEL, ATTRIBUTION_URL
+from gatepost.weather.notes import ATTRIBUTION_LABEL, ATTRIBUTION_URL
 
 OVERLINE_BY_SLOT: dict[BriefSlot, str] = {
     "morning": "Morning brief",

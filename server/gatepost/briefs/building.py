@@ -15,11 +15,11 @@ from gatepost.briefs.delivery import queue_delivery
 from gatepost.briefs.models import Brief, BriefSchedule, BriefSlot, PendingAlert
 from gatepost.briefs.schedule import advance_schedule
 from gatepost.families.models import Family, Member
-from gatepost.items.changes import CHANGED_CHIP_DURATION
+from gatepost.items.net_changes import CHANGED_CHIP_DURATION
 from gatepost.local_time import convert_to_local
 from gatepost.sources.models import Source
 from gatepost.today.agenda import load_agenda
-from gatepost.weather.suggestions import find_weather_note
+from gatepost.weather.notes import find_weather_note
 
 # How far back a brief reports changes to a member who has received none for longer.
 MAX_REPORTING_PERIOD = dt.timedelta(days=30)
@@ -93,7 +93,7 @@ def _build_scheduled_brief(
         return None
     brief = _create_brief(member, schedule.slot, schedule.for_date, content, schedule.due_at, now)
     if agenda.has_outdoor_item and (
-        note := find_weather_note(session, member.user_id, agenda.date)
+        note := find_weather_note(session.connection(), member.user_id, agenda.date)
     ):
         brief.weather_summary = note.summary
     if not content.is_empty:

@@ -11,16 +11,15 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from gatepost.accounts.models import User
-from gatepost.briefs.alerts import postpone_past_quiet_hours
 from gatepost.briefs.brief_mail import build_brief_mail
 from gatepost.briefs.models import Brief
 from gatepost.briefs.push import push_brief
+from gatepost.briefs.quiet_hours import postpone_past_quiet_hours
 from gatepost.families.models import BriefChannel, Family, Member
 from gatepost.runtime import Runtime
 from gatepost.services import PermanentServiceError, TemporaryServiceError
-from gatepost.sources.redaction import format_redacted_exception
 
-MAX_LATENESS = dt.timedelta(hours=3)
+MAX_DELIVERY_DELAY = dt.timedelta(hours=3)
 FIRST_RETRY_DELAY = dt.timedelta(seconds=5)
 # The delay doubles this many times, to about five minutes.
 MAX_DELAY_DOUBLING_COUNT = 6
@@ -46,7 +45,7 @@ logger = logging.getLogger(__name__)
 
 
 def queue_delivery(brief: Brief, channel: BriefChannel, now: dt.datetime) -> None:
-    if channel == "off" or _is_too_late(brief, now):
+    if channel == "off" or _exceeds_max_delay(brief, now):
         return
     brief.push_status = "pending" if channel in ("notify", "both") else "skipped"
     brief.email_status = "pending" if channel in ("email", "both") else "skipped"
@@ -63,8 +62,8 @@ def deliver_next_brief(runtime: Runtime) -> bool:
         brief, recipient, channel, time_zone = row
         is_alert = brief.slot == "urgent_alert"
         send_time = postpone_past_quiet_hours(now, time_zone) if is_alert else now
-        if channel == "off" or _is_too_late(brief, send_time):
-            _abandon_delivery(brief)
+        if channel == "off" or _exceeds_max_delay(brief, send_time):
+            _cancel_delivery(brief)
         elif send_time > now:
             brief.next_attempt_at = send_time
         elif brief.push_status == "pending":
@@ -80,12 +79,12 @@ def deliver_next_brief(runtime: Runtime) -> bool:
     return True
 
 
-def _is_too_late(brief: Brief, send_time: dt.datetime) -> bool:
-    return send_time - brief.due_at > MAX_LATENESS
+def _exceeds_max_delay(brief: Brief, send_time: dt.datetime) -> bool:
+    return send_time - brief.due_at > MAX_DELIVERY_DELAY
 
 
-def _abandon_delivery(brief: Brief) -> None:
-    logger.warning("Brief delivery abandoned: brief_id=%s", brief.id)
+def _cancel_delivery(brief: Brief) -> None:
+    logger.warning("brief delivery cancelled: brief_id=%s", brief.id)
     if brief.push_status == "pending":
         brief.push_status = "failed"
     if brief.email_status == "pending":
@@ -108,16 +107,14 @@ def _attempt_email(runtime: Runtime, brief: Brief, recipient: str, now: dt.datet
             build_brief_mail(runtime.config, brief, recipient)
         )
     except PermanentServiceError as error:
-        logger.warning("Brief email refused: brief_id=%s: %s", brief.id, error)
+        logger.warning("brief email refused: brief_id=%s: %s", brief.id, error)
         brief.email_status = "failed"
     except TemporaryServiceError as error:
-        logger.warning("Brief email deferred: brief_id=%s: %s", brief.id, error)
+        logger.warning("brief email deferred: brief_id=%s: %s", brief.id, error)
         _schedule_retry(brief, now)
-    except Exception as error:
+    except Exception:
         # Left due, this brief would be claimed first by every job and block all others.
-        logger.error(
-            "Brief email raised: brief_id=%s: %s", brief.id, format_redacted_exception(error)
-        )
+        logger.exception("brief email raised: brief_id=%s", brief.id)
         _schedule_retry(brief, now)
     else:
         brief.email_status = "sent"

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from gatepost.briefs.content import BriefSection
 from gatepost.database import Base, FamilyId, PrimaryKey
 from gatepost.services import PushPlatform
-from gatepost.weather.suggestions import WeatherNote
+from gatepost.weather.notes import WeatherNote
 
 ScheduledSlot = Literal["morning", "evening"]
 BriefSlot = Literal["morning", "evening", "urgent_alert"]

@@ -61,7 +61,7 @@ def _find_next_date(
     for_date = convert_to_local(now, family.time_zone).date()
     while compute_due_time(family, member, slot, for_date) < now:
         for_date += ONE_DAY
-    # A brief that is still owed stays owed when its new time has already passed.
+    # A pending brief stays pending when its new due time is before `now`.
     if schedule := session.get(BriefSchedule, (member.user_id, slot)):
         for_date = min(for_date, schedule.for_date)
     last_built_date = session.scalar(

@@ -13,7 +13,6 @@ from gatepost.briefs.delivery import deliver_next_brief
 from gatepost.briefs.models import Brief, BriefSchedule, PendingAlert
 from gatepost.families.models import Family
 from gatepost.runtime import Runtime
-from gatepost.sources.redaction import format_redacted_exception
 
 Builder = Callable[[Session, Family, dt.datetime], None]
 
@@ -73,12 +72,8 @@ def _build_for_families(
                 # The clock is read under the lock, so every earlier change has been committed.
                 build(session, family, runtime.get_current_time())
                 session.commit()
-            except Exception as error:
-                logger.error(
-                    "Brief build raised: family_id=%s: %s",
-                    family_id,
-                    format_redacted_exception(error),
-                )
+            except Exception:
+                logger.exception("brief build raised: family_id=%s", family_id)
                 failed_ids.append(family_id)
             else:
                 built_count += 1

@@ -5,6 +5,7 @@ import textwrap
 from dataclasses import dataclass
 from itertools import groupby
 
+from gatepost.briefs.wording import capitalize_first
 from gatepost.extractor.locales import get_locale
 from gatepost.extractor.schema import MAX_TITLE_LENGTH
 from gatepost.extractor.segmentation.normalization import normalize_text
@@ -16,7 +17,7 @@ from gatepost.text import collapse_whitespace
 
 DEADLINE_WORDS = frozenset({"by", "before", "until", "due"})
 # A title neither starts nor ends with one of these.
-FILLER_WORDS = DEADLINE_WORDS | {
+STOP_WORDS = DEADLINE_WORDS | {
     "and",
     "at",
     "be",
@@ -63,8 +64,8 @@ def _suggest_title(text: str, tokens: list[Token]) -> str:
     """Return the longest run of words between spans and punctuation."""
     phrases = [""]
     for is_word, run in groupby(tokens, key=lambda token: token.word[-1].isalnum()):
-        words = [token for token in run if token.word not in FILLER_WORDS]
+        words = [token for token in run if token.word not in STOP_WORDS]
         if is_word and words:
             phrases.append(text[words[0].start_offset : words[-1].end_offset])
     title = max(phrases, key=len)
-    return textwrap.shorten(title[:1].upper() + title[1:], MAX_TITLE_LENGTH, placeholder="")
+    return textwrap.shorten(capitalize_first(title), MAX_TITLE_LENGTH, placeholder="")

@@ -27,7 +27,7 @@ from gatepost.items.storage import save_item, set_date
 from gatepost.web.errors import InvalidInputError
 
 MAX_DURATION = dt.timedelta(days=366)
-PLAIN_FIELDS = frozenset(
+DIRECTLY_ASSIGNED_FIELDS = frozenset(
     {
         "title",
         "status",
@@ -65,7 +65,7 @@ def assign_values(session: Session, family: Family, item: Item, values: Mapping[
         item.notes = item.notes if values["date"] == item.date else []
         item.is_date_uncertain = False
         set_date(item, values["date"])
-    for field in PLAIN_FIELDS.intersection(values):
+    for field in DIRECTLY_ASSIGNED_FIELDS.intersection(values):
         setattr(item, field, values[field])
     item.weekdays = [day for day in WEEKDAYS if day in values.get("weekdays", item.weekdays)]
     item.excluded_dates = sorted(set(values.get("excluded_dates", item.excluded_dates)))
@@ -113,7 +113,11 @@ def _parse_url(text: str | None) -> str | None:
 def _replace_requests(item: Item, inputs: Sequence[Mapping[str, Any]]) -> None:
     """Replace the form and bring requests. A reworded request keeps its id, and so its ticks."""
     requests = load_requests(item)
-    unlisted = {r.id: r for r in requests if r.type != "payment" and not r.is_removed}
+    unlisted = {
+        request.id: request
+        for request in requests
+        if request.type != "payment" and not request.is_removed
+    }
     for values in inputs:
         request = unlisted.pop(values["id"], None) if "id" in values else None
         if request is None:

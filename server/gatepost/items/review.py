@@ -1,6 +1,5 @@
-"""Describes what a parent has to settle about a source, and applies their answers."""
+"""Applies a parent's answers in the review of a source."""
 
-import datetime as dt
 from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid5
@@ -12,55 +11,18 @@ from gatepost.extractor.schema import Audience, ExtractedItem
 from gatepost.ingest.child_matching import assign_match
 from gatepost.ingest.item_writer import ItemWriter
 from gatepost.ingest.mentions import SourceContext
-from gatepost.items.drafts import create_draft
 from gatepost.items.editing import assign_values
 from gatepost.items.models import Item, PendingChange
 from gatepost.items.review_status import (
-    select_source_items,
     update_linked_sources,
     update_source_status,
 )
-from gatepost.items.senders import find_sender_offer
-from gatepost.items.serialization import describe_items
 from gatepost.items.storage import build_item, link_source, save_item
-from gatepost.local_time import convert_to_local
 from gatepost.sources.models import ReviewReason, Source
 from gatepost.web.errors import InvalidInputError
 
 
-def describe_review(session: Session, context: SourceContext, today: dt.date) -> dict[str, object]:
-    """Return what `SourceReviewSchema` describes."""
-    family, source = context.family, context.source
-    order = (Item.date, Item.start_time, Item.deadline, Item.title, Item.id)
-    items = session.scalars(select_source_items(source).order_by(*order)).all()
-    pending_changes = session.scalars(select(PendingChange).filter_by(source_id=source.id)).all()
-    received_at = convert_to_local(source.received_at, family.time_zone)
-    return {
-        "items": describe_items(session, family, items, today),
-        "review_reasons": [
-            {
-                **reason,
-                "id": _get_reason_id(source, reason),
-                "draft": create_draft(
-                    reason["source_excerpt"] or "", received_at, family.time_zone
-                ),
-            }
-            for reason in source.review_reasons
-        ],
-        "pending_changes": [
-            {
-                "id": change.id,
-                "source_excerpt": change.extracted_item["source_excerpt"],
-                "candidates": _list_candidates(session, change),
-            }
-            for change in pending_changes
-        ],
-        "news": source.news,
-        "sender_offer": find_sender_offer(session, context, items),
-    }
-
-
-def settle_reason(session: Session, source: Source, reason_id: UUID) -> None:
+def resolve_review_reason(session: Session, source: Source, reason_id: UUID) -> None:
     """Do nothing if the reason is gone, since the other parent may have settled it."""
     if _remove_reason(source, reason_id):
         update_source_status(session, source)
@@ -85,7 +47,7 @@ def resolve_pending_change(
     session: Session, context: SourceContext, change: PendingChange, item_ids: Collection[UUID]
 ) -> None:
     """Apply `change` to the candidates in `item_ids` or, with none, make it a new item."""
-    items = [item for item in _list_candidates(session, change) if item.id in item_ids]
+    items = [item for item in list_candidate_items(session, change) if item.id in item_ids]
     if len(items) != len(set(item_ids)):
         raise InvalidInputError({"itemIds": "Choose from the items shown."})
     mention = context.create_mention(ExtractedItem.model_validate(change.extracted_item))
@@ -98,18 +60,18 @@ def resolve_pending_change(
     update_linked_sources(session, writer.linked_items)
 
 
-def _list_candidates(session: Session, change: PendingChange) -> Sequence[Item]:
+def list_candidate_items(session: Session, change: PendingChange) -> Sequence[Item]:
     query = select(Item).where(Item.id.in_(change.candidate_item_ids), Item.visibility != "deleted")
     return session.scalars(query.order_by(Item.date, Item.title)).all()
 
 
-def _get_reason_id(source: Source, reason: ReviewReason) -> UUID:
+def get_reason_id(source: Source, reason: ReviewReason) -> UUID:
     """Derive the id from the content, which stays the same when other reasons are removed."""
     return uuid5(source.id, f"{reason['message']} {reason['source_excerpt']}")
 
 
 def _remove_reason(source: Source, reason_id: UUID | None) -> ReviewReason | None:
-    reasons = {_get_reason_id(source, reason): reason for reason in source.review_reasons}
+    reasons = {get_reason_id(source, reason): reason for reason in source.review_reasons}
     removed_reason = reasons.pop(reason_id, None) if reason_id else None
     source.review_reasons = list(reasons.values())
     return removed_reason

@@ -1,4 +1,4 @@
-"""Derives Done or Needs review from the doubts that remain about a source."""
+"""Derives Done or Needs review from a source's review reasons, items and pending changes."""
 
 from collections.abc import Iterable
 from uuid import UUID

@@ -15,6 +15,7 @@ from gatepost.extractor.schema import (
 from gatepost.items.models import ItemVisibility
 from gatepost.items.occurrences import WEEKDAYS
 from gatepost.sources.models import SourceKind
+from gatepost.tasks.schemas import ListedTaskSchema
 from gatepost.web.schemas import ApiSchema, LocalDate, LocalTime, SingleLineText
 
 MAX_LOCATION_LENGTH = 120
@@ -103,6 +104,10 @@ class ItemSchema(ApiSchema):
         required=True,
         metadata={"description": "What the Changed chip shows."},
     )
+
+
+class ItemDetailSchema(ItemSchema):
+    tasks = fields.List(fields.Nested(ListedTaskSchema), required=True)
 
 
 class ItemRequestInputSchema(ApiSchema):

@@ -40,7 +40,7 @@ def find_sender_offer(
     return SenderOffer(address, child_ids) if address else None
 
 
-def keep_sender_mapping(
+def save_sender_mapping(
     session: Session, context: SourceContext, child_ids: Collection[UUID]
 ) -> SenderMapping:
     """Create or replace the mapping for the source's sender, and apply it to upcoming items."""

@@ -10,8 +10,8 @@ from gatepost.accounts.models import User
 from gatepost.extractor.schema import Audience
 from gatepost.families.models import Family
 from gatepost.ingest.child_matching import list_groups
-from gatepost.items.changes import get_chip_start, merge_changes
 from gatepost.items.models import Item, ItemChange, ItemSource
+from gatepost.items.net_changes import get_chip_start, merge_changes
 from gatepost.items.requests import load_requests
 from gatepost.local_time import convert_to_instant, convert_to_local
 from gatepost.sources.models import Source

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Connection, Uuid, any_, bindparam, exists, select
-from sqlalchemy.orm import Session
 
 from gatepost.notices.models import Notice, NoticeDismissal
 from gatepost.web.caller import Membership
@@ -31,9 +30,7 @@ UNDISMISSED_NOTICES_QUERY = (
 )
 
 
-def list_active_notices(
-    connection: Session | Connection, membership: Membership
-) -> list[ActiveNotice]:
+def list_active_notices(connection: Connection, membership: Membership) -> list[ActiveNotice]:
     """Return the active notices that the member has not dismissed, newest first."""
     if membership.active_notice_ids is None:
         return []

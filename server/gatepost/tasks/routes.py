@@ -11,12 +11,13 @@ from gatepost.tasks.listing import TASK_QUERY, ListedTask
 from gatepost.tasks.models import Task
 from gatepost.tasks.schemas import ListedTaskSchema, TaskUpdateSchema
 from gatepost.tasks.updates import set_task_done
-from gatepost.today.day import UNCHANGED_DESCRIPTION, DayResponse, DaySchema, get_day_end
+from gatepost.today.day import DayResponse, get_day_end
 from gatepost.today.query import load_family_records
+from gatepost.today.schemas import DaySchema
 from gatepost.today.serialization import render_json_response
 from gatepost.today.task_selection import list_tasks
 from gatepost.web.context import get_local_date, get_membership, get_request_time, get_runtime
-from gatepost.web.polling import skip_unchanged_poll
+from gatepost.web.polling import UNCHANGED_DESCRIPTION, skip_unchanged_poll
 from gatepost.web.schemas import MAX_DATE
 from gatepost.web.transaction import get_family_record, get_session
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Connection
 
-from gatepost.items.changes import merge_changes
+from gatepost.items.net_changes import merge_changes
 from gatepost.items.occurrences import list_occurrence_dates, occurs_on
 from gatepost.tasks.listing import ListedTask
 from gatepost.today.query import load_family_records

@@ -55,7 +55,7 @@ def _is_on_or_after(
     return column.between(start, literal_column("'infinity'"))
 
 
-def _collect_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+def _aggregate_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
     """Return an SQL array of the rows of `query`, in their order."""
     return func.array(select(query.subquery().table_valued()).scalar_subquery())
 
@@ -132,11 +132,11 @@ UNRESOLVED_SOURCE_COUNT = select(func.count()).where(
 )
 
 RECORDS = select(
-    _collect_rows(CHILDREN).label("children"),
-    _collect_rows(ITEMS).label("items"),
-    _collect_rows(CHANGES.order_by(ItemChange.id)).label("changes"),
-    _collect_rows(TASKS).label("tasks"),
-    _collect_rows(NEWS).label("news"),
+    _aggregate_rows(CHILDREN).label("children"),
+    _aggregate_rows(ITEMS).label("items"),
+    _aggregate_rows(CHANGES.order_by(ItemChange.id)).label("changes"),
+    _aggregate_rows(TASKS).label("tasks"),
+    _aggregate_rows(NEWS).label("news"),
     UNRESOLVED_SOURCE_COUNT.label("unresolved_source_count"),
     exists().where(Source.family_id == FAMILY_ID).label("has_sources"),
 ).subquery()

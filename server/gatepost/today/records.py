@@ -7,7 +7,7 @@ from uuid import UUID
 
 from gatepost.extractor.schema import ItemStatus
 from gatepost.families.models import ChildColour
-from gatepost.items.changes import NetChange
+from gatepost.items.net_changes import NetChange
 from gatepost.items.schemas import ItemChangeSchema
 from gatepost.tasks.listing import ListedTask
 from gatepost.today.serialization import NOT_SERIALIZED, MinuteTime, serialize_with_schema

@@ -13,8 +13,8 @@ from gatepost.today.agenda import DUE_SOON_DURATION, Agenda, Occurrence
 from gatepost.today.day import DayResponse, get_day_end
 from gatepost.today.records import AgendaItem, NewsHeadline
 from gatepost.today.serialization import serialize_with_schema
+from gatepost.weather.notes import WeatherNote
 from gatepost.weather.schemas import WeatherNoteSchema
-from gatepost.weather.suggestions import WeatherNote
 
 
 @dataclass

@@ -5,16 +5,15 @@ from http import HTTPStatus
 from flask import Response
 from flask_smorest import Blueprint
 
-from gatepost.items.changes import get_chip_start
+from gatepost.items.net_changes import get_chip_start
 from gatepost.notices.active import list_active_notices
 from gatepost.today.agenda import load_agenda
-from gatepost.today.day import UNCHANGED_DESCRIPTION
 from gatepost.today.response import build_today_response
 from gatepost.today.schemas import TodaySchema
 from gatepost.today.serialization import render_json_response
-from gatepost.weather.suggestions import find_weather_note
+from gatepost.weather.notes import find_weather_note
 from gatepost.web.context import get_local_date, get_membership, get_runtime
-from gatepost.web.polling import skip_unchanged_poll
+from gatepost.web.polling import UNCHANGED_DESCRIPTION, skip_unchanged_poll
 
 blueprint = Blueprint("today", __name__)
 

@@ -1,15 +1,33 @@
-"""The OpenAPI description of `TodayResponse`."""
+"""The OpenAPI descriptions of `DayResponse` and `TodayResponse`."""
 
 from typing import get_args
 
 from marshmallow import fields, validate
 
 from gatepost.extractor.schema import ItemStatus
+from gatepost.families.models import ChildColour
 from gatepost.items.schemas import ItemChangeSchema
 from gatepost.notices.schemas import NoticeSchema
-from gatepost.today.day import DaySchema
+from gatepost.tasks.schemas import ListedTaskSchema
 from gatepost.weather.schemas import WeatherNoteSchema
 from gatepost.web.schemas import ApiSchema, LocalDate, LocalTime
+
+
+class AgendaChildSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    name = fields.String(required=True)
+    year_group = fields.String(required=True)
+    colour = fields.String(required=True, validate=validate.OneOf(get_args(ChildColour)))
+    school = fields.String(required=True, allow_none=True)
+
+
+class DaySchema(ApiSchema):
+    date = LocalDate(required=True)
+    day_ends_at = fields.DateTime(
+        required=True, metadata={"description": "From this instant, a cached copy is out of date."}
+    )
+    children = fields.List(fields.Nested(AgendaChildSchema), required=True)
+    tasks = fields.List(fields.Nested(ListedTaskSchema), required=True)
 
 
 class AgendaItemSchema(ApiSchema):

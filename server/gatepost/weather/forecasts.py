@@ -42,9 +42,9 @@ def refresh_forecasts(runtime: Runtime, family_id: UUID | None = None) -> None:
         try:
             _refresh_location(runtime, provider, location)
         except PermanentServiceError as error:
-            logger.warning("Forecast refused: %s", error)
+            logger.warning("forecast refused: %s", error)
         except TemporaryServiceError as error:
-            logger.warning("Forecast refresh stopped until its next run: %s", error)
+            logger.warning("forecast refresh stopped until its next run: %s", error)
             return
 
 
@@ -83,7 +83,7 @@ def _refresh_location(
         )
         # Tomorrow's suggestion reaches polls at midnight, when their ETag changes anyway.
         if suggestion_by_date[today] != previous_suggestion:
-            _revise_families(session, location)
+            _increment_family_revisions(session, location)
         for date, suggestion in suggestion_by_date.items():
             values = {"suggestion": suggestion, "fetched_at": now}
             session.execute(
@@ -93,7 +93,7 @@ def _refresh_location(
             )
 
 
-def _revise_families(session: Session, location: WeatherLocation) -> None:
+def _increment_family_revisions(session: Session, location: WeatherLocation) -> None:
     family_ids = session.scalars(
         select(Family.id)
         .join(WeatherArea)

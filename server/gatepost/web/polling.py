@@ -11,6 +11,8 @@ from flask.typing import ResponseReturnValue
 
 from gatepost.web.context import get_local_date, get_membership
 
+UNCHANGED_DESCRIPTION = "Nothing has changed since the response whose ETag is in If-None-Match."
+
 Parameters = ParamSpec("Parameters")
 
 
@@ -30,7 +32,7 @@ def skip_unchanged_poll(
     """Apply directly below the route decorator, so that a 304 skips argument parsing too."""
 
     @functools.wraps(view)
-    def answer_poll(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Response:
+    def handle_poll(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Response:
         etag = compute_poll_etag()
         # A substring test also accepts the weak form, to which compressing proxies rewrite ETags.
         if etag in request.headers.get("If-None-Match", ""):
@@ -40,4 +42,4 @@ def skip_unchanged_poll(
         response.headers["ETag"] = etag
         return response
 
-    return answer_poll
+    return handle_poll

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from gatepost.today.day import DaySchema
+from gatepost.today.schemas import DaySchema
 from tests.factories import NOW, TODAY, create_child, create_item, create_task
 
 DAY = timedelta(days=1)

@@ -2,7 +2,7 @@
 
 import datetime as dt
 
-from gatepost.briefs.composition.item_phrases import name_with_dates
+from gatepost.briefs.composition.item_phrases import format_title_with_dates
 from gatepost.briefs.wording import (
     format_day_adverb,
     format_short_date,
@@ -10,7 +10,7 @@ from gatepost.briefs.wording import (
     format_weekdays,
     join_words,
 )
-from gatepost.items.changes import NetChange
+from gatepost.items.net_changes import NetChange
 from gatepost.money import format_money
 from gatepost.today.records import AgendaItem
 
@@ -32,16 +32,16 @@ WORDS_BY_FIELD = {
 def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
     """Return statements, without full stops, that together cover every change."""
     if item.status == "cancelled":
-        return [f"Cancelled: {name_with_dates(item, today)}"]
+        return [f"Cancelled: {format_title_with_dates(item, today)}"]
     if item.status == "postponed":
-        return [f"Postponed: {name_with_dates(item, today)}, with no new date yet"]
+        return [f"Postponed: {format_title_with_dates(item, today)}, with no new date yet"]
 
     statements = []
     clauses = []
     move = None
     for change in item.changes:
         if change.field == "status":
-            statements.append(f"Back on: {name_with_dates(item, today)}")
+            statements.append(f"Back on: {format_title_with_dates(item, today)}")
         elif change.field == "excluded_dates":
             statements.append(_describe_session_change(item, change, today))
         elif change.field == "date" and change.old_value and change.new_value:
@@ -54,7 +54,7 @@ def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
         statements.append(f"{move}, and it {join_words(clauses)}" if clauses else move)
     elif clauses:
         has_new_dates = any(change.field in (*DATE_FIELDS, "weekdays") for change in item.changes)
-        subject = item.title if has_new_dates else name_with_dates(item, today)
+        subject = item.title if has_new_dates else format_title_with_dates(item, today)
         statements.append(f"Changed: {subject} {join_words(clauses)}")
     return statements
 

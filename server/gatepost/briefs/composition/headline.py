@@ -17,10 +17,10 @@ def compose_headline(outline: Outline) -> str:
     if titles := [item.title for item in day_items if item.id not in changed_ids]:
         day = capitalize_first(format_day(outline.agenda.date, outline.today))
         parts.append(f"{day}: {join_first_words(titles, MAX_NAME_COUNT)}")
-    return " · ".join(parts) or _name_first_other_topic(outline)
+    return " · ".join(parts) or _describe_first_other_topic(outline)
 
 
-def _name_first_other_topic(outline: Outline) -> str:
+def _describe_first_other_topic(outline: Outline) -> str:
     agenda = outline.agenda
     task_groups = outline.due_groups + outline.bring_groups
     names_by_label = {

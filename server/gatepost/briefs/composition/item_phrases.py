@@ -18,7 +18,7 @@ def describe_dates(item: AgendaItem, today: dt.date) -> str:
     return format_day_adverb(item.date, today)
 
 
-def name_with_dates(item: AgendaItem, today: dt.date) -> str:
+def format_title_with_dates(item: AgendaItem, today: dt.date) -> str:
     return f"{item.title} {describe_dates(item, today)}".rstrip()
 
 
@@ -28,7 +28,7 @@ def append_time(text: str, item: AgendaItem) -> str:
     return f"{text} until {format_time(item.end_time)}" if item.end_time else text
 
 
-def describe_doubt(item: AgendaItem) -> str:
+def describe_uncertainty(item: AgendaItem) -> str:
     if item.is_child_uncertain and item.is_date_uncertain:
         return "Check the child and date"
     return "Check which child" if item.is_child_uncertain else "Check the date"

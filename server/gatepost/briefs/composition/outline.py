@@ -52,19 +52,19 @@ class Outline:
             self.agenda.occurrences or self.changed_items or self.bring_groups or self.due_groups
         )
 
-    def name_children(self, child_ids: Collection[UUID]) -> str:
+    def format_child_names(self, child_ids: Collection[UUID]) -> str:
         """Return "Maya and Leo", or "everyone" for all of three or more."""
         names = [child.name for child in self.agenda.children if child.id in child_ids]
         return "everyone" if len(names) == len(self.agenda.children) > 2 else join_words(names)
 
-    def distinguish_children(self, child_ids: Collection[UUID]) -> str:
+    def format_sibling_names(self, child_ids: Collection[UUID]) -> str:
         """Return the names, or "" in a family of one child, where they add nothing."""
-        return self.name_children(child_ids) if len(self.agenda.children) > 1 else ""
+        return self.format_child_names(child_ids) if len(self.agenda.children) > 1 else ""
 
     def append_children(self, text: str, child_ids: Collection[UUID]) -> str:
         """Return "Choir (Maya)", or `text` alone when it applies to every child."""
         is_for_some = 0 < len(child_ids) < len(self.agenda.children)
-        return f"{text} ({self.name_children(child_ids)})" if is_for_some else text
+        return f"{text} ({self.format_child_names(child_ids)})" if is_for_some else text
 
 
 def create_outline(

@@ -4,48 +4,48 @@ from collections.abc import Callable, Sequence
 
 from gatepost.briefs.composition.outline import Outline
 from gatepost.briefs.composition.sentences import (
-    word_bring_tasks,
-    word_changes,
-    word_closures,
-    word_day,
-    word_doubts,
-    word_due_tasks,
-    word_new_items,
-    word_news,
+    list_bring_wordings,
+    list_change_wordings,
+    list_closure_wordings,
+    list_day_wordings,
+    list_due_wordings,
+    list_new_item_wordings,
+    list_news_wordings,
+    list_review_wordings,
 )
 from gatepost.briefs.wording import format_day
 
 Topic = Callable[[Outline], list[str]]
 
-ROUTINE_TOPICS = (word_day, word_bring_tasks, word_due_tasks)
-TODAY_TOPICS = (word_closures, word_changes, *ROUTINE_TOPICS, word_doubts)
-BRIEF_TOPICS = (*TODAY_TOPICS, word_new_items, word_news)
+ROUTINE_TOPICS = (list_day_wordings, list_bring_wordings, list_due_wordings)
+TODAY_TOPICS = (list_closure_wordings, list_change_wordings, *ROUTINE_TOPICS, list_review_wordings)
+BRIEF_TOPICS = (*TODAY_TOPICS, list_new_item_wordings, list_news_wordings)
 # A lock screen shows only the first lines, so doubts come before the routine.
 NOTIFICATION_TOPICS = (
-    word_closures,
-    word_changes,
-    word_doubts,
+    list_closure_wordings,
+    list_change_wordings,
+    list_review_wordings,
     *ROUTINE_TOPICS,
-    word_new_items,
-    word_news,
+    list_new_item_wordings,
+    list_news_wordings,
 )
 # Each entry replaces the topic's wording with its next shorter one.
 SHORTENING_ORDER: tuple[Topic, ...] = (
-    word_news,
-    word_new_items,
-    word_new_items,
-    word_bring_tasks,
-    word_due_tasks,
-    word_doubts,
-    word_due_tasks,
-    word_day,
-    word_day,
-    word_day,
-    word_changes,
-    word_doubts,
-    word_changes,
-    word_changes,
-    word_closures,
+    list_news_wordings,
+    list_new_item_wordings,
+    list_new_item_wordings,
+    list_bring_wordings,
+    list_due_wordings,
+    list_review_wordings,
+    list_due_wordings,
+    list_day_wordings,
+    list_day_wordings,
+    list_day_wordings,
+    list_change_wordings,
+    list_review_wordings,
+    list_change_wordings,
+    list_change_wordings,
+    list_closure_wordings,
 )
 
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from gatepost.briefs.composition.changes import describe_changes
-from gatepost.briefs.composition.item_phrases import describe_dates, describe_doubt
+from gatepost.briefs.composition.item_phrases import describe_dates, describe_uncertainty
 from gatepost.briefs.composition.outline import (
     ChildDay,
     Outline,
@@ -53,7 +53,7 @@ def _create_section(kind: SectionKind, heading: str, lines: list[BriefLine]) -> 
 
 def _create_day_section(outline: Outline, child_day: ChildDay) -> BriefSection:
     children = child_day.children
-    names = outline.name_children(child_day.child_ids)
+    names = outline.format_child_names(child_day.child_ids)
     return BriefSection(
         kind="day",
         heading=capitalize_first(names or "also on"),
@@ -66,7 +66,7 @@ def _create_day_section(outline: Outline, child_day: ChildDay) -> BriefSection:
 
 def _list_change_lines(outline: Outline) -> list[BriefLine]:
     return [
-        _create_item_line(item.id, statement, _name_item_children(outline, item))
+        _create_item_line(item.id, statement, _format_item_children(outline, item))
         for item in outline.changed_items
         for statement in describe_changes(item, outline.today)
     ]
@@ -74,7 +74,7 @@ def _list_change_lines(outline: Outline) -> list[BriefLine]:
 
 def _list_review_lines(outline: Outline) -> list[BriefLine]:
     lines = [
-        _create_dated_line(outline, item, f"{describe_doubt(item)}: {item.title}")
+        _create_dated_line(outline, item, f"{describe_uncertainty(item)}: {item.title}")
         for item in outline.agenda.uncertain_items
     ]
     if source_count := outline.agenda.unresolved_source_count:
@@ -87,7 +87,7 @@ def _create_bring_line(outline: Outline, group: TaskGroup) -> BriefLine:
         group.item_id,
         capitalize_first(group.describe_actions()),
         format_day(group.due_date, outline.today) if group.due_date else None,
-        outline.distinguish_children(group.child_ids),
+        outline.format_sibling_names(group.child_ids),
         group.item_title,
     )
 
@@ -97,7 +97,7 @@ def _create_due_line(outline: Outline, group: TaskGroup) -> BriefLine:
         group.item_id,
         capitalize_first(group.describe_actions_with_item()),
         describe_due_date(outline, group),
-        outline.distinguish_children(group.child_ids),
+        outline.format_sibling_names(group.child_ids),
     )
     line["action_url"] = group.action_url
     return line
@@ -105,7 +105,7 @@ def _create_due_line(outline: Outline, group: TaskGroup) -> BriefLine:
 
 def _create_dated_line(outline: Outline, item: AgendaItem, text: str) -> BriefLine:
     dates = describe_dates(item, outline.today).removeprefix("on ")
-    children = _name_item_children(outline, item)
+    children = _format_item_children(outline, item)
     return _create_item_line(item.id, text, dates, *_list_details(item), children)
 
 
@@ -117,8 +117,8 @@ def _create_upcoming_line(outline: Outline, occurrence: Occurrence) -> BriefLine
         item.title if item.status == "scheduled" else f"{item.title} ({item.status})",
         day if item.date else f"by {day}",
         _format_time_range(item),
-        _name_item_children(outline, item),
-        describe_doubt(item) if item.is_uncertain else None,
+        _format_item_children(outline, item),
+        describe_uncertainty(item) if item.is_uncertain else None,
     )
 
 
@@ -131,8 +131,8 @@ def _create_line(text: str, route: str, detail: str | None = None) -> BriefLine:
     return BriefLine(text=text, detail=detail, route=route, action_url=None)
 
 
-def _name_item_children(outline: Outline, item: AgendaItem) -> str:
-    return outline.distinguish_children(get_confirmed_child_ids(item))
+def _format_item_children(outline: Outline, item: AgendaItem) -> str:
+    return outline.format_sibling_names(get_confirmed_child_ids(item))
 
 
 def _list_details(item: AgendaItem) -> list[str | None]:

@@ -8,7 +8,11 @@ from collections import defaultdict
 from collections.abc import Iterable
 
 from gatepost.briefs.composition.changes import describe_changes, summarize_changes
-from gatepost.briefs.composition.item_phrases import append_time, describe_doubt, name_with_dates
+from gatepost.briefs.composition.item_phrases import (
+    append_time,
+    describe_uncertainty,
+    format_title_with_dates,
+)
 from gatepost.briefs.composition.outline import ChildDay, Outline, get_confirmed_child_ids
 from gatepost.briefs.composition.task_groups import TaskGroup
 from gatepost.briefs.wording import (
@@ -33,7 +37,7 @@ def describe_closure(outline: Outline, item: AgendaItem) -> str:
     # A closure with a time covers only part of the day.
     if item.start_time or item.end_time:
         return outline.append_children(append_time(f"{item.title} {days}", item), item.child_ids)
-    names = outline.name_children(item.child_ids)
+    names = outline.format_child_names(item.child_ids)
     statement = f"No school for {names} {days}" if names else f"No school {days}"
     reason = CLOSURE_PREFIX.sub("", item.title)
     return f"{statement} ({reason})" if reason else statement
@@ -51,7 +55,7 @@ def describe_unresolved_sources(source_count: int) -> str:
     return f"{format_count(source_count, 'message')} in Gatepost’s Inbox may need a look"
 
 
-def word_closures(outline: Outline) -> list[str]:
+def list_closure_wordings(outline: Outline) -> list[str]:
     if not outline.closures:
         return []
     day = format_day(outline.agenda.date, outline.today)
@@ -61,7 +65,7 @@ def word_closures(outline: Outline) -> list[str]:
     ]
 
 
-def word_changes(outline: Outline) -> list[str]:
+def list_change_wordings(outline: Outline) -> list[str]:
     items = outline.changed_items
     if not items:
         return []
@@ -79,7 +83,7 @@ def word_changes(outline: Outline) -> list[str]:
     ]
 
 
-def word_day(outline: Outline) -> list[str]:
+def list_day_wordings(outline: Outline) -> list[str]:
     """Each child's items, with what to bring to them."""
     if not outline.child_days:
         return []
@@ -105,8 +109,8 @@ def word_day(outline: Outline) -> list[str]:
     ]
 
 
-def word_bring_tasks(outline: Outline) -> list[str]:
-    """What to bring to items that `word_day` does not cover."""
+def list_bring_wordings(outline: Outline) -> list[str]:
+    """What to bring to items that `list_day_wordings` does not cover."""
     groups = outline.other_bring_groups
     if not groups:
         return []
@@ -119,7 +123,7 @@ def word_bring_tasks(outline: Outline) -> list[str]:
     return [_join_sentences(sentences), f"{count} to get ready."]
 
 
-def word_due_tasks(outline: Outline) -> list[str]:
+def list_due_wordings(outline: Outline) -> list[str]:
     groups = outline.due_groups
     if not groups:
         return []
@@ -142,16 +146,16 @@ def word_due_tasks(outline: Outline) -> list[str]:
     ]
 
 
-def word_doubts(outline: Outline) -> list[str]:
+def list_review_wordings(outline: Outline) -> list[str]:
     items = outline.agenda.uncertain_items
     source_count = outline.agenda.unresolved_source_count
     if not items and not source_count:
         return []
-    names_by_doubt: dict[str, list[str]] = defaultdict(list)
+    names_by_uncertainty: dict[str, list[str]] = defaultdict(list)
     for item in items:
-        name = append_time(name_with_dates(item, outline.today), item)
-        names_by_doubt[describe_doubt(item)].append(name)
-    sentences = [f"{doubt}: {join_words(names)}" for doubt, names in names_by_doubt.items()]
+        name = append_time(format_title_with_dates(item, outline.today), item)
+        names_by_uncertainty[describe_uncertainty(item)].append(name)
+    sentences = [f"{doubt}: {join_words(names)}" for doubt, names in names_by_uncertainty.items()]
     titles = [item.title for item in items]
     item_counts = [format_count(len(items), "item")] if items else []
     source_counts = [format_count(source_count, "message")] if source_count else []
@@ -165,13 +169,13 @@ def word_doubts(outline: Outline) -> list[str]:
     ]
 
 
-def word_new_items(outline: Outline) -> list[str]:
+def list_new_item_wordings(outline: Outline) -> list[str]:
     items = outline.new_items
     if not items:
         return []
     names = [
         outline.append_children(
-            append_time(name_with_dates(item, outline.today), item), item.child_ids
+            append_time(format_title_with_dates(item, outline.today), item), item.child_ids
         )
         for item in items
     ]
@@ -182,7 +186,7 @@ def word_new_items(outline: Outline) -> list[str]:
     ]
 
 
-def word_news(outline: Outline) -> list[str]:
+def list_news_wordings(outline: Outline) -> list[str]:
     headlines = [headline.text for headline in outline.agenda.news]
     if not headlines:
         return []
@@ -205,7 +209,7 @@ def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
         items += f": {join_words(child_day.bring_actions)}"
     if not child_day.children:
         return f"there is {items}"
-    names = outline.name_children(child_day.child_ids)
+    names = outline.format_child_names(child_day.child_ids)
     is_singular = len(child_day.children) == 1 or names == "everyone"
     return f"{names} {'has' if is_singular else 'have'} {items}"
 

@@ -4,7 +4,7 @@ from http import HTTPStatus
 
 from flask_smorest import Blueprint
 
-from gatepost.briefs.push import register_push_token, unregister_push_token
+from gatepost.briefs.push_tokens import register_push_token, unregister_push_token
 from gatepost.briefs.schemas import BriefSettingsSchema, BriefSettingsUpdateSchema, PushTokenSchema
 from gatepost.briefs.settings import (
     BriefSettings,

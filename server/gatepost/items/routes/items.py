@@ -6,7 +6,6 @@ from uuid import UUID
 
 from flask import abort
 from flask_smorest import Blueprint
-from marshmallow import fields
 
 from gatepost.accounts.current import get_current_family
 from gatepost.items.editing import edit_item
@@ -14,18 +13,13 @@ from gatepost.items.item_tasks import list_item_tasks
 from gatepost.items.models import Item
 from gatepost.items.review import add_missed_item
 from gatepost.items.routes.context import get_source_context
-from gatepost.items.schemas import ItemCreationSchema, ItemSchema, ItemUpdateSchema
+from gatepost.items.schemas import ItemCreationSchema, ItemDetailSchema, ItemUpdateSchema
 from gatepost.items.serialization import describe_items
-from gatepost.tasks.schemas import ListedTaskSchema
 from gatepost.web.context import get_local_date, get_membership, get_request_time
 from gatepost.web.errors import ApiError
 from gatepost.web.transaction import get_family_record, get_session
 
 blueprint = Blueprint("item", __name__)
-
-
-class ItemDetailSchema(ItemSchema):
-    tasks = fields.List(fields.Nested(ListedTaskSchema), required=True)
 
 
 @blueprint.post("/sources/<uuid:source_id>/items")

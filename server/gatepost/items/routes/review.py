@@ -1,4 +1,4 @@
-"""Listing a source's items and settling its doubts."""
+"""Listing a source's items, and resolving its review reasons and pending changes."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -6,8 +6,9 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from gatepost.items.models import PendingChange
-from gatepost.items.review import describe_review, resolve_pending_change, settle_reason
+from gatepost.items.review import resolve_pending_change, resolve_review_reason
 from gatepost.items.review_schemas import ChangeResolutionSchema, SourceReviewSchema
+from gatepost.items.review_serialization import describe_review
 from gatepost.items.review_status import update_source_status
 from gatepost.items.routes.context import get_source_context
 from gatepost.sources.models import Source
@@ -28,7 +29,7 @@ def list_source_items(source_id: UUID) -> dict[str, object]:
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def delete_review_reason(source_id: UUID, reason_id: UUID) -> None:
     """Settle a doubt that needs no item."""
-    settle_reason(get_session(), get_family_record(Source, source_id), reason_id)
+    resolve_review_reason(get_session(), get_family_record(Source, source_id), reason_id)
 
 
 @blueprint.post("/pending-changes/<uuid:change_id>/resolution")

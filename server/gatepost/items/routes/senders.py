@@ -10,7 +10,7 @@ from sqlalchemy import select
 from gatepost.items.models import SenderMapping
 from gatepost.items.review_schemas import SenderMappingInputSchema, SenderMappingSchema
 from gatepost.items.routes.context import get_source_context
-from gatepost.items.senders import keep_sender_mapping
+from gatepost.items.senders import save_sender_mapping
 from gatepost.web.context import get_membership
 from gatepost.web.transaction import get_family_record, get_session
 
@@ -30,7 +30,7 @@ def list_sender_mappings() -> Sequence[SenderMapping]:
 @blueprint.response(HTTPStatus.CREATED, SenderMappingSchema)
 def create_sender_mapping(source_id: UUID, child_ids: list[UUID]) -> SenderMapping:
     """Remember the children for the sender of a source."""
-    return keep_sender_mapping(get_session(), get_source_context(source_id), child_ids)
+    return save_sender_mapping(get_session(), get_source_context(source_id), child_ids)
 
 
 @blueprint.delete("/sender-mappings/<uuid:mapping_id>")
