@@ -23,8 +23,13 @@ from gatepost.documents import limits
 from gatepost.documents.model import InputFile, ReadResult, SourceKind, UnreadableDocumentError
 
 _ORPHAN_GRACE_SECONDS = 5
-# Workers also run the extractor through run_isolated.
-_PRELOAD_MODULES = ("gatepost.documents.reader", "gatepost.extractor.grammar")
+_PRELOAD_MODULES = [
+    "gatepost.documents.reader",
+    # Workers also run the extractor through run_isolated.
+    "gatepost.extractor.grammar",
+    # multiprocessing runs the `gatepost` script, which imports this, again in every child.
+    "gatepost.cli",
+]
 
 _ResultT = TypeVar("_ResultT")
 
@@ -45,16 +50,18 @@ def read_document_isolated(
 
 def start_fork_server() -> None:
     """Starts loading the libraries in the background. Does nothing if they are loaded."""
-    multiprocessing.set_forkserver_preload(_list_preload_modules())
+    multiprocessing.set_forkserver_preload(_PRELOAD_MODULES)
     multiprocessing.forkserver.ensure_running()
 
 
-def run_isolated(read: Callable[[], _ResultT], timeout_seconds: float) -> _ResultT:
-    """Calls the picklable `read` in a new process group, and kills that group afterwards."""
+def run_isolated(function: Callable[[], _ResultT], timeout_seconds: float) -> _ResultT:
+    """Calls the picklable `function` in a new process group, and kills that group afterwards."""
     start_fork_server()
     context = multiprocessing.get_context("forkserver")
     receiver, sender = context.Pipe(duplex=False)
-    process = context.Process(target=_run_child, args=(read, sender, timeout_seconds), daemon=True)
+    process = context.Process(
+        target=_run_child, args=(function, sender, timeout_seconds), daemon=True
+    )
     with receiver:
         with sender:
             process.start()
@@ -74,15 +81,6 @@ def run_isolated(read: Callable[[], _ResultT], timeout_seconds: float) -> _Resul
     return outcome
 
 
-def _list_preload_modules() -> list[str]:
-    # multiprocessing executes the main module again in every child. Preloading it caches its
-    # imports. A package's `__main__` is exempt from that, and importing it would run it.
-    main_spec = sys.modules["__main__"].__spec__
-    if main_spec is None or main_spec.name.endswith("__main__"):
-        return list(_PRELOAD_MODULES)
-    return [*_PRELOAD_MODULES, main_spec.name]
-
-
 def _kill_process_group(group_id: int | None) -> None:
     # macOS raises PermissionError for a group that holds only zombies.
     with contextlib.suppress(ProcessLookupError, PermissionError):
@@ -96,13 +94,13 @@ def _import_and_read(kind: SourceKind, files: Sequence[InputFile], time_zone: st
     return read_document(kind, files, time_zone)
 
 
-def _run_child(read: Callable[[], object], sender: Connection, timeout_seconds: float) -> None:
+def _run_child(function: Callable[[], object], sender: Connection, timeout_seconds: float) -> None:
     os.setsid()
     # SIGALRM ends this process if the parent dies before it can enforce the timeout.
     signal.alarm(math.ceil(timeout_seconds) + _ORPHAN_GRACE_SECONDS)
     _limit_memory()
     try:
-        sender.send(read())
+        sender.send(function())
     except UnreadableDocumentError as error:
         sender.send(error)
     except Exception as error:
