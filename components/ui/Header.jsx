@@ -6,8 +6,8 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** The header does not scroll, so its large title scales less than body text. */
-const MAX_TITLE_SCALE = 1.5;
+/** The header does not scroll, so its text scales less than body text. */
+const MAX_HEADER_SCALE = 1.5;
 
 /**
  * @param {object} props
@@ -38,7 +38,7 @@ export function Header({ title, subtitle, backHref, onBack, leading, trailing })
           role="heading"
           variant={hasBackButton ? 'heading' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_SCALE}
         >
           {title}
         </Text>
@@ -48,6 +48,7 @@ export function Header({ title, subtitle, backHref, onBack, leading, trailing })
             weight="medium"
             color="textSecondary"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_SCALE}
           >
             {subtitle}
           </Text>
