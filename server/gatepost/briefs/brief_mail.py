@@ -13,7 +13,7 @@ from gatepost.weather.notes import ATTRIBUTION_LABEL, ATTRIBUTION_URL
 
 OVERLINE_BY_SLOT: dict[BriefSlot, str] = {
     "morning": "Morning brief",
-    "evening": "Evening brief · for tomorrow",
+    "evening": "Evening brief",
     "urgent_alert": "Just in",
 }
 TONE_BY_KIND: dict[SectionKind, MailTone] = {
@@ -32,10 +32,11 @@ def build_brief_mail(config: Config, brief: Brief, recipient: str) -> EmailMessa
         line = MailLine(brief.weather_summary, link=MailLink(ATTRIBUTION_LABEL, ATTRIBUTION_URL))
         sections.append(MailSection("Suggestion", [line], "neutral"))
     public_url = str(config.public_url).rstrip("/")
+    date = format_long_date(brief.for_date)
     content = MailContent(
         subject=brief.headline,
         overline=OVERLINE_BY_SLOT[brief.slot],
-        heading=format_long_date(brief.for_date),
+        heading=f"Tomorrow, {date}" if brief.slot == "evening" else date,
         paragraphs=[brief.text],
         sections=sections,
         footer=f"{FALLBACK_FOOTER} {FOOTER}" if brief.push_status == "failed" else FOOTER,

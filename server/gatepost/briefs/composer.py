@@ -9,7 +9,6 @@ from gatepost.briefs.composition.headline import compose_headline
 from gatepost.briefs.composition.outline import Outline, create_outline
 from gatepost.briefs.composition.paragraph import (
     BRIEF_TOPICS,
-    NOTIFICATION_TOPICS,
     TODAY_TOPICS,
     compose_paragraph,
 )
@@ -55,7 +54,7 @@ def compose_brief(
     tasks = select_tasks(agenda, slot)
     outline = create_outline(agenda, get_send_date(slot, agenda.date), tasks)
     if are_sources_reported and not outline.is_day_empty:
-        outline = replace(outline, agenda=replace(agenda, unresolved_source_count=0))
+        outline = replace(outline, unresolved_source_count=0)
     has_unreported_source = agenda.unresolved_source_count > 0 and not are_sources_reported
     is_empty = not (has_unreported_source or has_content_to_send(agenda, slot))
     return _compose_content(outline, tasks, is_empty=is_empty)
@@ -84,12 +83,12 @@ def _compose_content(outline: Outline, tasks: list[ListedTask], *, is_empty: boo
         *(occurrence.item for occurrence in agenda.occurrences + agenda.coming_up),
         *agenda.changed_items,
         *agenda.new_items,
-        *agenda.uncertain_items,
+        *outline.uncertain_items,
     ]
     return BriefContent(
         headline=compose_headline(outline),
         text=compose_paragraph(outline, BRIEF_TOPICS, MAX_BRIEF_LENGTH),
-        notification_text=compose_paragraph(outline, NOTIFICATION_TOPICS, MAX_NOTIFICATION_LENGTH),
+        notification_text=compose_paragraph(outline, BRIEF_TOPICS, MAX_NOTIFICATION_LENGTH),
         sections=compose_sections(outline),
         item_ids=list(dict.fromkeys(item.id for item in items)),
         task_ids=[task.id for task in tasks],

@@ -4,6 +4,7 @@ import datetime as dt
 from collections.abc import Sequence
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
+NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 RELATIVE_DAY_NAMES = {-1: "yesterday", 0: "today", 1: "tomorrow"}
 
 
@@ -17,14 +18,19 @@ def join_words(words: Sequence[str]) -> str:
 
 
 def join_first_words(words: Sequence[str], max_count: int) -> str:
-    """Return "a, b and 3 more" when there are over `max_count` words."""
+    """Return "a, b and three more" when there are over `max_count` words."""
     if len(words) <= max_count:
         return join_words(words)
-    return join_words([*words[:max_count], f"{len(words) - max_count} more"])
+    return join_words([*words[:max_count], f"{format_number(len(words) - max_count)} more"])
+
+
+def format_number(number: int) -> str:
+    """Digits that start a sentence would run on from a time or date that ends the one before."""
+    return NUMBER_WORDS[number] if number < len(NUMBER_WORDS) else str(number)
 
 
 def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
+    return f"{format_number(count)} {noun}{'' if count == 1 else 's'}"
 
 
 def capitalize_first(text: str) -> str:

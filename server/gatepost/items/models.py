@@ -92,6 +92,10 @@ class Item(Base):
         return self.match_confidence < MIN_MATCH_CONFIDENCE
 
     @property
+    def is_uncertain(self) -> bool:
+        return self.is_child_uncertain or self.is_date_uncertain
+
+    @property
     def last_event_date(self) -> dt.date | None:
         """Unlike `last_date`, this ignores the deadline and is current before a flush."""
         return self.end_date or self.implied_end_date or self.date

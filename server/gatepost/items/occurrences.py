@@ -25,7 +25,13 @@ class ScheduledItem(Protocol):
     @property
     def child_ids(self) -> Sequence[UUID]: ...
     @property
+    def start_time(self) -> dt.time | None: ...
+    @property
+    def end_time(self) -> dt.time | None: ...
+    @property
     def is_closure(self) -> bool: ...
+    @property
+    def is_uncertain(self) -> bool: ...
     @property
     def status(self) -> ItemStatus: ...
 
@@ -68,7 +74,13 @@ def _is_school_closed(
     absent_child_ids = {
         child_id
         for closure in closures
-        if closure.is_closure and closure.status == "scheduled" and occurs_on(closure, date)
+        if _is_certain_full_closure(closure) and occurs_on(closure, date)
         for child_id in closure.child_ids
     }
     return bool(absent_child_ids) and absent_child_ids.issuperset(item.child_ids)
+
+
+def _is_certain_full_closure(item: ScheduledItem) -> bool:
+    """A late start, an early finish or an unconfirmed closure must not hide a session."""
+    is_all_day = item.start_time is None and item.end_time is None
+    return item.is_closure and item.status == "scheduled" and is_all_day and not item.is_uncertain

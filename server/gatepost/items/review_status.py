@@ -24,7 +24,7 @@ def update_source_status(session: Session, source: Source) -> None:
         ]
     needs_review = (
         source.review_reasons
-        or any(item.is_child_uncertain or item.is_date_uncertain for item in items)
+        or any(item.is_uncertain for item in items)
         or session.scalar(select(exists().where(PendingChange.source_id == source.id)))
     )
     source.status = "needs_review" if needs_review else "done"

@@ -12,6 +12,7 @@ from gatepost.tasks.listing import ListedTask
 from gatepost.today.query import load_family_records
 from gatepost.today.records import AgendaChild, AgendaItem, FamilyRecords, NewsHeadline
 from gatepost.today.task_selection import list_tasks
+from gatepost.today.uncertain_sources import count_uncertain_sources
 
 DUE_SOON_DURATION = dt.timedelta(days=2)
 COMING_UP_DURATION = dt.timedelta(days=7)
@@ -38,6 +39,8 @@ class Agenda:
     uncertain_items: list[AgendaItem] = field(default_factory=list)
     news: list[NewsHeadline] = field(default_factory=list)
     unresolved_source_count: int = 0
+    # Those of the unresolved sources that need review only for `current_uncertain_items`.
+    uncertain_source_count: int = 0
     has_sources: bool = False
 
     @property
@@ -46,6 +49,15 @@ class Agenda:
             occurrence.item.is_outdoor and occurrence.item.status == "scheduled"
             for occurrence in self.occurrences
         )
+
+    @property
+    def current_uncertain_items(self) -> list[AgendaItem]:
+        """Excludes the items that are certainly over."""
+        return [
+            item
+            for item in self.uncertain_items
+            if item.is_date_uncertain or not (item.date and _is_past(item, self.date))
+        ]
 
     def list_open_tasks(self, last_due_date: dt.date) -> list[ListedTask]:
         return [task for task in self.tasks if not task.done and task.is_due_by(last_due_date)]
@@ -56,7 +68,10 @@ def load_agenda(
 ) -> Agenda:
     """Return the agenda of `date`. Changes, new items and news count from `since`, inclusive."""
     records = load_family_records(connection, family_id, date, date + COMING_UP_DURATION, since)
-    return build_agenda(records, date, since)
+    agenda = build_agenda(records, date, since)
+    if item_ids := [item.id for item in agenda.current_uncertain_items]:
+        return replace(agenda, uncertain_source_count=count_uncertain_sources(connection, item_ids))
+    return agenda
 
 
 def build_agenda(records: FamilyRecords, date: dt.date, since: dt.datetime) -> Agenda:

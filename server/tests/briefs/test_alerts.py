@@ -44,13 +44,13 @@ def test_closure_after_the_morning_brief_gives_one_alert(
     run_scheduler(create_instant(TUESDAY, "08:00"))
 
     assert list_alert_texts(session) == ["No school for Maya today."]
-    assert [message["Subject"] for message in mail_sender.messages] == ["Today: School closed"]
+    assert [message["Subject"] for message in mail_sender.messages] == ["No school for Maya today"]
 
 
 @pytest.mark.parametrize(
     ("time", "columns", "expected"),
     [
-        ("10:00", {"start_time": dt.time(15)}, "Today, Maya has Museum trip at 3pm."),
+        ("10:00", {"start_time": dt.time(15)}, "Today, Maya has the museum trip at 3pm."),
         (
             "20:00",
             {"date": WEDNESDAY, "start_time": dt.time(6, 30)},
@@ -79,7 +79,7 @@ def test_closure_after_the_morning_brief_gives_one_alert(
         (
             "12:00",
             {"date": FRIDAY, "deadline": TUESDAY},
-            "Due today: return consent form for Museum trip. New: Museum trip on Friday.",
+            "Due today: return consent form for the museum trip. New: Museum trip on Friday.",
         ),
     ],
 )

@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 
-from gatepost.items.models import ItemChange
+from gatepost.items.models import ItemChange, ItemSource
 from tests.briefs.scheduling import (
     MONDAY,
     TUESDAY,
@@ -79,7 +79,7 @@ def test_unresolved_source_causes_two_briefs(session, family, run_scheduler, mai
     for instant in (MONDAY_EVENING, TUESDAY_MORNING, create_instant(TUESDAY, "19:00")):
         run_scheduler(instant)
 
-    assert [message["Subject"] for message in mail_sender.messages] == ["1 message to check"] * 2
+    assert [message["Subject"] for message in mail_sender.messages] == ["One message to check"] * 2
 
 
 def test_old_unresolved_source_still_qualifies_an_empty_day(session, family, run_scheduler):
@@ -89,4 +89,25 @@ def test_old_unresolved_source_still_qualifies_an_empty_day(session, family, run
         run_scheduler(instant)
 
     [brief] = list_briefs(session, for_date=WEDNESDAY)
-    assert "1 message" in brief.text
+    assert "One message" in brief.text
+
+
+@pytest.mark.parametrize(
+    ("review_reasons", "is_counted"),
+    [
+        ([], False),
+        ([{"code": "poor_ocr", "message": "Hard to read", "source_excerpt": None}], True),
+    ],
+)
+def test_source_of_an_uncertain_item_is_counted_only_for_another_reason(
+    session, family, run_scheduler, review_reasons, is_counted
+):
+    source = create_source(session, family, status="needs_review", review_reasons=review_reasons)
+    item = create_item(session, family, date=WEDNESDAY, match_confidence=0.3)
+    save_record(session, ItemSource(item_id=item.id, source_id=source.id))
+
+    run_scheduler(MONDAY_EVENING)
+
+    [brief] = list_briefs(session)
+    assert "Check which child: Museum trip" in brief.text
+    assert ("One message" in brief.text) is is_counted

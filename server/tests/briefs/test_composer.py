@@ -32,7 +32,8 @@ def test_one_child_is_named_once():
     ]
 
     assert compose_morning_text(create_agenda([trip], tasks=tasks)) == (
-        "Maya has Museum trip at 9am: bring packed lunch. Due today: pay £8 for Museum trip."
+        "Maya has the museum trip at 9am: bring packed lunch. "
+        "Due today: pay £8 for the museum trip."
     )
 
 
@@ -46,8 +47,8 @@ def test_day_is_told_by_child_with_shared_items_last():
     ]
 
     assert compose_morning_text(create_agenda(items, children=children)) == (
-        "Maya has Chess at 12pm. Leo has Swimming. Everyone has Book fair. "
-        "Ivy and Tom have Choir at 3:30pm."
+        "Maya has chess at 12pm. Leo has swimming. Everyone has the book fair. "
+        "Ivy and Tom have choir at 3:30pm."
     )
 
 
@@ -60,7 +61,7 @@ def test_evening_brief_covers_tomorrow_and_only_its_tasks():
     ]
     agenda = create_agenda([swimming, disco], children=(MAYA, LEO), tasks=tasks)
 
-    assert compose_brief(agenda, "evening").text == "Tomorrow, Leo has Swimming: bring towel."
+    assert compose_brief(agenda, "evening").text == "Tomorrow, Leo has swimming: bring towel."
 
 
 def test_morning_brief_covers_open_tasks_due_within_two_days():
@@ -73,7 +74,7 @@ def test_morning_brief_covers_open_tasks_due_within_two_days():
     ]
 
     assert compose_morning_text(create_agenda([trip], tasks=tasks)) == (
-        "Overdue: RSVP for Trip. Due Thursday: pay deposit for Trip."
+        "Overdue: RSVP for the trip. Due Thursday: pay deposit for the trip."
     )
 
 
@@ -85,7 +86,7 @@ def test_payment_for_two_children_is_stated_once():
     ]
     agenda = create_agenda([disco], children=(MAYA, LEO, IVY), tasks=tasks)
 
-    assert compose_morning_text(agenda) == "Due tomorrow: pay £2 each for Disco (Maya and Leo)."
+    assert compose_morning_text(agenda) == "Due tomorrow: pay £2 each for the disco (Maya and Leo)."
 
 
 def test_thing_to_bring_on_a_later_day_names_its_day_and_item():
@@ -93,7 +94,7 @@ def test_thing_to_bring_on_a_later_day_names_its_day_and_item():
     tasks = [create_listed_task(swimming, "bring", "Bring towel")]
     agenda = create_agenda([swimming], children=(MAYA, LEO), tasks=tasks)
 
-    assert compose_morning_text(agenda) == "On Thursday, bring towel for Swimming (Leo)."
+    assert compose_morning_text(agenda) == "On Thursday, bring towel for swimming (Leo)."
 
 
 @pytest.mark.parametrize(
@@ -120,6 +121,28 @@ def test_item_with_uncertain_child_is_a_question():
     )
 
 
+def test_thing_to_bring_follows_its_own_item():
+    swimming = create_agenda_item("Swimming", time="11:00")
+    assembly = create_agenda_item("Class assembly", time="14:30")
+    tasks = [create_listed_task(swimming, "bring", "Bring towel")]
+
+    assert compose_morning_text(create_agenda([swimming, assembly], tasks=tasks)) == (
+        "Maya has swimming at 11am (bring towel) and the class assembly at 2:30pm."
+    )
+
+
+def test_past_event_no_longer_asks_which_child():
+    sale = create_agenda_item("Cake sale", date=MONDAY, is_child_uncertain=True)
+
+    assert compose_morning_text(create_agenda([sale])) == "Nothing needs you today."
+
+
+def test_past_event_with_an_uncertain_date_is_still_a_question():
+    sale = create_agenda_item("Cake sale", date=MONDAY, is_date_uncertain=True)
+
+    assert "Check the date: Cake sale" in compose_morning_text(create_agenda([sale]))
+
+
 def test_empty_day():
     assert compose_today_paragraph(create_agenda()) == "Nothing needs you today."
 
@@ -127,7 +150,7 @@ def test_empty_day():
 def test_empty_day_is_qualified_by_an_unresolved_source():
     assert compose_today_paragraph(create_agenda(unresolved_source_count=2)) == (
         "Nothing needs you today, as far as we can tell. "
-        "2 messages in Gatepost’s Inbox may need a look."
+        "Two messages in your Gatepost inbox may need a look."
     )
 
 

@@ -10,6 +10,11 @@ from tests.factories import create_family, create_item, create_user
 TIME_ZONES = ("Europe/London", "America/New_York", "Australia/Sydney")
 DATES = [dt.date(2027, 8, 1) + dt.timedelta(days=index) for index in range(366)]
 LOCAL_TIMES = [dt.datetime.combine(date, dt.time(hour)) for date in DATES for hour in (7, 19)]
+EXPECTED_BRIEFS = [
+    brief
+    for date in DATES
+    for brief in (("morning", date), ("evening", date + dt.timedelta(days=1)))
+]
 
 
 def convert_to_utc(local_time, time_zone):
@@ -33,10 +38,11 @@ def test_school_year_has_no_missing_or_repeated_brief(session, run_scheduler, ma
 
     for zone, owner in owners.items():
         expected_times = [convert_to_utc(time, zone) for time in LOCAL_TIMES]
-        due_times = [brief.due_at for brief in list_briefs(session, user_id=owner.id)]
+        briefs = list_briefs(session, user_id=owner.id)
         mail_times = [
             mail["Date"].datetime for mail in mail_sender.messages if mail["To"] == owner.email
         ]
         # By New York's last evening, Sydney has reached the morning after the simulated year.
-        assert [time for time in due_times if time <= expected_times[-1]] == expected_times
+        year_briefs = [brief for brief in briefs if brief.due_at <= expected_times[-1]]
+        assert [(brief.slot, brief.for_date) for brief in year_briefs] == EXPECTED_BRIEFS
         assert [time for time in mail_times if time <= expected_times[-1]] == expected_times

@@ -2,6 +2,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from gatepost.briefs.composer import MAX_NOTIFICATION_LENGTH, compose_brief
+from gatepost.briefs.wording import format_count
 from tests.briefs.agendas import (
     IVY,
     LEO,
@@ -63,12 +64,12 @@ def test_notification_names_or_counts_every_change(agenda):
 
 
 @given(generate_agenda())
-def test_notification_names_or_counts_every_doubt(agenda):
+def test_notification_names_or_counts_every_uncertainty(agenda):
     text = compose_brief(agenda, "morning").notification_text
-    items = agenda.uncertain_items
+    items, source_count = agenda.uncertain_items, agenda.unresolved_source_count
 
-    assert all(item.title in text for item in items) or f"{len(items)} item" in text
-    assert not agenda.unresolved_source_count or f"{agenda.unresolved_source_count} message" in text
+    assert all(item.title in text for item in items) or format_count(len(items), "item") in text
+    assert not source_count or format_count(source_count, "message") in text.lower()
 
 
 @given(generate_agenda())
@@ -79,7 +80,7 @@ def test_sections_link_every_item_of_the_brief(agenda):
     assert routes >= {f"/items/{item_id}" for item_id in brief.item_ids}
 
 
-def test_busy_day_is_shortened_before_a_change_or_a_doubt():
+def test_busy_day_is_shortened_before_a_change_or_an_uncertainty():
     clubs = [
         create_agenda_item(f"Club {index:02}", [CHILDREN[index % 4]], time="15:30")
         for index in range(13)
@@ -90,6 +91,6 @@ def test_busy_day_is_shortened_before_a_change_or_a_doubt():
     agenda = create_agenda([*clubs, sports_day, gala], children=CHILDREN, changes=changes)
 
     assert compose_brief(agenda, "morning").notification_text == (
-        "Moved: Sports day from 4 Mar to 5 Mar. Check which child: Gala today. "
-        "Today: Club 00, Club 04, Club 08 and 10 more."
+        "Moved: Sports day from 4 Mar to 5 Mar. Today: Club 00, Club 04, Club 08 and 10 more. "
+        "Check which child: Gala today."
     )

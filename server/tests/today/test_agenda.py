@@ -86,8 +86,26 @@ def test_closure_hides_only_the_series_of_its_children(session, family, get_agen
     assert list_titles(get_agenda().occurrences) == ["INSET day", "PE"]
 
 
+@pytest.mark.parametrize(
+    "columns",
+    [
+        {"end_time": time(10)},
+        {"start_time": time(13, 30)},
+        {"match_confidence": 0.3},
+        {"is_date_uncertain": True},
+    ],
+    ids=["late start", "early finish", "uncertain child", "uncertain date"],
+)
+def test_partial_or_uncertain_closure_hides_no_series(session, family, get_agenda, columns):
+    child_ids = [create_child(session, family).id]
+    create_series(session, family, child_ids=child_ids)
+    create_item(session, family, is_closure=True, child_ids=child_ids, **columns)
+
+    assert "Swimming" in list_titles(get_agenda().occurrences)
+
+
 @pytest.mark.parametrize("status", ["cancelled", "postponed"])
-def test_item_that_is_off_is_still_reported_on_its_day(session, family, get_agenda, status):
+def test_unscheduled_item_is_still_reported_on_its_day(session, family, get_agenda, status):
     create_item(session, family, status=status, is_outdoor=True)
 
     agenda = get_agenda()

@@ -18,11 +18,17 @@ class ChildDay:
 
     children: list[AgendaChild]
     items: list[AgendaItem] = field(default_factory=list)
-    bring_actions: list[str] = field(default_factory=list)
+    bring_groups: list[TaskGroup] = field(default_factory=list)
 
     @property
     def child_ids(self) -> list[UUID]:
         return [child.id for child in self.children]
+
+    @property
+    def bring_actions(self) -> list[str]:
+        return list(
+            dict.fromkeys(action for group in self.bring_groups for action in group.actions)
+        )
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,6 +47,9 @@ class Outline:
     other_bring_groups: list[TaskGroup]
     due_groups: list[TaskGroup]
     new_items: list[AgendaItem]
+    uncertain_items: list[AgendaItem]
+    # Excludes the sources that `uncertain_items` already account for.
+    unresolved_source_count: int
 
     @property
     def bring_groups(self) -> list[TaskGroup]:
@@ -71,7 +80,7 @@ def create_outline(
     agenda: Agenda, today: dt.date, tasks: list[ListedTask], *, is_whole_day: bool = True
 ) -> Outline:
     day_items = [occurrence.item for occurrence in agenda.occurrences]
-    # An uncertain item is never stated as a fact: it is reported from `agenda.uncertain_items`.
+    # An uncertain item is never stated as a fact: it is reported from `uncertain_items`.
     certain_items = [
         item for item in day_items if item.status == "scheduled" and not item.is_uncertain
     ]
@@ -96,6 +105,11 @@ def create_outline(
         other_bring_groups=other_groups,
         due_groups=group_tasks(task for task in tasks if task.type != "bring"),
         new_items=[item for item in agenda.new_items if item.id not in reported_ids],
+        uncertain_items=agenda.current_uncertain_items,
+        # The two counts come from separate statements.
+        unresolved_source_count=max(
+            agenda.unresolved_source_count - agenda.uncertain_source_count, 0
+        ),
     )
 
 
@@ -113,7 +127,7 @@ def _group_by_children(
         if indexes not in days:
             days[indexes] = ChildDay([children[index] for index in indexes])
         days[indexes].items.append(item)
-        days[indexes].bring_actions.extend(
-            action for group in bring_groups if group.item_id == item.id for action in group.actions
+        days[indexes].bring_groups.extend(
+            group for group in bring_groups if group.item_id == item.id
         )
     return [days[indexes] for indexes in sorted(days, key=lambda key: (len(key) != 1, key))]

@@ -13,22 +13,19 @@ from gatepost.briefs.composition.sentences import (
     list_news_wordings,
     list_review_wordings,
 )
-from gatepost.briefs.wording import format_day
+from gatepost.briefs.wording import capitalize_first, format_day
 
 Topic = Callable[[Outline], list[str]]
 
-ROUTINE_TOPICS = (list_day_wordings, list_bring_wordings, list_due_wordings)
-TODAY_TOPICS = (list_closure_wordings, list_change_wordings, *ROUTINE_TOPICS, list_review_wordings)
-BRIEF_TOPICS = (*TODAY_TOPICS, list_new_item_wordings, list_news_wordings)
-# A lock screen shows only the first lines, so doubts come before the routine.
-NOTIFICATION_TOPICS = (
+TODAY_TOPICS = (
     list_closure_wordings,
     list_change_wordings,
+    list_day_wordings,
+    list_bring_wordings,
+    list_due_wordings,
     list_review_wordings,
-    *ROUTINE_TOPICS,
-    list_new_item_wordings,
-    list_news_wordings,
 )
+BRIEF_TOPICS = (*TODAY_TOPICS, list_new_item_wordings, list_news_wordings)
 # Each entry replaces the topic's wording with its next shorter one.
 SHORTENING_ORDER: tuple[Topic, ...] = (
     list_news_wordings,
@@ -55,7 +52,8 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
     indexes = dict.fromkeys(wordings, 0)
 
     def join_wordings() -> str:
-        return " ".join(opening + [wordings[topic][index] for topic, index in indexes.items()])
+        selection = [capitalize_first(wordings[topic][index]) for topic, index in indexes.items()]
+        return " ".join(opening + selection)
 
     shortened_topics = []
     for topic in SHORTENING_ORDER:
@@ -71,7 +69,6 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
 
 
 def _describe_empty_day(outline: Outline) -> str:
-    agenda = outline.agenda
-    statement = f"Nothing needs you {format_day(agenda.date, outline.today)}"
-    has_doubt = agenda.unresolved_source_count or agenda.uncertain_items
-    return f"{statement}, as far as we can tell." if has_doubt else f"{statement}."
+    statement = f"Nothing needs you {format_day(outline.agenda.date, outline.today)}"
+    is_uncertain = outline.unresolved_source_count or outline.uncertain_items
+    return f"{statement}, as far as we can tell." if is_uncertain else f"{statement}."

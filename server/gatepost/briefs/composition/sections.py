@@ -9,7 +9,7 @@ from gatepost.briefs.composition.outline import (
     Outline,
     get_confirmed_child_ids,
 )
-from gatepost.briefs.composition.sentences import (
+from gatepost.briefs.composition.statements import (
     describe_closure,
     describe_due_date,
     describe_unresolved_sources,
@@ -75,10 +75,12 @@ def _list_change_lines(outline: Outline) -> list[BriefLine]:
 def _list_review_lines(outline: Outline) -> list[BriefLine]:
     lines = [
         _create_dated_line(outline, item, f"{describe_uncertainty(item)}: {item.title}")
-        for item in outline.agenda.uncertain_items
+        for item in outline.uncertain_items
     ]
-    if source_count := outline.agenda.unresolved_source_count:
-        lines.append(_create_line(describe_unresolved_sources(source_count), "/inbox"))
+    if source_count := outline.unresolved_source_count:
+        lines.append(
+            _create_line(capitalize_first(describe_unresolved_sources(source_count)), "/inbox")
+        )
     return lines
 
 
@@ -137,7 +139,8 @@ def _format_item_children(outline: Outline, item: AgendaItem) -> str:
 
 def _list_details(item: AgendaItem) -> list[str | None]:
     cost = format_money(item.cost_minor, item.currency) if item.cost_minor else None
-    return [_format_time_range(item), item.location, cost]
+    location = None if item.location and item.location in item.title else item.location
+    return [_format_time_range(item), location, cost]
 
 
 def _format_time_range(item: AgendaItem) -> str | None:

@@ -3,9 +3,9 @@
 The shortest wording holds no title or name, so its length is bounded. An empty topic has none.
 """
 
-import re
 from collections import defaultdict
 from collections.abc import Iterable
+from uuid import UUID
 
 from gatepost.briefs.composition.changes import describe_changes, summarize_changes
 from gatepost.briefs.composition.item_phrases import (
@@ -14,45 +14,23 @@ from gatepost.briefs.composition.item_phrases import (
     format_title_with_dates,
 )
 from gatepost.briefs.composition.outline import ChildDay, Outline, get_confirmed_child_ids
+from gatepost.briefs.composition.statements import (
+    describe_closure,
+    describe_due_date,
+    describe_unresolved_sources,
+)
 from gatepost.briefs.composition.task_groups import TaskGroup
+from gatepost.briefs.composition.title_phrases import embed_title
 from gatepost.briefs.wording import (
     capitalize_first,
     format_count,
     format_day,
     format_day_adverb,
+    format_number,
     join_first_words,
     join_words,
     lowercase_first,
 )
-from gatepost.today.records import AgendaItem
-
-CLOSURE_PREFIX = re.compile(r"^(?:school closed|school closure|no school)(?:$|\s*[:,–-]\s*)", re.I)
-
-
-def describe_closure(outline: Outline, item: AgendaItem) -> str:
-    """Return "No school for Maya today (INSET day)"."""
-    days = format_day(outline.agenda.date, outline.today)
-    if item.end_date and item.end_date > outline.agenda.date:
-        days = f"from {days} to {format_day(item.end_date, outline.today)}"
-    # A closure with a time covers only part of the day.
-    if item.start_time or item.end_time:
-        return outline.append_children(append_time(f"{item.title} {days}", item), item.child_ids)
-    names = outline.format_child_names(item.child_ids)
-    statement = f"No school for {names} {days}" if names else f"No school {days}"
-    reason = CLOSURE_PREFIX.sub("", item.title)
-    return f"{statement} ({reason})" if reason else statement
-
-
-def describe_due_date(outline: Outline, group: TaskGroup) -> str:
-    if group.due_date is None:
-        return "Still to do"
-    if group.due_date < outline.today:
-        return "Overdue"
-    return f"Due {format_day(group.due_date, outline.today)}"
-
-
-def describe_unresolved_sources(source_count: int) -> str:
-    return f"{format_count(source_count, 'message')} in Gatepost’s Inbox may need a look"
 
 
 def list_closure_wordings(outline: Outline) -> list[str]:
@@ -138,7 +116,7 @@ def list_due_wordings(outline: Outline) -> list[str]:
     first_count = _count_actions(first_groups)
     other_count = _count_actions(groups) - first_count
     first_summary = f"{format_count(first_count, 'task')} {lowercase_first(first_label)}"
-    remainder = [f"{other_count} more to do"] if other_count else []
+    remainder = [f"{format_number(other_count)} more to do"] if other_count else []
     return [
         _join_sentences(sentences),
         _join_sentences([sentences[0], *remainder]),
@@ -147,8 +125,8 @@ def list_due_wordings(outline: Outline) -> list[str]:
 
 
 def list_review_wordings(outline: Outline) -> list[str]:
-    items = outline.agenda.uncertain_items
-    source_count = outline.agenda.unresolved_source_count
+    items = outline.uncertain_items
+    source_count = outline.unresolved_source_count
     if not items and not source_count:
         return []
     names_by_uncertainty: dict[str, list[str]] = defaultdict(list)
@@ -156,16 +134,15 @@ def list_review_wordings(outline: Outline) -> list[str]:
         name = append_time(format_title_with_dates(item, outline.today), item)
         names_by_uncertainty[describe_uncertainty(item)].append(name)
     sentences = [f"{doubt}: {join_words(names)}" for doubt, names in names_by_uncertainty.items()]
-    titles = [item.title for item in items]
+    titles = [embed_title(item.title) for item in items]
     item_counts = [format_count(len(items), "item")] if items else []
     source_counts = [format_count(source_count, "message")] if source_count else []
     if source_count:
         sentences.append(describe_unresolved_sources(source_count))
-    counts = f"{join_words(item_counts + source_counts)} to check."
     return [
         _join_sentences(sentences),
-        f"Check {join_words(titles + source_counts)}." if titles else counts,
-        counts,
+        f"Check {join_words(titles + source_counts)}.",
+        f"Check {join_words(item_counts + source_counts)}.",
     ]
 
 
@@ -204,14 +181,26 @@ def _join_sentences(sentences: Iterable[str]) -> str:
 
 
 def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
-    items = join_words([append_time(item.title, item) for item in child_day.items])
-    if child_day.bring_actions:
-        items += f": {join_words(child_day.bring_actions)}"
+    items = _describe_day_items(child_day)
     if not child_day.children:
         return f"there is {items}"
     names = outline.format_child_names(child_day.child_ids)
     is_singular = len(child_day.children) == 1 or names == "everyone"
     return f"{names} {'has' if is_singular else 'have'} {items}"
+
+
+def _describe_day_items(child_day: ChildDay) -> str:
+    """What to bring follows the item that it is for."""
+    actions_by_item_id: dict[UUID, list[str]] = defaultdict(list)
+    for group in child_day.bring_groups:
+        actions_by_item_id[group.item_id] += group.actions
+    phrases = []
+    for item in child_day.items:
+        phrase = append_time(embed_title(item.title), item)
+        if actions := join_words(actions_by_item_id[item.id]):
+            phrase += f": {actions}" if len(child_day.items) == 1 else f" ({actions})"
+        phrases.append(phrase)
+    return join_words(phrases)
 
 
 def _describe_task_group(outline: Outline, group: TaskGroup) -> str:

@@ -6,6 +6,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from gatepost.briefs.composition.title_phrases import embed_title
 from gatepost.briefs.wording import join_words, lowercase_first
 from gatepost.tasks.listing import ListedTask
 
@@ -29,7 +30,7 @@ class TaskGroup:
     def describe_actions_with_item(self) -> str:
         actions = self.describe_actions()
         is_item_named = self.item_title.casefold() in actions.casefold()
-        return actions if is_item_named else f"{actions} for {self.item_title}"
+        return actions if is_item_named else f"{actions} for {embed_title(self.item_title)}"
 
 
 def group_tasks(tasks: Iterable[ListedTask]) -> list[TaskGroup]:
