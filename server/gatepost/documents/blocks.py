@@ -5,7 +5,14 @@ from collections.abc import Sequence
 from itertools import groupby
 
 from gatepost.documents.model import BlockKind, TextBlock
-from gatepost.documents.text import LIST_MARKER_PATTERN, normalise_line, remove_urls
+from gatepost.documents.text import (
+    LIST_MARKER_PATTERN,
+    has_date,
+    has_description,
+    normalise_line,
+    remove_urls,
+    starts_with_date,
+)
 
 _DEFAULT_HEADING_SIZE = 1.3
 _MIN_ARTICLE_WORD_COUNT = 25
@@ -33,7 +40,12 @@ def is_layout_row(cells: Sequence[str]) -> bool:
         len(cells) < 2
         or word_counts[0] >= _MIN_ARTICLE_WORD_COUNT
         or max(word_counts) > _MAX_DATA_CELL_WORD_COUNT
+        or all(map(_is_dated_entry, cells))
     )
+
+
+def _is_dated_entry(cell: str) -> bool:
+    return has_date(cell) and has_description(cell) and not starts_with_date(cell.strip())
 
 
 def split_blocks(text: str) -> list[TextBlock]:

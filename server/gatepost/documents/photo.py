@@ -54,10 +54,10 @@ def read_embedded_image(content: bytes, budget: PageBudget) -> FileContent | Non
     result = read_image(content, budget)
     width, height = open_image(content).size
     is_unread_poster = bool(result.problems) and width * height >= _MIN_POSTER_PIXELS
-    return result if is_unread_poster or holds_message(result.blocks) else None
+    return result if is_unread_poster or has_message_text(result.blocks) else None
 
 
-def holds_message(blocks: Sequence[TextBlock]) -> bool:
+def has_message_text(blocks: Sequence[TextBlock]) -> bool:
     """Distinguishes the text of a poster from the name and motto in a logo."""
     text = " ".join(block.text for block in blocks)
     return len(text.split()) >= _MIN_POSTER_WORD_COUNT or has_date_time_or_amount(text)

@@ -67,7 +67,8 @@ def _read_photos(files: Sequence[InputFile]) -> ReadResult:
     previews: list[Preview] = []
     for index, (file, content) in enumerate(zip(files, contents, strict=True)):
         blocks += content.blocks
-        problems += content.label_problems(f"Photo {index + 1}") if files[1:] else content.problems
+        labelled_problems = content.label_problems(f"Photo {index + 1}")
+        problems += labelled_problems if len(files) > 1 else content.problems
         previews += content.create_previews(index, file.file_name)
     if not blocks:
         raise UnreadableDocumentError(contents[0].problems[0].message)

@@ -93,8 +93,9 @@ def has_date(text: str) -> bool:
     return _DATE.search(text) is not None
 
 
-def remove_dates(text: str) -> str:
-    return _DATE.sub("", text)
+def has_description(text: str) -> bool:
+    """Tests whether `text` has a word of four or more letters outside its dates."""
+    return re.search(r"[^\W\d]{4}", _DATE.sub("", text)) is not None
 
 
 def starts_with_date(text: str) -> bool:

@@ -5,6 +5,7 @@ import zipfile
 import zlib
 from collections.abc import Iterator
 from io import BytesIO
+from itertools import groupby
 
 import docx
 from docx.opc.constants import RELATIONSHIP_TYPE
@@ -23,6 +24,7 @@ from gatepost.documents.text import format_link_suffix, normalise_text
 
 _MAX_UNPACKED_BYTES = 60 * limits.BYTES_PER_MEGABYTE
 _MAX_XML_BYTES = 10 * limits.BYTES_PER_MEGABYTE
+_MAX_COLUMN_COUNT = 63
 _FORMAT_ERRORS = (
     zipfile.BadZipFile,
     zlib.error,
@@ -123,15 +125,27 @@ def _read_paragraph(paragraph: _Element, part: Part) -> list[TextBlock]:
 
 def _read_text(container: _Element, part: Part) -> str:
     fragments = []
-    for element in _find_outermost(container, qn("w:t"), qn("w:hyperlink"), *_TAG_TEXTS):
-        if element.tag == qn("w:hyperlink"):
-            label = _read_text(element, part)
-            relationship = part.rels.get(element.get(qn("r:id"), ""))
-            url = relationship.target_ref if relationship else ""
-            fragments.append(label + format_link_suffix(label, url))
-        else:
-            fragments.append(_TAG_TEXTS.get(element.tag, element.text or ""))
+    elements = _find_outermost(container, qn("w:r"), qn("w:hyperlink"))
+    for is_struck, group in groupby(elements, key=lambda element: _has_style(element, "w:strike")):
+        text = "".join(_read_run(element, part) for element in group)
+        fragments.append(f"(was {text})" if is_struck and text.strip() else text)
     return "".join(fragments)
+
+
+def _read_run(run: _Element, part: Part) -> str:
+    if run.tag == qn("w:hyperlink"):
+        label = _read_text(run, part)
+        relationship = part.rels.get(run.get(qn("r:id"), ""))
+        return label + format_link_suffix(label, relationship.target_ref if relationship else "")
+    if _has_style(run, "w:vanish"):
+        return ""
+    elements = _find_outermost(run, qn("w:t"), *_TAG_TEXTS)
+    return "".join(_TAG_TEXTS.get(element.tag, element.text or "") for element in elements)
+
+
+def _has_style(run: _Element, property_name: str) -> bool:
+    toggle = run.find(f"{qn('w:rPr')}/{qn(property_name)}")
+    return toggle is not None and toggle.get(qn("w:val")) not in ("0", "false", "off")
 
 
 def _read_table(table: _Element, part: Part) -> Iterator[TextBlock]:
@@ -143,9 +157,25 @@ def _read_table(table: _Element, part: Part) -> Iterator[TextBlock]:
         if is_layout_row(texts) or any("\t" in text for text in texts):
             yield from (block for blocks in cell_blocks for block in blocks)
             continue
-        for index, cell in enumerate(cells[: len(previous_texts)]):
-            if cell.find(f"{qn('w:tcPr')}/{qn('w:vMerge')}") is not None:
-                texts[index] = texts[index] or previous_texts[index]
+        texts = _expand_merged_cells(cells, texts, previous_texts)
         if any(texts):
             yield create_table_row(texts)
         previous_texts = texts
+
+
+def _expand_merged_cells(
+    cells: list[_Element], texts: list[str], previous_row: list[str]
+) -> list[str]:
+    """A merged cell appears in each of its rows, but only in the first of its columns."""
+    row: list[str] = []
+    for cell, text in zip(cells, texts, strict=True):
+        is_merged_down = cell.find(f"{qn('w:tcPr')}/{qn('w:vMerge')}") is not None
+        is_continuation = is_merged_down and not text and len(row) < len(previous_row)
+        row.append(previous_row[len(row)] if is_continuation else text)
+        row += [""] * (_get_column_span(cell) - 1)
+    return row
+
+
+def _get_column_span(cell: _Element) -> int:
+    span = cell.find(f"{qn('w:tcPr')}/{qn('w:gridSpan')}")
+    return 1 if span is None else min(int(span.get(qn("w:val"), "1")), _MAX_COLUMN_COUNT)

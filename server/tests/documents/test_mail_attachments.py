@@ -60,6 +60,7 @@ def test_logo_is_ignored(logo):
     ("content", "cause"),
     [
         pytest.param(b"PK\x03\x04 spreadsheet", "can't read this file", id="unsupported"),
+        pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1", "older format", id="legacy_office"),
         pytest.param(b"", "empty", id="empty"),
         pytest.param(b"%PDF-1.7 truncated", "damaged", id="corrupt_pdf"),
         pytest.param(b"\xff\xd8\xff truncated", "damaged", id="corrupt_image"),

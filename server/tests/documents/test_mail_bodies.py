@@ -1,7 +1,7 @@
 import pytest
 
 from gatepost.documents.model import UnreadableDocumentError
-from tests.documents.builders import NOTICE, create_mail, list_texts, read_mail
+from tests.documents.builders import NOTICE, create_mail, list_problem_codes, list_texts, read_mail
 
 
 def read_html(html):
@@ -22,6 +22,7 @@ def create_table(*rows):
         ('<style>p{}</style><p style="display: none">Preview</p><p>Trip</p>', ["Trip"]),
         ('<img alt="Logo"><img alt="Fair on 5 June">', ["Fair on 5 June"]),
         ("Fair <s>5 June</s> 12 June", ["Fair (was 5 June) 12 June"]),
+        ('<span style="text-decoration:line-through">£5</span> £4', ["(was £5) £4"]),
         ("<html><body><p>One</p></body></html><p>Two</p>", ["One", "Two"]),
         ("<ul><li>Hat</li><li>Coat</li></ul>", ["* Hat\n* Coat"]),
         ("<pre>Hat\nCoat</pre>", ["Hat\nCoat"]),
@@ -60,6 +61,35 @@ def test_merged_cell_is_repeated_in_each_of_its_rows():
     assert read_html(html) == ["3 May\tFair", "3 May\tDisco", "4 May\tTrip"]
 
 
+def test_cell_after_a_column_span_stays_in_its_column():
+    html = "<table><tr><td>3 May<td>Fair<td>£1<tr><td colspan=2>Total<td>£3</table>"
+
+    assert read_html(html) == ["3 May\tFair\t£1", "Total\t\t£3"]
+
+
+def test_events_side_by_side_are_not_one_row():
+    html = create_table(["Disco<br>7 May<br>£2", "Fair<br>8 May<br>£1"])
+
+    assert read_html(html) == ["Disco\n7 May\n£2", "Fair\n8 May\n£1"]
+
+
+@pytest.mark.parametrize(
+    ("text", "size", "expected"),
+    [
+        ("", "", ["unread_attachment"]),
+        ("See below", "width=600", ["unread_attachment"]),
+        (NOTICE, "width=600 height=850", ["unread_attachment"]),
+        (NOTICE, "width=600", []),
+        ("Thank you", "width=600 height=120", []),
+        ("Thank you", "width=1 height=1", []),
+    ],
+)
+def test_remote_image_is_reported_if_it_can_be_a_poster(text, size, expected):
+    mail = create_mail(f'{text}<img src="https://oak.example/1.png" {size}>', subtype="html")
+
+    assert list_problem_codes(read_mail(mail)) == expected
+
+
 def test_week_planner_has_one_row_per_day():
     html = create_table(["Mon 3 May", "Tue 4 May", "Wed 5 May"], ["Hats", "Socks", "Books"])
 
@@ -80,10 +110,21 @@ def test_declared_charset_is_decoded(charset):
     assert list_texts(read_mail(header + "Fête: £3 or €4".encode(charset))) == ["Fête: £3 or €4"]
 
 
-def test_latin_1_label_decodes_a_windows_dash():
-    content = b"Content-Type: text/plain; charset=ISO-8859-1\n\n3\x964pm"
+@pytest.mark.parametrize("charset", [b"ISO-8859-1", b"latin1", b"us-ascii"])
+def test_legacy_label_decodes_a_windows_dash(charset):
+    content = b"Content-Type: text/plain; charset=%s\n\n3\x964pm" % charset
 
     assert list_texts(read_mail(content)) == ["3–4pm"]
+
+
+@pytest.mark.parametrize(
+    ("charset", "body"),
+    [(b"utf-8", b"Pay \xa38"), (b"us-ascii", "3–4pm".encode()), (b"x-unknown", b"Fair")],
+)
+def test_wrong_or_unknown_charset_is_reported(charset, body):
+    content = b"Content-Type: text/plain; charset=%s\n\n%s" % (charset, body)
+
+    assert "character set" in read_mail(content).problems[0].message
 
 
 @pytest.mark.parametrize("subject", ["Fête".encode(), b"=?iso-8859-1?Q?F=EAte?="])

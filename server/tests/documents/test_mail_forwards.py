@@ -20,6 +20,8 @@ FORWARD_HEADERS = {
     "> Date: 3 March 2027 at 15:14:00 GMT\n> To: sam@home.example\n> \n> ",
     "yahoo": f"  ----- Forwarded Message ----- From: {OFFICE}To: Sam <sam@home.example>"
     "Sent: Wednesday, March 3, 2027, 04:14:00 PM GMT+1Subject: Trip\n ",
+    "yahoo_android": f"----- Forwarded message ----- From: {OFFICE} To: <sam@home.example> Cc:  "
+    "Sent: Wed, 3 Mar 2027 at 15:14 Subject: Trip  ",
     "thunderbird": "-------- Forwarded Message --------\nSubject: \tTrip\n"
     f"Date: \tWed, 3 Mar 2027 16:14:00 +0100\nFrom: \t{OFFICE}\nTo: \tsam@home.example\n\n",
 }
@@ -133,3 +135,9 @@ def test_second_attached_message_keeps_its_subject():
     mail.add_attachment(create_mail("It is on 2 April.", "Disco", OFFICE))
 
     assert list_texts(read_mail(mail)) == [NOTICE, "Disco", "It is on 2 April."]
+
+
+def test_long_text_on_the_header_line_is_not_truncated():
+    body = FORWARD_HEADERS["yahoo_android"].rstrip() + " More news." * 200 + f" {NOTICE}"
+
+    assert read_mail(create_mail(body, "Fwd: Trip")).join_text().endswith(NOTICE)

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from PIL import Image, ImageFilter
 from reportlab.lib.utils import ImageReader
 from reportlab.platypus import Paragraph, Table
 
@@ -14,6 +14,7 @@ from tests.documents.builders import (
     draw_lines,
     encode_image,
     flatten_text,
+    list_problem_codes,
     list_texts,
     read_files,
 )
@@ -121,6 +122,26 @@ def test_table_without_rules_is_read_by_row():
     ]
 
 
+@pytest.mark.parametrize("row_colours", [["white"], ["lightgrey", "white"]])
+def test_vertically_centred_cells_stay_in_their_row(row_colours):
+    rows = [
+        ["Monday 3rd\nMay", "Book fair", "£1"],
+        ["4 May", "Visit to the\nScience Museum\nYears 3 and 4", "£8"],
+        ["Friday 7th\nMay", "Disco", "£2"],
+        ["10 May", "Concert", "£3"],
+    ]
+    commands = [
+        ("VALIGN", "MIDDLE"),
+        ("LEADING", 15),
+        ("TOPPADDING", 8),
+        ("BOTTOMPADDING", 8),
+        ("ROWBACKGROUNDS", row_colours),
+    ]
+    table = Table(rows, style=[(name, (0, 0), (-1, -1), value) for name, value in commands])
+
+    assert read_flowable(table) == ["\t".join(row).replace("\n", " ") for row in rows]
+
+
 def test_columns_are_read_one_after_another():
     left = [
         "The summer fair will be held on",
@@ -156,6 +177,28 @@ def test_poster_pasted_into_a_text_page_is_read_in_order():
         draw_picture(canvas)
 
     assert flatten_text(read_page(paint_page)) == f"Before {NOTICE} After"
+
+
+def test_page_with_an_undecodable_content_stream_is_named():
+    content = create_pdf(draw_lines, draw_lines)
+    offset = content.rindex(b"\nstream\n") + len(b"\nstream\n")
+    document = read_files("pdf", content[:offset] + b"A" * 30 + content[offset + 30 :]).document
+
+    assert document.problems[0].message.startswith("Page 2 is blank or damaged")
+
+
+@pytest.mark.parametrize(
+    ("lines", "blur_radius"), [([], 8), (["See the poster"], 4)], ids=["scan", "poster"]
+)
+def test_illegible_picture_is_reported(lines, blur_radius):
+    def paint_page(canvas):
+        draw_lines(canvas, lines)
+        image = create_picture().filter(ImageFilter.GaussianBlur(blur_radius))
+        canvas.drawImage(ImageReader(image), 0, 100, 595, 360)
+
+    document = read_files("pdf", create_pdf(draw_lines, paint_page)).document
+
+    assert list_problem_codes(document) == ["poor_ocr"]
 
 
 def test_each_page_has_a_jpeg_preview():

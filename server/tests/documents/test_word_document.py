@@ -42,6 +42,28 @@ def test_header_paragraphs_and_tables_are_read_in_order():
     ]
 
 
+@pytest.mark.parametrize(
+    ("style", "expected"), [("strike", "(was 5 June) 12 June"), ("hidden", "12 June")]
+)
+def test_withdrawn_text_is_not_read_as_current(style, expected):
+    word_file = docx.Document()
+    paragraph = word_file.add_paragraph()
+    for text in ("5", " June"):
+        setattr(paragraph.add_run(text).font, style, True)
+    paragraph.add_run(" 12 June")
+
+    assert list_texts(read_word_file(word_file)) == [expected]
+
+
+def test_cell_after_a_column_span_stays_in_its_column():
+    word_file = docx.Document()
+    table = word_file.add_table(rows=1, cols=3)
+    table.cell(0, 0).merge(table.cell(0, 1)).text = "Total"
+    table.cell(0, 2).text = "£3"
+
+    assert list_texts(read_word_file(word_file)) == ["Total\t\t£3"]
+
+
 def test_text_box_is_read():
     word_file = docx.Document()
     text_box = f"<w:txbxContent><w:p><w:r><w:t>{NOTICE}</w:t></w:r></w:p></w:txbxContent>"

@@ -1,8 +1,6 @@
 """Distinguishes a table without ruling lines from columns of text, and reads it by row."""
 
-import re
 import statistics
-from bisect import bisect
 from collections.abc import Sequence
 
 from gatepost.documents.blocks import create_table_row
@@ -15,10 +13,17 @@ from gatepost.documents.layout.geometry import (
     list_words,
 )
 from gatepost.documents.layout.gutters import Gutter
-from gatepost.documents.layout.lines import find_gaps, group_bands
+from gatepost.documents.layout.lines import group_bands
 from gatepost.documents.layout.paragraphs import join_cell_text
+from gatepost.documents.layout.table_rows import MAX_ROW_OFFSET, find_column_boundaries, split_cells
 from gatepost.documents.model import TextBlock
-from gatepost.documents.text import has_date, is_mid_sentence, remove_dates, starts_with_date
+from gatepost.documents.text import (
+    has_date,
+    has_date_time_or_amount,
+    has_description,
+    is_mid_sentence,
+    starts_with_date,
+)
 
 _MIN_PROSE_WORD_COUNT = 4
 _MIN_PROSE_LOWERCASE_SHARE = 0.25
@@ -43,6 +48,8 @@ def is_aligned_table(bands: _Bands, gutter: Gutter, font_size: float) -> bool:
     left_lines, right_lines = zip(*pairs, strict=True)
     if statistics.fmean(_is_row_label(line.text) for line in left_lines) >= 0.5:
         return True
+    if len(pairs) > 1 and statistics.fmean(_is_value(line.text) for line in right_lines) > 0.5:
+        return True
     has_headings = all(line.font_size > _MIN_HEADING_SIZE_RATIO * font_size for line in pairs[0])
     return len(pairs) > 1 and not (has_headings or _is_prose(left_lines) or _is_prose(right_lines))
 
@@ -51,12 +58,10 @@ def read_aligned_table(bands: _Bands, font_size: float) -> list[TextBlock]:
     # A row with fewer cells than most may have one that spans a gutter.
     min_cell_count = statistics.median_low(len(band) for band in bands if len(band) > 1)
     lines = [line for band in bands if len(band) >= min_cell_count for line in band]
-    boundaries = [sum(gap) / 2 for gap in find_gaps(lines, font_size / 2)]
+    boundaries = find_column_boundaries(lines, font_size)
     rows: list[_Row] = []
     for band in bands:
-        row: _Row = [[] for _ in range(len(boundaries) + 1)]
-        for line in band:
-            row[bisect(boundaries, line.box.left)] += list_words([line])
+        row = split_cells(band, boundaries)
         if rows and _is_wrapped_row(rows[-1], row):
             rows[-1] = [above + below for above, below in zip(rows[-1], row, strict=True)]
         elif rows and not row[0] and has_date(join_cell_text(rows[-1][0])):
@@ -78,15 +83,15 @@ def _merge_lines(elements: Sequence[Element]) -> Line:
 
 def _are_aligned(left: Line, right: Line) -> bool:
     offsets = (left.box.top - right.box.top, left.box.centre_y - right.box.centre_y)
-    return min(map(abs, offsets)) < 0.35 * left.font_size
+    return min(map(abs, offsets)) < MAX_ROW_OFFSET * left.font_size
 
 
-def _has_description(text: str) -> bool:
-    return re.search(r"[^\W\d]{4}", remove_dates(text)) is not None
+def _is_value(text: str) -> bool:
+    return has_date_time_or_amount(text) and not has_description(text)
 
 
 def _is_row_label(text: str) -> bool:
-    return text.endswith(":") or (has_date(text) and not _has_description(text))
+    return text.endswith(":") or (has_date(text) and not has_description(text))
 
 
 def _are_parallel_entries(pairs: Sequence[tuple[Line, Line]]) -> bool:
@@ -96,10 +101,10 @@ def _are_parallel_entries(pairs: Sequence[tuple[Line, Line]]) -> bool:
     parallel_count = sum(
         has_date(right)
         and starts_with_date(left) == starts_with_date(right)
-        and (_has_description(left) or not is_diary)
+        and (has_description(left) or not is_diary)
         for left, right in dated_pairs
     )
-    return parallel_count > len(dated_pairs) / 2
+    return parallel_count >= max(len(dated_pairs) / 2, 1)
 
 
 def _is_prose(lines: Sequence[Line]) -> bool:

@@ -5,10 +5,11 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
 from gatepost.documents.layout.geometry import Box, Line, Region, Word, merge_boxes
-from gatepost.documents.layout.lines import group_bands
+from gatepost.documents.layout.lines import MIN_GUTTER_WIDTH, find_gaps, group_bands
 
 # In multiples of the font size.
 _EDGE_TOLERANCE = 0.7
+_MAX_SHADED_ROW_HEIGHT = 8
 
 
 @dataclass(eq=False)
@@ -31,12 +32,13 @@ class Grid:
         for region in regions:
             self._find_cell(region.box).regions.append(region)
 
-    def is_significant(self, lines: Iterable[Line]) -> bool:
-        """Rejects a highlight around one line, and a shadow or picture edge that cuts the text."""
+    def is_significant(self, lines: Iterable[Line], font_size: float) -> bool:
+        """Rejects the shading of one line or row, and a shadow or picture edge that cuts text."""
         exterior_words = set(self.exterior.words)
         inner_lines = [line for line in lines if not exterior_words.issuperset(line.words)]
         return (
             len(group_bands(inner_lines)) > 1
+            and not self._is_shaded_row(inner_lines, font_size)
             and all(exterior_words.isdisjoint(line.words) for line in inner_lines)
             and not any(self.box.contains_centre(word.box) for word in exterior_words)
         )
@@ -54,6 +56,13 @@ class Grid:
                     row += [*[Cell()] * (column_index - len(row)), self._cells[box]]
             rows.append(row)
         return rows
+
+    def _is_shaded_row(self, inner_lines: Sequence[Line], font_size: float) -> bool:
+        return (
+            len(self._cells) == 1
+            and self.box.height <= _MAX_SHADED_ROW_HEIGHT * font_size
+            and bool(find_gaps(inner_lines, MIN_GUTTER_WIDTH * font_size))
+        )
 
     def _find_cell(self, inner_box: Box) -> Cell:
         if self.box.contains_centre(inner_box):

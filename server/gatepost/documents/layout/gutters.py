@@ -4,8 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
-from gatepost.documents.layout.geometry import Element, Line, merge_boxes
-from gatepost.documents.layout.lines import MIN_GUTTER_WIDTH, find_gaps, group_bands
+from gatepost.documents.layout.geometry import Element, Line
+from gatepost.documents.layout.lines import (
+    MIN_GUTTER_WIDTH,
+    find_gaps,
+    group_bands,
+    measure_band_gap,
+)
 
 # In multiples of the font size.
 _WIDE_GUTTER_WIDTH = 1.8
@@ -48,7 +53,7 @@ def extend_to_last_band(gutter: Gutter, bands: _Bands, font_size: float) -> Gutt
     """Includes the rest of the longer column, unless full-width text follows it directly."""
     end_index = gutter.end_index
     for previous_band, band in pairwise(bands[end_index - 1 :]):
-        if _measure_gap(previous_band, band) > _MAX_PARAGRAPH_GAP * font_size:
+        if measure_band_gap(previous_band, band) > _MAX_PARAGRAPH_GAP * font_size:
             break
         if any(element.box.left < gutter.centre_x < element.box.right for element in band):
             return gutter
@@ -67,7 +72,7 @@ def _trace_gutter(bands: _Bands, index: int, gap: tuple[float, float], font_size
             if open_gap[1] - open_gap[0] < MIN_GUTTER_WIDTH * font_size:
                 break
             sides = {element.box.left < open_gap[0] for element in bands[next_index]}
-            vertical_gap = _measure_gap(bands[end_index], bands[next_index])
+            vertical_gap = measure_band_gap(bands[end_index], bands[next_index])
             if len(sides) == 2 or vertical_gap < _MAX_WRAPPED_LINE_GAP * font_size:
                 end_index, gap = next_index, open_gap
         end_indexes.append(end_index)
@@ -82,11 +87,6 @@ def _narrow_gap(gap: tuple[float, float], band: Sequence[Element]) -> tuple[floa
             is_left_wider = box.left - left > right - box.right
             left, right = (left, box.left) if is_left_wider else (box.right, right)
     return left, right
-
-
-def _measure_gap(band: Sequence[Element], other: Sequence[Element]) -> float:
-    box, other_box = (merge_boxes(element.box for element in group) for group in (band, other))
-    return -box.measure_vertical_overlap(other_box)
 
 
 def _is_significant(gutter: Gutter, bands: _Bands, font_size: float) -> bool:

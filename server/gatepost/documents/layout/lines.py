@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from typing import TypeVar
 
-from gatepost.documents.layout.geometry import Element, Line, Word
+from gatepost.documents.layout.geometry import Element, Line, Word, merge_boxes
 from gatepost.documents.text import LIST_MARKER_PATTERN
 
 # Gaps are in multiples of the font size.
@@ -57,6 +57,11 @@ def group_bands(elements: Sequence[_ElementT]) -> list[list[_ElementT]]:
         bands[-1].append(element)
         band_bottom = max(band_bottom, element.box.bottom)
     return bands
+
+
+def measure_band_gap(band: Sequence[Element], other: Sequence[Element]) -> float:
+    box, other_box = (merge_boxes(element.box for element in group) for group in (band, other))
+    return -box.measure_vertical_overlap(other_box)
 
 
 def find_gaps(elements: Sequence[Element], min_width: float) -> list[tuple[float, float]]:

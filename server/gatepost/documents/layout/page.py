@@ -23,6 +23,7 @@ from gatepost.documents.layout.gutters import extend_to_last_band, find_longest_
 from gatepost.documents.layout.lines import group_bands, group_lines
 from gatepost.documents.layout.paragraphs import build_paragraphs
 from gatepost.documents.layout.rules import find_grids
+from gatepost.documents.layout.table_rows import join_centred_bands
 from gatepost.documents.model import TextBlock
 
 
@@ -34,7 +35,8 @@ def arrange_page(
     regions = list(pictures)
     for boxes in find_grids(gray, [word.box for word in words], font_size) if words else []:
         grid = Grid(boxes, words, regions)
-        if len(grid.exterior.words) < len(words) and grid.is_significant(group_lines(words)):
+        has_words = len(grid.exterior.words) < len(words)
+        if has_words and grid.is_significant(group_lines(words), font_size):
             region = Region(grid.box, tuple(_read_grid(grid, font_size)))
             words, regions = grid.exterior.words, [*grid.exterior.regions, region]
     return _order_elements([*group_lines(words), *regions], font_size)
@@ -66,8 +68,9 @@ def _order_elements(elements: Sequence[Element], body_font_size: float) -> list[
         return _read_column(list(chain(*bands)), body_font_size)
     divided_bands = bands[gutter.start_index : gutter.end_index]
     blocks = _order_elements(list(chain(*bands[: gutter.start_index])), body_font_size)
-    if is_aligned_table(divided_bands, gutter, font_size):
-        blocks += read_aligned_table(divided_bands, font_size)
+    rows = join_centred_bands(divided_bands, font_size)
+    if is_aligned_table(rows, gutter, font_size):
+        blocks += read_aligned_table(rows, font_size)
     elif not list_words(chain(*divided_bands)):
         # Framed panels are read across, then down.
         for band in divided_bands:

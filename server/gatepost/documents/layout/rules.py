@@ -46,9 +46,15 @@ def keep_long_runs(mask: MatLike, min_width: int, min_height: int) -> MatLike:
 
 def _find_cells(interior: MatLike, offset_x: int, offset_y: int, font_size: float) -> list[Box]:
     stats = cv2.connectedComponentsWithStats(interior, connectivity=4)[2]
-    return [
+    boxes = [
         Box(offset_x + left, offset_y + top, offset_x + left + width, offset_y + top + height)
         for left, top, width, height, area in stats[1:].tolist()
         if min(width, height) >= _MIN_CELL_SIZE * font_size
         and area >= _MIN_CELL_FILL_RATIO * width * height
     ]
+    # The rest of a sheet wraps around a banner that touches its edge, and is not a cell beside it.
+    return [box for box in boxes if not any(_encloses_box(box, other) for other in boxes)]
+
+
+def _encloses_box(box: Box, other: Box) -> bool:
+    return other.area < box.area and box.contains_centre(other)

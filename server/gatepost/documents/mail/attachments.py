@@ -30,6 +30,8 @@ from gatepost.documents.photo import is_icon, read_embedded_image, read_image
 from gatepost.documents.word_document import read_word_document
 
 _MAX_LISTED_NAME_COUNT = 20
+# The container of .doc, .xls and .msg files, and of an encrypted .docx.
+_COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # Forwarding as plain text turns signature images into ordinary attachments.
 _DECORATION_NAME = re.compile(r"^image\d{3}\.|^outlook-|logo|signature|banner", re.IGNORECASE)
 
@@ -95,6 +97,11 @@ class AttachmentReader:
             return read_word_document(file.content, self._budget)
         if is_image_type(content_type):
             return self._read_picture(file)
+        if file.content.startswith(_COMPOUND_FILE_SIGNATURE):
+            raise UnreadableDocumentError(
+                "This Office file is password-protected or in an older format. "
+                "Open it from the email and paste the text."
+            )
         if file.text is None:
             raise UnreadableDocumentError(
                 "Gatepost can't read this file. Open it from the email and paste the text."

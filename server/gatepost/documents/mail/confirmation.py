@@ -1,4 +1,4 @@
-"""Finds the link in Gmail's forwarding confirmation. Uses only the standard library."""
+"""Finds the link in Gmail's forwarding confirmation. Imports no OCR or PDF library."""
 
 import re
 

@@ -12,6 +12,7 @@ _BOILERPLATE = re.compile(
     ^(?:sent\ (?:from|with|via)|get)\ (?:my\ |the\ )?
         (?:iphone|ipad|android|samsung|galaxy|outlook|yahoo|aol|proton|mail\ for)
         [\w\ ]{0,25}\.?\ ?(?:<\S+>)?$
+    | ^yahoo\ mail:\ search
     | ^view\ (?:this\ \w+\ |it\ )?in\ (?:your\ |a\ )?(?:web\ )?browser
     | \bunsubscribe\b
     | ^(?:©|copyright\ ©?\ ?\d{4})

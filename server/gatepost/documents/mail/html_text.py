@@ -14,6 +14,7 @@ from inscriptis.model.config import ParserConfig
 from lxml.html import HtmlElement
 
 from gatepost.documents.blocks import is_layout_row
+from gatepost.documents.model import DocumentProblem
 from gatepost.documents.text import (
     format_link_suffix,
     has_date_time_or_amount,
@@ -36,23 +37,62 @@ _DOCUMENT_END_TAG = re.compile(r"</(?:html|body)\s*>", re.IGNORECASE)
 _MAX_QUOTE_DEPTH = 20
 _MAX_ROW_SPAN = 50
 _MAX_COLUMN_COUNT = 50
+_MIN_POSTER_WIDTH = 400
+_MIN_POSTER_HEIGHT = 300
 # The default profile pads <span> with spaces, which would split "£" from "3.50".
 _RENDERER_CONFIG = ParserConfig(css=CSS_PROFILES["strict"])
 
+_NESTING_PROBLEM = DocumentProblem(
+    "limit_exceeded", "This email's layout is nested too deeply, so some of it wasn't read."
+)
+_REMOTE_IMAGE_PROBLEM = DocumentProblem(
+    "unread_attachment",
+    "This email shows a picture from the web, and we never open links. "
+    "If the picture has details, add a screenshot of it.",
+)
 
-def convert_html_to_text(html: str) -> tuple[str, bool]:
-    """Returns the visible text, and False if the parser stopped at its nesting limit."""
+
+def convert_html_to_text(html: str) -> tuple[str, list[DocumentProblem]]:
+    """Returns the visible text, and a problem for each portion that was not read."""
     parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
     markup = _DOCUMENT_END_TAG.sub("", normalise_text(html))
     root = lxml.etree.fromstring(markup.encode(), parser) if markup.strip() else None
     if root is None:
-        return "", True
+        return "", []
+    image_sizes = _list_remote_image_sizes(root)
     for element in root.iter():
         _normalise_element(element)
     # In reverse document order, each element is rewritten after its descendants.
     for element in reversed(list(root.iter())):
         _rewrite_element(element)
-    return _replace_markers(_render_text(root)), not parser.error_log.filter_from_fatals()
+    text = _replace_markers(_render_text(root))
+    problems = [_NESTING_PROBLEM] if parser.error_log.filter_from_fatals() else []
+    if any(_is_poster(width, height, text) for width, height in image_sizes):
+        problems.append(_REMOTE_IMAGE_PROBLEM)
+    return text, problems
+
+
+def _list_remote_image_sizes(root: HtmlElement) -> list[tuple[int, int]]:
+    """Returns the declared width and height of each image that the mail only links to."""
+    return [
+        (_get_integer(image, "width", default=0), _get_integer(image, "height", default=0))
+        for image in root.iter("img")
+        if image.get("src", "").lower().startswith("http")
+    ]
+
+
+def _is_poster(width: int, height: int, body_text: str) -> bool:
+    """Tests whether an image can hold the message. An undeclared `width` or `height` is 0."""
+    if not body_text.strip():
+        return True
+    if width < _MIN_POSTER_WIDTH or 0 < height < _MIN_POSTER_HEIGHT:
+        return False
+    return height > width or not has_date_time_or_amount(body_text)
+
+
+def _get_integer(element: HtmlElement, attribute_name: str, default: int) -> int:
+    match = re.match(r"\d{1,4}", element.get(attribute_name, ""))
+    return int(match[0]) if match else default
 
 
 def _render_text(element: HtmlElement) -> str:
@@ -64,6 +104,8 @@ def _normalise_element(element: HtmlElement) -> None:
     element.text = normalise_text(element.text or "")
     element.tail = normalise_text(element.tail or "")
     style = element.attrib.pop("style", "")
+    if element.tag == "span" and "line-through" in style:
+        element.tag = "s"
     if _HIDDEN_STYLE.search(style):
         element.set("style", "display:none")
     elif _PREFORMATTED_STYLE.search(style):
@@ -111,7 +153,7 @@ def _rewrite_table(table: HtmlElement) -> None:
 def _is_layout(cells: list[HtmlElement]) -> bool:
     if not 2 <= len(cells) <= _MAX_COLUMN_COUNT:
         return True
-    texts = [cell.text_content() for cell in cells]
+    texts = [" ".join(cell.itertext()) for cell in cells]
     has_nested_table = any(_CELL_SEPARATOR in text for text in texts)
     has_article = any(
         _HEADING_START in text and len(cell.findall(".//p")) > 0
@@ -125,10 +167,11 @@ def _render_cells(
     cells: list[HtmlElement], spanning_cells: dict[int, tuple[str, int]]
 ) -> list[str]:
     """Returns a row's texts. Updates `spanning_cells`: column index to text and remaining rows."""
-    entries = [
-        (normalise_line(_MARKER.sub(" ", _render_cell(cell))), _get_row_span(cell))
-        for cell in cells
-    ]
+    entries = []
+    for cell in cells:
+        row_span = min(_get_integer(cell, "rowspan", default=1), _MAX_ROW_SPAN)
+        column_span = min(_get_integer(cell, "colspan", default=1), _MAX_COLUMN_COUNT)
+        entries += [(_render_cell(cell), row_span), *[("", row_span)] * (column_span - 1)]
     for column_index in sorted(spanning_cells):
         entries.insert(column_index, spanning_cells.pop(column_index))
     for column_index, (text, row_span) in enumerate(entries):
@@ -139,12 +182,7 @@ def _render_cells(
 
 def _render_cell(cell: HtmlElement) -> str:
     cell.tag = "div"
-    return _render_text(cell)
-
-
-def _get_row_span(cell: HtmlElement) -> int:
-    match = re.match(r"\d{1,4}", cell.get("rowspan", ""))
-    return min(int(match[0]), _MAX_ROW_SPAN) if match else 1
+    return normalise_line(_MARKER.sub(" ", _render_text(cell)))
 
 
 def _replace_markers(text: str) -> str:

@@ -7,6 +7,8 @@ from email.feedparser import BytesFeedParser
 from email.message import Message
 from email.utils import collapse_rfc2231_value
 
+import webencodings
+
 from gatepost.documents import limits
 from gatepost.documents.file_types import BINARY_TYPE
 from gatepost.documents.text import normalise_line
@@ -18,8 +20,6 @@ _MAX_HEADER_LENGTH = 2000
 _MAX_LINE_COUNT = 1_000_000
 _EXTENDED_PARAMETER = re.compile(r"(?:^|;)[^;=*]*\*[^;]*")
 _CHUNK_BYTES = 64 * 1024
-# Mail clients decode these labels as the superset on the right, and senders depend on it.
-_CHARSET_SUPERSETS = {"us-ascii": "utf-8", "iso-8859-1": "cp1252", "gb2312": "gb18030"}
 
 
 class _PartLimitError(Exception):
@@ -80,12 +80,9 @@ class MimePart(Message):
         return content if isinstance(content, bytes) else b""
 
     def decode_text(self) -> str:
-        charset = self.get_content_charset("utf-8")
-        try:
-            return self.decode_content().decode(_CHARSET_SUPERSETS.get(charset, charset), "replace")
-        except (LookupError, ValueError):
-            # The label names no text encoding, e.g. "unknown-8bit".
-            return self.decode_content().decode("utf-8", "replace")
+        """Decodes as mail clients do. Raises LookupError for an unknown charset."""
+        text, _ = webencodings.decode(self.decode_content(), self.get_content_charset("utf-8"))
+        return str(text)
 
 
 @dataclass

@@ -18,6 +18,9 @@ _INLINE_LABEL = re.compile(rf"({_LABELS}): ")
 _SEPARATOR = re.compile(
     r"-{2,40} ?(?:forwarded|original) message ?-{2,40}|begin forwarded message:", re.IGNORECASE
 )
+_INLINE_HEADERS = re.compile(
+    rf"((?:{_SEPARATOR.pattern}).{{0,{_MAX_VALUE_LENGTH}}}?Subject: .{{1,200}}?)  +", re.IGNORECASE
+)
 _ATTRIBUTION = re.compile(
     r"On (?P<date>.{6,50}?\d:\d\d(?::\d\d)?(?: ?[ap]\.?m\b\.?)?"
     r"(?: (?-i:[A-Z]{1,3}T|UTC)\b)?(?: ?[+-][\d:]{1,5})?),? (?P<sender>.{1,200}?) ?wrote:",
@@ -31,6 +34,11 @@ class QuotedHeaders:
     line_count: int
     has_forward_separator: bool = False
     is_attribution: bool = False
+
+
+def separate_inline_body(body: str) -> str:
+    """Breaks the line on which Yahoo's app writes the headers, two spaces and then the text."""
+    return _INLINE_HEADERS.sub("\\1\n", body)
 
 
 def match_quoted_headers(lines: Sequence[str], index: int) -> QuotedHeaders | None:
@@ -49,7 +57,7 @@ def _match_separated_block(separator: re.Match[str], lines: Sequence[str]) -> Qu
     if remainder := separator.string[separator.end() :].strip():
         # Yahoo writes every field on the separator's line, without delimiters.
         prefix, *tokens = _INLINE_LABEL.split(remainder)
-        if prefix:
+        if prefix or len(tokens[-1]) > _MAX_VALUE_LENGTH:
             return None
         fields, line_count = _pair_inline_fields(tokens), 0
     else:

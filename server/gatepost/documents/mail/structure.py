@@ -12,8 +12,8 @@ from gatepost.documents.mail.wrapping import unwrap_flowed_text
 from gatepost.documents.model import DocumentProblem
 from gatepost.documents.text import has_date_time_or_amount, normalise_text, remove_urls
 
-# Returns the text of an HTML document, and whether all of the document was parsed.
-HtmlConverter = Callable[[str], tuple[str, bool]]
+# Returns the text of an HTML document, and a problem for each portion that was not read.
+HtmlConverter = Callable[[str], tuple[str, list[DocumentProblem]]]
 
 _MAX_FILE_NAME_LENGTH = 150
 # Leaves room for the quote prefixes, headers and footers that are removed later.
@@ -22,6 +22,8 @@ _MAX_MARKUP_CHARACTERS = 2_000_000
 _MAX_TAG_COUNT = 30_000
 # Digital signatures, contact cards and resource forks hold no message text.
 _METADATA_TYPE = re.compile(r".*/(?:x-)?(?:pkcs7-signature|pgp-signature|pgp-keys|vcard|applefile)")
+# What a currency symbol or a dash before a digit becomes under a wrong charset label.
+_UNDECODED_VALUE = re.compile(r"(?:\ufffd|â€“|â‚¬) ?\d")
 _DATA_URI_IMAGE = re.compile(r"data:(image/\w+);base64,([\w+/=\s]+)", re.ASCII)
 
 _DEPTH_PROBLEM = DocumentProblem(
@@ -30,6 +32,11 @@ _DEPTH_PROBLEM = DocumentProblem(
 )
 _SIZE_PROBLEM = DocumentProblem(
     "limit_exceeded", "This email is too long or has too many parts, so some of it wasn't read."
+)
+_CHARSET_PROBLEM = DocumentProblem(
+    "unread_attachment",
+    "This email names an unknown or wrong character set, so some of its text wasn't read. "
+    "Open it and paste the text.",
 )
 
 
@@ -101,7 +108,13 @@ class MailStructure:
         )
 
     def _read_text(self, part: MimePart, message: MimeMessage) -> str:
-        text = part.decode_text()
+        try:
+            text = part.decode_text()
+        except LookupError:
+            self.problems.append(_CHARSET_PROBLEM)
+            return ""
+        if _UNDECODED_VALUE.search(text):
+            self.problems.append(_CHARSET_PROBLEM)
         if part.get_declared_type() == "text/html":
             return self._read_html(text, message)
         text = normalise_text(self._consume_markup(text))
@@ -117,9 +130,8 @@ class MailStructure:
             file = AttachedFile(_get_file_name(part), part.decode_content(), is_embedded=True)
             message.files.append(file)
         html = self._consume_tags(self._consume_markup(_DATA_URI_IMAGE.sub("", html)))
-        text, is_complete = self._convert_html(html)
-        if not is_complete:
-            self.problems.append(_SIZE_PROBLEM)
+        text, problems = self._convert_html(html)
+        self.problems += problems
         return text
 
     def _consume_markup(self, markup: str) -> str:

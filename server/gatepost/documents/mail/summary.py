@@ -1,4 +1,4 @@
-"""Describes a mail at receipt, before a worker reads it. Uses only the standard library."""
+"""Describes a mail at receipt, before a worker reads it. Imports no OCR or PDF library."""
 
 from dataclasses import dataclass
 
@@ -24,7 +24,7 @@ class MailSummary:
 
 def parse_mail_prefix(content: bytes) -> MailStructure:
     """Parses the start of `content`, and treats HTML bodies as empty."""
-    return MailStructure(content[:_PREFIX_BYTES], convert_html=lambda _html: ("", True))
+    return MailStructure(content[:_PREFIX_BYTES], convert_html=lambda _html: ("", []))
 
 
 def summarise_mail(content: bytes) -> MailSummary:

@@ -5,7 +5,11 @@ from dataclasses import dataclass, field
 
 from gatepost.documents.mail.footers import remove_boilerplate
 from gatepost.documents.mail.headers import MessageHeaders
-from gatepost.documents.mail.quoted_headers import QuotedHeaders, match_quoted_headers
+from gatepost.documents.mail.quoted_headers import (
+    QuotedHeaders,
+    match_quoted_headers,
+    separate_inline_body,
+)
 from gatepost.documents.mail.structure import MimeMessage
 from gatepost.documents.mail.wrapping import split_quote_prefix, unwrap_hard_breaks
 from gatepost.documents.model import PartRole
@@ -68,7 +72,8 @@ def find_original_headers(threads: Sequence[Sequence[ThreadMessage]]) -> Message
 
 
 def _split_sections(message: MimeMessage) -> list[_Section]:
-    prefixed_lines = [split_quote_prefix(line) for line in message.body.split("\n")]
+    body_lines = separate_inline_body(message.body).split("\n")
+    prefixed_lines = [split_quote_prefix(line) for line in body_lines]
     stripped_lines = [line.strip() for _, line in prefixed_lines]
     sections = [_Section(QuotedHeaders(message.headers, line_count=0), quote_depth=0)]
     open_sections = sections.copy()

@@ -2,8 +2,9 @@
 
 import math
 import re
+from bisect import bisect
 from collections.abc import Sequence
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 from gatepost.documents.layout.geometry import (
     Line,
@@ -65,11 +66,17 @@ def read_chat(words: Sequence[Word]) -> list[TextBlock] | None:
     return blocks + build_paragraphs(list_words(pending_lines), font_size)
 
 
+def remove_timestamps(lines: Sequence[Line]) -> list[Line]:
+    font_size = get_median_font_size(list_words(lines))
+    return [Line(words) for line in lines if (words := _split_timestamp(line, font_size)[0])]
+
+
 def _split_timestamp(line: Line, font_size: float) -> tuple[tuple[Word, ...], str | None]:
     """A timestamp is set in smaller type than a time within the message."""
     match = _TIMESTAMP.search(line.text)
     if match and not is_mid_sentence(line.text[: match.start()], match[1]):
-        index = len(line.text[: match.start()].split())
+        end_offsets = accumulate(len(word.text) + 1 for word in line.words)
+        index = bisect(list(end_offsets), match.start(1))
         word = line.words[index]
         if word.box.width / len(word.text) < _MAX_TIMESTAMP_CHARACTER_WIDTH * font_size:
             return line.words[:index], match[1]

@@ -17,17 +17,14 @@ _DAY = re.compile(
     (?: (?P<lookalike>[\dlIi|OSg]{1,2}) (?:st|nd|rd|th)
       # The "s" of a superscript "st" is read as 5.
       | (?P<first>[23]1(?=5)|1(?=5t\b)) 5[t'’"”*!]
-      | (?P<digits>3[01]|[12]\d|[1-9]) [stndrh'‘’"”*°%™®^!?¢º]{1,3} (?:(?<![a-z])[49])?
+      | (?P<digits>3[01]|[12]\d|[1-9]) [stndrh'‘’"“”*°%™®^!?¢º]{1,3} (?:(?<![a-z])[49])?
     )
     (?P<punctuation>[.,;:)]?)
     """,
     re.VERBOSE,
 )
-_SPLIT_DAY = re.compile(
-    rf"{WEEKDAY_PATTERN}\t[1-3]\t\d[^\d\t]{{0,3}}\t{MONTH_PATTERN}", re.IGNORECASE
-)
 _TIME_WITHOUT_SEPARATOR = re.compile(r"(?<![\d.:])(1[0-2]|[1-9])([0-5][05][ap]m\b)")
-_WEEKDAY_WITHOUT_SPACE = re.compile(r"^((?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*)(?=\d)")
+_NAME_WITHOUT_SPACE = re.compile(r"^[A-Z][a-z]+(?=\d)")
 _TIME = re.compile(r"(?<![^\s(–—-])[\dlIi|TOoS]{1,2}(?:[.:,][\dlI|OoS]{2})?(?=[ap]m\b)")
 _AMOUNT = re.compile(r"(?<=[£$€])[\dlIOoS]{1,4}(?:[.,][\dlIOoS]{2})?\b")
 _BULLET = re.compile(r"[«»¢*+°©®e]")
@@ -37,26 +34,17 @@ _DOT_LEADER = re.compile(r"\.{3,}[.a-z\d]{6,}$|^[.02ces]+\.\.[.02ces]*$")
 
 def correct_words(words: Sequence[Word]) -> list[Word]:
     """Returns `words`, which are in reading order, corrected from their neighbours."""
-    words = _join_split_days(words)
     texts = ["", *(word.text for word in words), ""]
     return [_correct_word(word, texts[index], texts[index + 2]) for index, word in enumerate(words)]
 
 
-def _join_split_days(words: Sequence[Word]) -> list[Word]:
-    """Joins the digits in "Monday 1 2th April"."""
-    result: list[Word] = []
-    for word in words:
-        result.append(word)
-        if len(result) >= 4 and _SPLIT_DAY.match("\t".join(word.text for word in result[-4:])):
-            tens, units = result[-3:-1]
-            box = units.box._replace(left=tens.box.left)
-            result[-3:-1] = [replace(units, text=tens.text + units.text, box=box)]
-    return result
-
-
 def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
     follows_date = _WEEKDAY.match(previous_text) or _is_month(previous_text)
-    is_in_date = _is_month(next_text) or (follows_date and not word.text.endswith(("%", "!", "?")))
+    is_in_date = (
+        _is_month(next_text)
+        or "™" in word.text
+        or (follows_date and not word.text.endswith(("%", "!", "?")))
+    )
     if is_in_date and (ordinal := _correct_ordinal(word.text)) and ordinal != word.text.lower():
         confidence = max(word.confidence or 0, _MIN_ORDINAL_CONFIDENCE)
         return replace(word, text=ordinal, confidence=confidence)
@@ -66,14 +54,18 @@ def _correct_word(word: Word, previous_text: str, next_text: str) -> Word:
         return replace(word, text="I")
     text = _AMOUNT.sub(_correct_digits, _DOT_LEADER.sub("", word.text))
     # "Sam" and "Liam" are names, but a lowercase "liam" is 11am.
-    if re.search(r"\d|^[lI|T][lIiO|]am|^[liS]pm", text):
+    if re.search(r"\d|^[lIi|T][lIiO|]am|^[lIiS]pm", text):
         text = _TIME.sub(_correct_digits, text)
-    text = _WEEKDAY_WITHOUT_SPACE.sub(r"\1 ", _TIME_WITHOUT_SEPARATOR.sub(r"\1:\2", text))
+    text = _NAME_WITHOUT_SPACE.sub(_separate_date_name, _TIME_WITHOUT_SEPARATOR.sub(r"\1:\2", text))
     return replace(word, text=text or "…")
 
 
 def _is_month(text: str) -> bool:
     return _MONTH.match(text) is not None and not text.islower()
+
+
+def _separate_date_name(match: re.Match[str]) -> str:
+    return f"{match[0]} " if _WEEKDAY.match(match[0]) or _is_month(match[0]) else match[0]
 
 
 def _correct_digits(match: re.Match[str]) -> str:

@@ -68,9 +68,8 @@ def _measure_sides(corners: MatLike) -> list[float]:
 
 def _fit_quadrilateral(hull: MatLike) -> MatLike | None:
     polygon = cv2.approxPolyDP(hull, 0.02 * cv2.arcLength(hull, True), True)
-    if len(polygon) != 4 or cv2.contourArea(polygon) < _MIN_QUADRILATERAL_FIT * cv2.contourArea(
-        hull
-    ):
+    min_area = _MIN_QUADRILATERAL_FIT * cv2.contourArea(hull)
+    if len(polygon) != 4 or cv2.contourArea(polygon) < min_area:
         return None
     points = polygon.reshape(4, 2).astype(np.float32)
     offsets = points - points.mean(axis=0)

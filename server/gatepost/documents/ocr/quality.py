@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from itertools import pairwise
 
 from gatepost.documents.layout.geometry import Line, Word, get_mean_confidence, list_words
 from gatepost.documents.text import (
@@ -18,14 +19,11 @@ _MAX_UNREAD_SHARE = 0.1
 _MIN_UNREAD_GLYPH_COUNT = 10
 # Remnants of rules, dotted lines, emoji and superscripts that were also read with their number.
 _FRAGMENT = re.compile(r"[|\\_©®]+|[ce]{2,}s?|th|[%#@]\d")
+_ORDINAL = re.compile(r"\d\d?(?:st|nd|rd|th)")
 _TIME = r"\d\d?(?:[.:]\d\d)?(?:[ap]m)?"
-_IMPOSSIBLE_VALUE = re.compile(
-    rf"(?<!\S)(?:(?:3[2-9]|[4-9]\d|\d{{3}})[^\d\s.,]{{0,2}} (?!may){MONTH_PATTERN}"
-    r"|(?:2[4-9]|[3-9]\d)[ap]m)",
-    re.IGNORECASE,
-)
 _VALUE = re.compile(
     rf"\(?(?:\d\d?(?:st|nd|rd|th)|(?:{_TIME}[–—-])?\d\d?(?:[.:]\d\d)?[ap]m|\d\d?[.:]\d\d[–—-]?"
+    r"|\d\d?/\d\d?/(?:20)?\d\d"
     rf"|[£$€]\d[\d,]*(?:\.\d\d)?|{MONTH_PATTERN}|{WEEKDAY_PATTERN})[.,;:!?)]*",
     re.IGNORECASE,
 )
@@ -61,6 +59,7 @@ def is_poor_page(lines: Sequence[Line]) -> bool:
         (get_mean_confidence(list_words(text_lines)) or 1) < _MIN_PAGE_CONFIDENCE
         or unread_width > _MAX_UNREAD_SHARE * (read_width + unread_width)
         or any(map(_has_doubtful_value, text_lines))
+        or any(map(_has_discarded_value, lines))
     )
 
 
@@ -103,9 +102,20 @@ def _is_unread_text(line: Line) -> bool:
     )
 
 
+def _has_discarded_value(line: Line) -> bool:
+    return not is_text_line(line) and any(
+        len(word.text) > 3 and is_well_formed_value(word.text) for word in line.words
+    )
+
+
 def _has_doubtful_value(line: Line) -> bool:
-    if _IMPOSSIBLE_VALUE.search(line.text):
+    """Tests for a doubtful number, or a doubtful word where a day's weekday or month would be."""
+    numbers = [word for word in line.words if re.search(r"[\d£$€]", word.text)]
+    if has_date_time_or_amount(line.text) and any(map(_is_doubtful, numbers)):
         return True
-    return has_date_time_or_amount(line.text) and any(
-        _is_doubtful(word) and re.search(r"[\d£$€]", word.text) for word in line.words
+    return any(
+        _ORDINAL.fullmatch(word.text)
+        and _is_doubtful(neighbour)
+        and not is_well_formed_value(neighbour.text)
+        for word, neighbour in [*pairwise(line.words), *pairwise(reversed(line.words))]
     )

@@ -1,6 +1,5 @@
 """Reads again, one at a time, the lines that the whole-page pass missed or was unsure of."""
 
-import statistics
 from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import replace
@@ -11,69 +10,50 @@ import numpy as np
 from cv2.typing import MatLike
 
 from gatepost.documents.layout.geometry import Box, Line, Word, list_words
-from gatepost.documents.layout.lines import group_bands, group_lines
+from gatepost.documents.layout.lines import group_lines
 from gatepost.documents.ocr.corrections import correct_words
 from gatepost.documents.ocr.ink import find_glyph_boxes, threshold_ink
-from gatepost.documents.ocr.quality import is_confident, is_text_line, is_well_formed_value
+from gatepost.documents.ocr.quality import is_confident, is_text_line
 from gatepost.documents.ocr.tesseract import LINE_SEGMENTATION, recognise_words
+from gatepost.documents.ocr.voting import merge_readings
 
 # The total width of the lines to read again, in multiples of their font size.
 _MAX_TOTAL_WIDTH = 600
 _MAX_UNREAD_GLYPH_COUNT = 600
+# In multiples of the font size.
+_MEAN_GLYPH_HEIGHT = 0.65
+# In pixels.
+_MIN_GLYPH_HEIGHT = 9
 _TARGET_FONT_SIZE = 36
 # Widening separates the strokes of "11" and of condensed type.
 _INK_STRETCH = 1.25
 _BORDER_WIDTH = 12
 _MIN_PROSE_CONFIDENCE = 0.7
-_VALUE_BONUS = 0.2
-_AGREEMENT_BONUS = 0.15
 
 
-def reread_weak_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
+def reread_uncertain_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
     """Returns all lines. A glyph that no pass could read is a word with empty text."""
     # Where the first pass read only noise, its boxes are unreliable too.
     words = list_words(line for line in group_lines(words) if is_text_line(line))
     lines = group_lines([*words, *_find_unread_glyphs(words, ink)])
-    weak_lines = _select_weak_lines(lines)
-    if not weak_lines:
+    uncertain_lines = _select_uncertain_lines(lines)
+    if not uncertain_lines:
         return lines
-    crops = [(line, *crop) for line in weak_lines for crop in _crop_line(line, gray, ink)]
+    crops = [(line, *crop) for line in uncertain_lines for crop in _crop_line(line, gray, ink)]
     results = recognise_words([image for _, _, image in crops], LINE_SEGMENTATION)
-    readings = {line: [[word for word in line.words if word.text]] for line in weak_lines}
+    readings = {line: [[word for word in line.words if word.text]] for line in uncertain_lines}
     for (line, box, image), result in zip(crops, results, strict=True):
         readings[line].append([_map_to_page(word, box, image) for word in correct_words(result)])
     merged_words = [
-        word for line in lines for word in _merge_readings(readings.get(line, [])) or line.words
+        word for line in lines for word in merge_readings(readings.get(line, [])) or line.words
     ]
-    return group_lines(_remove_duplicates(merged_words))
+    return group_lines(merged_words)
 
 
-def _select_weak_lines(lines: Sequence[Line]) -> list[Line]:
-    weak_lines = sorted(filter(_is_weak, lines), key=_get_priority, reverse=True)
-    total_widths = accumulate(line.box.width / line.font_size + 2 for line in weak_lines)
-    return weak_lines[: bisect(list(total_widths), _MAX_TOTAL_WIDTH)]
-
-
-def _remove_duplicates(words: Sequence[Word]) -> list[Word]:
-    """Removes fragments that were read from the glyphs of a longer word."""
-    bands = [list_words(band) for band in group_bands(group_lines(words))]
-    return [
-        word
-        for band in bands
-        for word in band
-        if not any(_is_fragment(word, other) for other in band)
-    ]
-
-
-def _is_fragment(word: Word, other: Word) -> bool:
-    return (
-        len(word.text) < len(other.text)
-        and word.box.top < other.box.bottom
-        and word.box.bottom > other.box.top
-        and word.box.measure_horizontal_overlap(other.box) > 0.7 * word.box.width
-        and (word.text in other.text or not is_confident(word))
-        and not is_well_formed_value(word.text)
-    )
+def _select_uncertain_lines(lines: Sequence[Line]) -> list[Line]:
+    uncertain_lines = sorted(filter(_is_uncertain, lines), key=_get_priority, reverse=True)
+    total_widths = accumulate(line.box.width / line.font_size + 2 for line in uncertain_lines)
+    return uncertain_lines[: bisect(list(total_widths), _MAX_TOTAL_WIDTH)]
 
 
 def _find_unread_glyphs(words: Sequence[Word], ink: MatLike) -> list[Word]:
@@ -83,19 +63,19 @@ def _find_unread_glyphs(words: Sequence[Word], ink: MatLike) -> list[Word]:
     boxes = [
         Box(left, top, left + width, top + height)
         for left, top, width, height in find_glyph_boxes(ink).tolist()
-        if height >= 9 and not is_read[top + height // 2, left + width // 2]
+        if height >= _MIN_GLYPH_HEIGHT and not is_read[top + height // 2, left + width // 2]
     ]
     boxes = sorted(boxes, key=lambda box: box.area)[-_MAX_UNREAD_GLYPH_COUNT:]
-    return [Word("", box, box.height / 0.65, confidence=0) for box in boxes]
+    return [Word("", box, box.height / _MEAN_GLYPH_HEIGHT, confidence=0) for box in boxes]
 
 
-def _is_weak(line: Line) -> bool:
+def _is_uncertain(line: Line) -> bool:
     if any(map(str.isalnum, line.text)):
-        return any(map(_is_weak_word, line.words))
+        return any(map(_is_uncertain_word, line.words))
     return len(line.words) > 1 or line.box.width > 1.5 * line.box.height
 
 
-def _is_weak_word(word: Word) -> bool:
+def _is_uncertain_word(word: Word) -> bool:
     if any(map(str.isdigit, word.text)):
         return not is_confident(word)
     return word.text != "•" and (word.confidence or 0) < _MIN_PROSE_CONFIDENCE
@@ -150,38 +130,3 @@ def _map_to_page(word: Word, crop_box: Box, image: MatLike) -> Word:
         crop_box.top + bottom * scale_y,
     )
     return replace(word, box=box, font_size=word.font_size * scale_y)
-
-
-def _merge_readings(readings: Sequence[Sequence[Word]]) -> list[Word]:
-    """Splits the line at the spaces that all readings share, and takes the best of each span."""
-    indexed_words = [(word, index) for index, reading in enumerate(readings) for word in reading]
-    spans: list[list[list[Word]]] = []
-    span_right = float("-inf")
-    for word, index in sorted(indexed_words, key=lambda entry: entry[0].box.left):
-        if word.box.left + min(0.2 * word.font_size, word.box.width / 2) > span_right:
-            spans.append([[] for _ in readings])
-        spans[-1][index].append(word)
-        span_right = max(span_right, word.box.right)
-    return [word for span in spans for word in _select_reading(list(filter(None, span)))]
-
-
-def _select_reading(readings: list[list[Word]]) -> list[Word]:
-    texts = [word.text for reading in readings for word in reading]
-    max_length = max(sum(len(word.text) for word in reading) for reading in readings)
-
-    def add_agreement(word: Word) -> Word:
-        bonus = _AGREEMENT_BONUS * (texts.count(word.text) - 1) * is_well_formed_value(word.text)
-        return replace(word, confidence=min((word.confidence or 0) + bonus, 1))
-
-    def score_reading(reading: list[Word]) -> float:
-        lengths = [len(word.text) for word in reading]
-        scores = [
-            (word.confidence or 0)
-            + _VALUE_BONUS * is_well_formed_value(word.text)
-            + _AGREEMENT_BONUS * (texts.count(word.text) > 1)
-            for word in reading
-        ]
-        # A reading must not win by omitting the difficult words.
-        return statistics.fmean(scores, lengths) * min(1, 1.3 * sum(lengths) / max_length)
-
-    return [add_agreement(word) for word in max(readings, key=score_reading)]

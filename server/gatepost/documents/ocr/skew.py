@@ -67,5 +67,7 @@ def score_alignment(points: MatLike, angle: float) -> float:
     """Measures how sharply the (y, x) `points` concentrate in lines at `angle`."""
     radians = np.radians(angle)
     offsets = points @ (np.cos(radians), -np.sin(radians))
-    profile = np.pad(np.bincount(((offsets - offsets.min()) / 3).astype(int)), 2)
+    # Two empty bins at each end give the first and last lines both of their edges.
+    bins = ((offsets - offsets.min()) / 3).astype(int) + 2
+    profile = np.bincount(bins, minlength=bins.max() + 3)
     return float(np.square(profile[2:] - profile[:-2]).sum())

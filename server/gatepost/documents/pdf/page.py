@@ -44,6 +44,9 @@ def render_page(document: pdfium.PdfDocument, page_index: int) -> RenderedPage:
         if pdfium_raw.FPDFPage_GetAnnotCount(page) > len(links):
             pdfium_raw.FPDFPage_Flatten(page, pdfium_raw.FLAT_NORMALDISPLAY)
     with closing(document[page_index]) as page:
+        # PDFium skips a content stream that it cannot decode, and reports no error.
+        if not pdfium_raw.FPDFPage_CountObjects(page):
+            raise pdfium.PdfiumError(f"page at page_index={page_index} has no objects")
         text_page = page.get_textpage()
         if text_page.count_chars() > _MAX_PAGE_CHARACTERS:
             raise PageLimitError(

@@ -16,7 +16,7 @@ from gatepost.documents.layout.paragraphs import join_split_paragraphs
 from gatepost.documents.model import DocumentProblem, UnreadableDocumentError
 from gatepost.documents.ocr.page import recognise_page
 from gatepost.documents.pdf.page import RenderedPage, render_page
-from gatepost.documents.photo import holds_message
+from gatepost.documents.photo import has_message_text
 
 _DAMAGED_MESSAGE = "This PDF is damaged and can't be opened. Try downloading it again."
 _ENCRYPTED_MESSAGE = (
@@ -87,7 +87,7 @@ def _read_pages(document: pdfium.PdfDocument, budget: PageBudget) -> FileContent
                 result.problems.append(DocumentProblem("limit_exceeded", str(error)))
                 break
             except pdfium.PdfiumError:
-                message = f"Page {page_index + 1} is damaged and wasn't read."
+                message = f"Page {page_index + 1} is blank or damaged, so it wasn't read."
                 result.problems.append(DocumentProblem("unread_attachment", message))
                 continue
             result.problems += _reserve_ocr(page, budget)
@@ -117,15 +117,15 @@ def _read_page(page: RenderedPage, page_number: int) -> FileContent:
     words, regions, preview = page.words, [], page.image
     for box in page.picture_boxes:
         ocr_page = recognise_page(page.image.crop(box))
-        if not (page.is_scanned or holds_message(ocr_page.blocks)):
-            continue
-        if ocr_page.is_poor:
+        if ocr_page.is_poor or (page.is_scanned and not ocr_page.blocks and not words):
             message = (
                 f"Page {page_number} was hard to read. Check the details against the original."
             )
             result.problems.append(DocumentProblem("poor_ocr", message))
         if page.is_scanned:
             preview = page.image.rotate(ocr_page.rotation, expand=True)
+        elif not has_message_text(ocr_page.blocks):
+            continue
         # OCR also sees the text layer. Prefer that exact text unless the picture adds to it.
         outer_words = [word for word in words if not box.contains_centre(word.box)]
         ocr_word_count = sum(len(block.text.split()) for block in ocr_page.blocks)
