@@ -14,6 +14,14 @@ export function configureApiClient({ apiUrl, httpAdapter }) {
   if (httpAdapter) apiClient.defaults.adapter = httpAdapter;
 }
 
+/** The URL and headers with which a native module, rather than axios, requests `path`. */
+export function getAuthorizedRequest(path) {
+  return {
+    url: apiClient.getUri({ url: path }),
+    headers: { Authorization: apiClient.defaults.headers.common.Authorization ?? '' },
+  };
+}
+
 apiClient.interceptors.request.use((config) => {
   if (!useConnectivityStore.getState().isDeviceConnected) {
     throw new ApiError({ code: 'unreachable' });

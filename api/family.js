@@ -1,4 +1,4 @@
-import { apiClient } from './client';
+import { apiClient, getAuthorizedRequest } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -56,8 +56,7 @@ export async function deleteFamily(deletion) {
 /** Describes the export for `services.shareDownload`: it can be too large to hold in memory. */
 export function getExportDownload() {
   return {
-    url: apiClient.getUri({ url: '/family/export' }),
-    headers: { Authorization: apiClient.defaults.headers.common.Authorization },
+    ...getAuthorizedRequest('/family/export'),
     name: 'gatepost-export.zip',
     mimeType: 'application/zip',
   };

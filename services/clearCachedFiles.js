@@ -1,7 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { SHARED_FILES_DIRECTORY } from './shareFile';
+import { SHARED_FILES_DIRECTORY } from './shareDownload';
 
 /** Each of the first three is where the Expo module of that name writes its results. */
 const CACHE_DIRECTORIES = [

@@ -3,23 +3,28 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import { clearCachedFiles } from '../../services/clearCachedFiles';
-import { shareFile } from '../../services/shareFile';
+import { shareDownload } from '../../services/shareDownload';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-async function shareText(name) {
-  await shareFile({ name, content: 'Disco', mimeType: 'text/plain' });
+async function shareTextFile(name) {
+  await shareDownload({
+    url: 'http://api.gatepost.test/file',
+    headers: {},
+    name,
+    mimeType: 'text/plain',
+  });
   const [uri] = shareAsync.mock.lastCall;
   return uri;
 }
 
 test('a file name from a mail stays inside the shared files directory', async () => {
-  expect(await shareText('../letter.txt')).toMatch(/SharedFiles\/__letter\.txt$/);
+  expect(await shareTextFile('../letter.txt')).toMatch(/SharedFiles\/__letter\.txt$/);
 });
 
 test('clearCachedFiles removes shared files and cached images', async () => {
   const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache');
-  const uri = await shareText('letter.txt');
+  const uri = await shareTextFile('letter.txt');
   expect(new File(uri).exists).toBe(true);
 
   await clearCachedFiles();
