@@ -1,4 +1,4 @@
-import { apiClient } from './client';
+import { apiClient, getAuthorizedRequest } from './client';
 import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
@@ -9,9 +9,12 @@ import { queryClient } from './queryClient';
  */
 
 /** Allows 10 MB at about 1 Mbit/s. */
-const FILE_TRANSFER_TIMEOUT_MS = 90_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
 
-export const sourceListQuery = { queryKey: ['sources'], path: '/sources' };
+/** @param {{unresolved: boolean}} params `unresolved` omits the sources that are done. */
+export function createSourceListQuery(params) {
+  return { queryKey: ['sources', params], path: '/sources', params };
+}
 
 export function createSourceQuery(sourceId) {
   return createQuery(['source', sourceId], `/sources/${encodeURIComponent(sourceId)}`);
@@ -22,9 +25,13 @@ export function cacheSource(source) {
   queryClient.setQueryData(createSourceQuery(source.id).queryKey, source);
 }
 
-/** Removes a deleted source's text from the cache, which is stored on the device. */
+/** Removes a deleted source, and the items that quote it, from the cache on the device. */
 export function evictSource(sourceId) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(sourceId) });
+  queryClient.resetQueries({
+    queryKey: ['item'],
+    predicate: ({ state }) => state.data?.sources.some(({ id }) => id === sourceId),
+  });
 }
 
 /**
@@ -50,7 +57,7 @@ export async function submitFiles({ kind, files, idempotencyKey }, appendFilePar
 
   const response = await apiClient.post('/sources', formData, {
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: FILE_TRANSFER_TIMEOUT_MS,
+    timeout: UPLOAD_TIMEOUT_MS,
   });
   return response.data;
 }
@@ -65,23 +72,7 @@ export async function deleteSource(sourceId) {
   await apiClient.delete(`/sources/${sourceId}`);
 }
 
-function getFilePath(sourceId, fileId) {
-  return `/sources/${sourceId}/files/${fileId}`;
-}
-
-/** @returns {Promise<Uint8Array>} */
-export async function downloadSourceFile(sourceId, fileId) {
-  const response = await apiClient.get(getFilePath(sourceId, fileId), {
-    responseType: 'arraybuffer',
-    timeout: FILE_TRANSFER_TIMEOUT_MS,
-  });
-  return new Uint8Array(response.data);
-}
-
-/** The authenticated request for an image, in the form of expo-image's `source` prop. */
-export function createImageRequest(sourceId, fileId) {
-  return {
-    uri: apiClient.getUri({ url: getFilePath(sourceId, fileId) }),
-    headers: { Authorization: apiClient.defaults.headers.common.Authorization ?? '' },
-  };
+/** The request for an original, an attachment or a page image. */
+export function getSourceFileRequest(sourceId, fileId) {
+  return getAuthorizedRequest(`/sources/${sourceId}/files/${fileId}`);
 }

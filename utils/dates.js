@@ -12,6 +12,8 @@ export const TIME_FORMAT = 'HH:mm';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+const formatterByTimeZone = {};
+
 /** "Fri 12 Mar", or `date` in another dayjs `format`. */
 export function formatDate(date, format = 'ddd D MMM') {
   return dayjs.utc(date).format(format);
@@ -22,9 +24,9 @@ export function formatLongDate(date) {
   return formatDate(date, 'dddd D MMMM');
 }
 
-/** "12 Mar" */
+/** "12 Mar", with a non-breaking space. */
 export function formatShortDate(date) {
-  return formatDate(date, 'D MMM');
+  return formatDate(date, 'D\u00a0MMM');
 }
 
 /** "Fri 12 Mar", with the year if it is not that of `today`. */
@@ -38,9 +40,9 @@ export function formatRelativeDate(date, today) {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatAbsoluteDate(date, today);
 }
 
-/** "09:00–15:30", or "09:00" if `endTime` is null. */
-export function formatTimeRange(startTime, endTime) {
-  return endTime ? `${startTime}–${endTime}` : startTime;
+/** "9am" or "3:30pm", as the server's briefs write the time of an item. */
+export function formatTime(time) {
+  return dayjs.utc(`2000-01-01T${time}`).format(time.endsWith(':00') ? 'ha' : 'h:mma');
 }
 
 export function addDays(date, dayCount) {
@@ -56,6 +58,20 @@ export function getDeviceTimeZone() {
   return dayjs.tz.guess();
 }
 
+/** Constructing a formatter is slow on Hermes, and list rows read the date on every render. */
+function getZoneFormatter(timeZone) {
+  formatterByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  return formatterByTimeZone[timeZone];
+}
+
 /**
  * The date and time of `instant` in the IANA zone `timeZone`. Reads the digits of Intl's output,
  * because dayjs's `.tz()` and `formatToParts` are unreliable on Hermes.
@@ -65,16 +81,9 @@ export function getDeviceTimeZone() {
  * @returns {{date: string, time: string}}
  */
 export function getLocalDateTime(timeZone, instant = Date.now()) {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  const [month, day, year, hour, minute] = formatter.format(new Date(instant)).match(/\d+/g);
+  const [month, day, year, hour, minute] = getZoneFormatter(timeZone)
+    .format(new Date(instant))
+    .match(/\d+/g);
   // With hour12: false, some engines format the hour after midnight as 24.
   return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }

@@ -7,3 +7,13 @@ export function formatList(words) {
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "1 item" or "1,250 items". */
+export function formatCount(count, noun) {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "20,000" */
+export function formatNumber(number) {
+  return number.toLocaleString('en-GB');
+}

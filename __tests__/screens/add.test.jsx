@@ -182,12 +182,29 @@ describe('Photo', () => {
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   });
 
-  test('a photo that cannot be decoded is reported', async () => {
-    await renderAdd('photo', { resizePhoto: () => Promise.reject(new Error('decode failed')) });
+  test('the camera can be requested again after a one-time grant has expired', async () => {
+    const photoPicker = createFakePhotoPicker({ wasCameraDenied: true });
+    await renderAdd('photo', { photoPicker });
+    await screen.findByText('Camera access is off');
 
     await pressButton('Take photo');
 
+    expect(await screen.findByText(/^1 of 5 photos/)).toBeOnTheScreen();
+  });
+
+  test('a photo that cannot be decoded is reported, and the photos before it are kept', async () => {
+    await renderAdd('photo', {
+      photoPicker: createFakePhotoPicker({ libraryUris: ['a', 'b'] }),
+      resizePhoto: jest
+        .fn()
+        .mockResolvedValueOnce('a')
+        .mockRejectedValue(new Error('decode failed')),
+    });
+
+    await pressButton('Choose from library');
+
     expect(await screen.findByText(/Couldn’t open that photo/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 of 5 photos/)).toBeOnTheScreen();
   });
 });
 

@@ -44,6 +44,21 @@ test('a line opens its item', async () => {
   await waitFor(() => expect(server.getRequests('GET /items/item-1')).not.toEqual([]));
 });
 
+test('the line about unresolved messages returns to the existing tabs', async () => {
+  const lines = [{ text: '2 messages may need a look', detail: null, route: '/inbox' }];
+  const sections = [{ kind: 'review', heading: 'Needs a look', lines }];
+  await renderWithBriefs('/', [createBrief({ sections })]);
+  await pressButton('Past briefs');
+  await pressButton(/Today: Museum trip/);
+
+  await pressButton('2 messages may need a look');
+
+  expect(await screen.findByRole('radio', { name: 'To check' })).toBeChecked();
+  expect(screen.getAllByRole('tab', { name: 'Inbox', includeHiddenElements: true })).toHaveLength(
+    1,
+  );
+});
+
 test.each([
   [false, 1],
   [true, 0],

@@ -1,11 +1,20 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { findHeading, pressButton, renderApp } from '../support';
-import { createItemHandlers } from '../support/itemFactories';
-import { MAYA } from '../support/sampleChildren';
+import { refreshQueries } from '../../api/queryClient';
+import { createErrorResponse, findHeading, pressButton, renderApp } from '../support';
+import { createItem, createItemHandlers, createSourceReview } from '../support/itemFactories';
+import { IRIS, MAYA } from '../support/sampleChildren';
 import { createListedTask } from '../support/todayFactories';
 
 const UPDATE_ROUTE = 'PATCH /items/item-1';
+const MOVE = {
+  id: 1,
+  field: 'date',
+  oldValue: '2027-03-14',
+  newValue: '2027-03-21',
+  at: '2027-03-01T09:00:00Z',
+  sourceId: 'source-1',
+};
 
 async function renderItem(overrides, handlers) {
   const { server } = await renderApp('/items/item-1', {
@@ -15,23 +24,15 @@ async function renderItem(overrides, handlers) {
 }
 
 test('shows the fields, notes, history and source sentence', async () => {
-  const move = {
-    id: 1,
-    field: 'date',
-    oldValue: '2027-03-14',
-    newValue: '2027-03-21',
-    at: '2027-03-01T09:00:00Z',
-    sourceId: 'source-1',
-  };
   await renderItem({
-    history: [move],
+    history: [MOVE],
     notes: ['21 Mar is a Sunday.'],
     actionUrl: 'https://pay.example.org/trip',
   });
 
   await findHeading('Museum trip');
   for (const text of [
-    '09:15',
+    '9:15am',
     '£8',
     '14 Mar → 21 Mar',
     '21 Mar is a Sunday.',
@@ -63,7 +64,7 @@ test('reverses a cancellation', async () => {
 test('deletes the item after confirmation', async () => {
   const server = await renderItem({}, { 'DELETE /items/item-1': {} });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Delete item/ }));
+  await pressButton(/Delete item/);
   expect(server.getRequests('DELETE /items/item-1')).toHaveLength(0);
   await pressButton('Delete');
 
@@ -84,4 +85,45 @@ test('"Check child" leads to adding a child when there is none', async () => {
   await pressButton('Add a child');
 
   expect(await findHeading('Children')).toBeOnTheScreen();
+});
+
+test('lists the newest message first in the history, and its date before its cost', async () => {
+  const secondMove = {
+    ...MOVE,
+    id: 2,
+    oldValue: '2027-03-21',
+    newValue: '2027-03-22',
+    at: '2027-03-02T09:00:00Z',
+  };
+  const costChange = { ...secondMove, id: 3, field: 'costMinor', oldValue: '800', newValue: '900' };
+  await renderItem({ history: [MOVE, secondMove, costChange] });
+
+  const [first, second, third] = await screen.findAllByText(/→/);
+
+  expect(first).toHaveTextContent('21 Mar → 22 Mar');
+  expect(second).toHaveTextContent('£8 → £9');
+  expect(third).toHaveTextContent('14 Mar → 21 Mar');
+});
+
+test('offers to remember the sender after "Check child" is settled for a mail', async () => {
+  const senderOffer = { senderAddress: 'coach@club.example', childIds: [IRIS.id] };
+  await renderItem(
+    { isChildUncertain: true, sources: [{ ...createItem().sources[0], kind: 'email' }] },
+    { 'GET /sources/source-1/items': createSourceReview({ senderOffer }) },
+  );
+
+  await pressButton('Iris');
+
+  expect(await screen.findByText('Is this sender always about Iris?')).toBeOnTheScreen();
+});
+
+test('offers no editing once the co-parent has deleted the item', async () => {
+  const server = await renderItem();
+  await screen.findByRole('button', { name: 'Edit item' });
+  server.setHandlers({ 'GET /items/item-1': createErrorResponse(404, 'not_found') });
+
+  await act(refreshQueries);
+
+  await screen.findByText('This is no longer here');
+  expect(screen.queryByRole('button', { name: 'Edit item' })).toBeNull();
 });

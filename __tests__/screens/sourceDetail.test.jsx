@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { cacheItem, createItemQuery } from '../../api/items';
 import { queryClient } from '../../api/queryClient';
 import { createSourceQuery } from '../../api/sources';
 import {
@@ -9,6 +10,7 @@ import {
   pressButton,
   renderApp,
 } from '../support';
+import { createItem, createSourceReview } from '../support/itemFactories';
 import { createSource } from '../support/sourceFactories';
 
 const FAILED_PDF = { kind: 'pdf', status: 'failed', error: 'This PDF needs a password.' };
@@ -68,14 +70,14 @@ test('the viewer moves between pages', async () => {
 });
 
 test('a failed download of an attachment is reported', async () => {
-  await renderSource(
-    { kind: 'email', attachments: [FILE] },
-    { 'GET /sources/source-1/files/file-1': createResponse(500) },
-  );
+  await renderApp('/sources/source-1', {
+    handlers: { 'GET /sources/source-1': createSource({ kind: 'email', attachments: [FILE] }) },
+    services: { shareDownload: () => Promise.reject(new Error('status=500')) },
+  });
 
   await pressButton('Open Menu.pdf');
 
-  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t open this file/)).toBeOnTheScreen();
 });
 
 test('Retry returns a failed source to Processing', async () => {
@@ -107,4 +109,30 @@ test('a confirmed deletion returns to the Inbox and drops the cached text', asyn
 
   expect(await findHeading('Inbox')).toBeOnTheScreen();
   expect(queryClient.getQueryData(createSourceQuery('source-1').queryKey)).toBeUndefined();
+});
+
+test('a deletion drops the cached items that quote the source', async () => {
+  await renderSource({}, { 'DELETE /sources/source-1': createResponse(204) });
+  await pressButton('Delete message');
+  cacheItem(createItem());
+
+  await pressButton('Delete');
+
+  await findHeading('Inbox');
+  expect(queryClient.getQueryData(createItemQuery('item-1').queryKey)).toBeUndefined();
+});
+
+test('pulling down refreshes the items too', async () => {
+  const { server } = await renderSource(
+    {},
+    { 'GET /sources/source-1/items': createSourceReview() },
+  );
+  await screen.findByText('Nothing to do here');
+  server.setHandlers({
+    'GET /sources/source-1/items': createSourceReview({ items: [createItem()] }),
+  });
+
+  await act(screen.getByTestId('screen-scroll-view').props.refreshControl.props.onRefresh);
+
+  expect(await screen.findByText('Museum trip')).toBeOnTheScreen();
 });

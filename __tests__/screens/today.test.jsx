@@ -1,8 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { findHeading, pressButton, renderApp, setAppState } from '../support';
+import { queryClient } from '../../api/queryClient';
+import { tasksQuery } from '../../api/tasks';
+import { createResponse, findHeading, pressButton, renderApp, setAppState } from '../support';
+import { setDeviceTime } from '../support/deviceTime';
 import { LEO, MAYA } from '../support/sampleChildren';
-import { createAgendaItem, createListedTask, createToday } from '../support/todayFactories';
+import {
+  createAgendaItem,
+  createListedTask,
+  createTaskList,
+  createToday,
+} from '../support/todayFactories';
 
 async function renderToday(overrides) {
   const app = await renderApp('/', { handlers: { 'GET /today': createToday(overrides) } });
@@ -12,11 +20,6 @@ async function renderToday(overrides) {
 
 function createOccurrence(date, overrides) {
   return { date, item: createAgendaItem({ id: date, date, ...overrides }) };
-}
-
-function setDeviceTime(instant) {
-  const offset = Date.parse(instant) - performance.now();
-  jest.spyOn(Date, 'now').mockImplementation(() => Math.round(performance.now() + offset));
 }
 
 afterEach(() => {
@@ -34,13 +37,13 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('unresolved messages replace the empty state with a way to Inbox', async () => {
+test('unresolved messages replace the empty state with a link to them', async () => {
   await renderToday({ unresolvedSourceCount: 2 });
   expect(screen.queryByText('A clear week ahead')).toBeNull();
 
-  await pressButton('Check 2 messages in Inbox');
+  await pressButton('Check 2 messages');
 
-  expect(await findHeading('Inbox')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'To check' })).toBeChecked();
 });
 
 test('closures come before the items of each child', async () => {
@@ -71,7 +74,7 @@ test('an item shows its time, cost and change', async () => {
   });
 
   expect(screen.getByRole('button', { name: /Museum trip/ })).toHaveTextContent(
-    /09:15.*Museum trip.*£8.*Changed.*5 Mar.*1 Mar/,
+    /9:15am.*Museum trip.*£8.*Changed.*5 Mar.*1 Mar/,
   );
 });
 
@@ -79,6 +82,7 @@ test.each([
   [{ status: 'cancelled' }, 'Cancelled'],
   [{ status: 'postponed' }, 'Postponed'],
   [{ isDateUncertain: true }, 'Check date'],
+  [{ costMinor: 0 }, 'Free'],
   [{ date: '2027-02-28', endDate: '2027-03-02' }, 'Day 2 of 3'],
 ])('an item with %j shows "%s"', async (overrides, expectedText) => {
   await renderToday({ items: [createAgendaItem(overrides)] });
@@ -118,6 +122,21 @@ test('pulling down refreshes the day', async () => {
   await act(screen.getByTestId('screen-scroll-view').props.refreshControl.props.onRefresh);
 
   expect(await screen.findByText('School is closed.')).toBeOnTheScreen();
+});
+
+test('Tasks opens offline although only Today was visited', async () => {
+  const { server, restartApp } = await renderApp('/', {
+    handlers: {
+      'GET /today': createResponse(200, createToday(), { etag: '"1"' }),
+      'GET /tasks': createTaskList([createListedTask()]),
+    },
+  });
+  await waitFor(() => expect(queryClient.getQueryData(tasksQuery.queryKey)).toBeDefined());
+  server.setReachable(false);
+
+  await restartApp('/tasks');
+
+  expect(await screen.findByText('Return consent form')).toBeOnTheScreen();
 });
 
 test('a device clock that is days ahead does not hide a fresh response', async () => {

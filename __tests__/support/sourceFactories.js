@@ -23,8 +23,12 @@ export function createSource(overrides) {
 }
 
 /** The user answers the camera prompt with `isCameraGranted`, and picks all of `libraryUris`. */
-export function createFakePhotoPicker({ isCameraGranted = true, libraryUris = [] } = {}) {
-  let isCameraDenied = false;
+export function createFakePhotoPicker({
+  wasCameraDenied = false,
+  isCameraGranted = true,
+  libraryUris = [],
+} = {}) {
+  let isCameraDenied = wasCameraDenied;
   return {
     isCameraDenied: async () => isCameraDenied,
     takePhoto: async () => {

@@ -1,20 +1,35 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
-import { sourceListQuery } from '../../api/sources';
+import { createSourceListQuery } from '../../api/sources';
 import { ForwardingHelpButton } from '../../components/forwarding/ForwardingHelpButton';
+import { InboxEmptyState } from '../../components/inbox/InboxEmptyState';
 import { SourceRow } from '../../components/inbox/SourceRow';
-import { EmptyState, Header, PagedList, Screen } from '../../components/ui';
+import { FilterChips, Header, PagedList, Screen } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'unresolved', label: 'To check' },
+];
 
 function renderSource({ item }) {
   return <SourceRow source={item} />;
 }
 
+function selectFilter(filter) {
+  router.setParams({ filter });
+}
+
 export default function InboxScreen() {
-  // Polls even when nothing is processing, because a mail can arrive at any time.
-  const query = usePagedQuery({ ...sourceListQuery, refetchInterval: usePollingInterval() });
+  const { filter = 'all' } = useLocalSearchParams();
+  const isFiltered = filter === 'unresolved';
+  const query = usePagedQuery({
+    ...createSourceListQuery({ unresolved: isFiltered }),
+    // Polls even when nothing is processing, because a mail can arrive at any time.
+    refetchInterval: usePollingInterval(),
+  });
   useRefetchOnFocus(query);
 
   return (
@@ -23,17 +38,14 @@ export default function InboxScreen() {
       query={query}
       scrollable={false}
     >
+      <FilterChips options={FILTERS} value={filter} onChange={selectFilter} />
+      {/* The key returns the list to its first row when the filter changes. */}
       <PagedList
+        key={filter}
         query={query}
         renderItem={renderSource}
         emptyState={
-          <EmptyState
-            icon="inbox"
-            title="No messages yet"
-            message="Emails you forward, and anything you paste or photograph, will appear here."
-            actionLabel="Add a message"
-            onAction={() => router.navigate('/add')}
-          />
+          <InboxEmptyState isFiltered={isFiltered} onShowAll={() => selectFilter('all')} />
         }
       />
     </Screen>

@@ -4,12 +4,14 @@ import { todayQuery } from '../../api/today';
 import { CurrentDay } from '../../components/today/CurrentDay';
 import { OutdatedDay } from '../../components/today/OutdatedDay';
 import { TodaySkeleton } from '../../components/today/TodaySkeleton';
+import { useTasksPrefetch } from '../../components/today/useTasksPrefetch';
 import { Header, IconButton, Logo, QueryState, Screen } from '../../components/ui';
 import { useDayQuery } from '../../hooks/useDayQuery';
 import { formatLongDate } from '../../utils/dates';
 
 export default function TodayScreen() {
   const { query, today, tasks } = useDayQuery(todayQuery);
+  useTasksPrefetch(query.data?.etag);
   const briefsButton = (
     <IconButton filled icon="history" label="Past briefs" onPress={() => router.push('/briefs')} />
   );

@@ -8,14 +8,15 @@ import { ItemNotices } from '../../components/items/ItemNotices';
 import { ItemSources } from '../../components/items/ItemSources';
 import { ItemSummary } from '../../components/items/ItemSummary';
 import { ItemTasks } from '../../components/items/ItemTasks';
-import { ChildQuestion } from '../../components/review/ChildQuestion';
-import { hasQuestions, ItemQuestions } from '../../components/review/ItemQuestions';
-import { Banner, Card, Header, IconButton, QueryState, Screen } from '../../components/ui';
+import { ItemReview } from '../../components/review/ItemReview';
+import { Banner, Header, IconButton, QueryState, Screen } from '../../components/ui';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export default function ItemScreen() {
   const { id } = useLocalSearchParams();
-  const query = useQuery({ ...createItemQuery(id), refetchOnMount: 'always' });
-  const editButton = query.data && (
+  const query = useQuery(createItemQuery(id));
+  useRefetchOnFocus(query);
+  const editButton = query.data && query.error?.status !== 404 && (
     <IconButton icon="edit" label="Edit item" onPress={() => router.push(`/items/edit/${id}`)} />
   );
 
@@ -26,19 +27,7 @@ export default function ItemScreen() {
           <>
             <ItemNotices item={item} />
             <ItemSummary item={item} />
-            {hasQuestions(item) && (
-              <Card variant="hero">
-                <ItemQuestions item={item} excerpt={item.sourceExcerpt} />
-              </Card>
-            )}
-            {item.visibility === 'other_year_group' && (
-              <Card variant="hero">
-                <ChildQuestion
-                  itemId={item.id}
-                  question="This is for another year group. Add it anyway for"
-                />
-              </Card>
-            )}
+            <ItemReview item={item} />
             {item.notes.map((note) => (
               <Banner key={note} message={note} />
             ))}

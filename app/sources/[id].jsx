@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
+import { refreshQueries } from '../../api/queryClient';
 import { createSourceQuery } from '../../api/sources';
 import { SourceItems } from '../../components/review/SourceItems';
 import { DeleteSourceButton } from '../../components/sources/DeleteSourceButton';
@@ -28,6 +29,7 @@ export default function SourceScreen() {
   return (
     <Screen
       query={query}
+      onRefresh={refreshQueries}
       header={
         <Header
           title={hasSource ? SOURCE_KINDS[query.data.kind].label : 'Message'}

@@ -5,18 +5,15 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { confirmAction } from '../../stores/confirmationStore';
 import { showToast } from '../../stores/toastStore';
+import { formatNumber } from '../../utils/text';
 import { Banner, Button, Column, Input, Row } from '../ui';
 import { countCharacters, MAX_PASTE_LENGTH } from './limits';
-
-function formatCount(count) {
-  return count.toLocaleString('en-GB');
-}
 
 /** The input has no `maxLength`, which would cut pasted text without saying so. */
 export function PasteTab({ control, disabled }) {
   const { value: text, onChange } = useController({ control, name: 'paste' }).field;
   const characterCount = countCharacters(text);
-  const counter = `${formatCount(characterCount)} of ${formatCount(MAX_PASTE_LENGTH)} characters`;
+  const counter = `${formatNumber(characterCount)} of ${formatNumber(MAX_PASTE_LENGTH)} characters`;
   const lengthError =
     characterCount > MAX_PASTE_LENGTH ? `Too long: ${counter}. Add it in parts.` : null;
   const windowHeight = useWindowDimensions().height;

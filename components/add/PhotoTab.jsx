@@ -14,18 +14,17 @@ export function PhotoTab({ control, disabled }) {
   return (
     <>
       <Row wrap gap="sm">
-        {!isCameraDenied && (
-          <Button
-            small
-            variant="tonal"
-            icon="photo-camera"
-            label="Take photo"
-            busy={activePicker === 'camera'}
-            disabled={isLocked || isFull}
-            onPress={takePhoto}
-            style={styles.button}
-          />
-        )}
+        {/* Kept after a denial: Android reports an expired "Only this time" grant as one. */}
+        <Button
+          small
+          variant="tonal"
+          icon="photo-camera"
+          label="Take photo"
+          busy={activePicker === 'camera'}
+          disabled={isLocked || isFull}
+          onPress={takePhoto}
+          style={styles.button}
+        />
         <Button
           small
           variant="tonal"
@@ -41,7 +40,7 @@ export function PhotoTab({ control, disabled }) {
         <Banner
           icon="no-photography"
           title="Camera access is off"
-          message="Take the photo with your camera app, then choose it from your library."
+          message="Allow it in settings, or take the photo with your camera app and choose it from your library."
           actionLabel="Open phone settings"
           onAction={() => Linking.openSettings()}
         />

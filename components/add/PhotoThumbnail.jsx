@@ -10,7 +10,13 @@ export function PhotoThumbnail({ uri, pageNumber, disabled, onRemove }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, { backgroundColor: colors.surface2, borderColor: colors.border }]}>
-      <Image alt={`Photo ${pageNumber}`} source={{ uri }} cachePolicy="none" style={styles.image} />
+      <Image
+        alt={`Photo ${pageNumber}`}
+        source={{ uri }}
+        cachePolicy="none"
+        contentFit="contain"
+        style={styles.image}
+      />
       <Row gap="none" style={styles.caption}>
         <Text variant="label">{pageNumber}</Text>
         <IconButton

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { cacheSource, submitFiles, submitPaste } from '../../api/sources';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -39,6 +40,7 @@ export function useAddForm(kind) {
   useFocusEffect(useCallback(() => () => setError(null), []));
 
   function sendInput(values) {
+    Keyboard.dismiss();
     setError(null);
     return kind === 'paste'
       ? submitPaste({ text: values.paste, idempotencyKey })
@@ -56,8 +58,9 @@ export function useAddForm(kind) {
   function handleError(submissionError) {
     setError(submissionError);
     const hasLostAccess = [401, 403].includes(submissionError.status);
-    if (!hasLostAccess && !navigation.isFocused())
+    if (!hasLostAccess && !navigation.isFocused()) {
       showToast('Not added. It’s still on the Add tab.', 'error');
+    }
   }
 
   const mutation = useApiMutation(sendInput, {

@@ -19,28 +19,35 @@ export function usePhotoSelection(control) {
   });
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
 
+  async function openCamera() {
+    const uris = await photoPicker.takePhoto();
+    const { data: isDenied } = await cameraQuery.refetch();
+    if (isDenied) showToast('Gatepost isn’t allowed to use the camera.', 'info');
+    return uris;
+  }
+
   /** @param {'camera' | 'library'} picker */
   async function pickPhotos(picker) {
     const uris = await (picker === 'camera'
-      ? photoPicker.takePhoto()
+      ? openCamera()
       : photoPicker.choosePhotos(remainingCount));
     // Some Android pickers ignore the selection limit.
     if (uris.length > remainingCount) {
       showToast(`Only ${MAX_PHOTO_COUNT} photos fit. Add the rest as another message.`, 'warning');
     }
-    const selectedPhotos = [...photos];
+    let selectedPhotos = photos;
     // One at a time, because each decoded photo takes tens of megabytes.
     for (const uri of uris.slice(0, remainingCount)) {
-      selectedPhotos.push({ uri: await resizePhoto(uri), name: 'Photo.jpg', type: 'image/jpeg' });
+      const photo = { uri: await resizePhoto(uri), name: 'Photo.jpg', type: 'image/jpeg' };
+      selectedPhotos = [...selectedPhotos, photo];
+      onChange(selectedPhotos);
     }
-    onChange(selectedPhotos);
   }
 
   const mutation = useMutation({
     mutationKey: PICK_PHOTOS_MUTATION_KEY,
     mutationFn: pickPhotos,
     onError: () => showToast('Couldn’t open that photo. Try again.', 'error'),
-    onSettled: () => cameraQuery.refetch(),
   });
 
   return {

@@ -16,7 +16,8 @@ import { isPushChannel } from '../../utils/briefs';
 const BRIEF_URL_PATTERN = /^\/briefs\/[\w-]+$/;
 
 function openBrief(url) {
-  if (BRIEF_URL_PATTERN.test(url)) router.push(url);
+  // Unlike push, navigate opens no second copy of a brief that is already shown.
+  if (BRIEF_URL_PATTERN.test(url)) router.navigate(url);
 }
 
 /** A failed request is repeated on reconnection and at the next start. */

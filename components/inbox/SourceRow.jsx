@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { formatCount, joinDetails } from '../../utils/text';
 import { describeOrigin, SOURCE_KINDS, STATUS_BADGES } from '../sources/sourceLabels';
 import { useReceivedLabel } from '../sources/useReceivedLabel';
 import { Badge, Card, Column, IconTile, Row, Text } from '../ui';
 
 function describeItemCount({ status, itemCount }) {
-  if (itemCount > 0) return itemCount === 1 ? '1 item' : `${itemCount} items`;
+  if (itemCount > 0) return formatCount(itemCount, 'item');
   return status === 'done' ? 'No items' : null;
 }
 
@@ -15,11 +16,11 @@ export function SourceRow({ source }) {
   const receivedLabel = useReceivedLabel(source);
   const kind = SOURCE_KINDS[source.kind];
   const badge = STATUS_BADGES[source.status];
-  const origin = describeOrigin(source);
+  const details = source.error ?? joinDetails([describeItemCount(source), describeOrigin(source)]);
 
   return (
     <Card
-      aria-label={[source.title, kind.label, badge.label, origin, receivedLabel].join(', ')}
+      aria-label={[source.title, kind.label, badge.label, details, receivedLabel].join(', ')}
       onPress={() => router.push(`/sources/${source.id}`)}
     >
       <Row align="flex-start">
@@ -30,7 +31,7 @@ export function SourceRow({ source }) {
               {source.title}
             </Text>
             <Text color="textSecondary" numberOfLines={source.error ? 2 : 1}>
-              {source.error ?? [describeItemCount(source), origin].filter(Boolean).join(' · ')}
+              {details}
             </Text>
           </Column>
           <Row wrap gap="xs" style={styles.status}>

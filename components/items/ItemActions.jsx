@@ -1,6 +1,5 @@
 import { deleteItem, evictItem } from '../../api/items';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { showToast } from '../../stores/toastStore';
 import { goBack } from '../../utils/navigation';
 import { SettingsGroup, SettingsRow } from '../ui';
@@ -9,7 +8,7 @@ import { useItemUpdate } from './useItemUpdate';
 /** @param {{item: import('../../api/items').Item}} props */
 export function ItemActions({ item }) {
   const update = useItemUpdate(item.id);
-  const deletion = useApiMutation(deleteItem, {
+  const deletion = useApiMutation(() => deleteItem(item.id), {
     successMessage: 'Item deleted',
     onSuccess: () => {
       goBack('/');
@@ -22,15 +21,13 @@ export function ItemActions({ item }) {
     update.mutate(fields, { onSuccess: () => showToast(message) });
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  function confirmDeletion() {
+    deletion.mutateAfterConfirmation({
       icon: 'delete-outline',
       title: 'Delete this item?',
       message: `“${item.title}” and its tasks go for the whole family. The message stays in your Inbox.`,
       confirmLabel: 'Delete',
-      destructive: true,
     });
-    if (isConfirmed) deletion.mutate(item.id);
   }
 
   return (

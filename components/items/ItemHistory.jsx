@@ -12,6 +12,11 @@ function describeAuthor({ isParentEdit, changedByName }) {
   return changedByName ? `Edited by ${changedByName}` : 'Edited';
 }
 
+/** The changes of one message share `at`, and keep the server's order. */
+function compareNewestFirst(first, second) {
+  return Date.parse(second.at) - Date.parse(first.at);
+}
+
 /**
  * Every change to an item, newest first. Renders nothing if there is none.
  *
@@ -24,7 +29,7 @@ export function ItemHistory({ item }) {
 
   return (
     <SettingsGroup title="History">
-      {[...item.history].reverse().map((entry) => {
+      {[...item.history].sort(compareNewestFirst).map((entry) => {
         const { label, text } = describeChange(entry, item.currency);
         const { date } = getLocalDateTime(family?.timeZone, entry.at);
         return (

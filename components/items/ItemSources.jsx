@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { formatRelativeDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { SOURCE_KINDS } from '../sources/sourceLabels';
 import { SettingsGroup, SettingsRow } from '../ui';
 import { Excerpt } from './Excerpt';
@@ -21,8 +22,8 @@ export function ItemSources({ sources }) {
         <View key={id}>
           <SettingsRow
             icon={SOURCE_KINDS[kind].icon}
-            title={subject || SOURCE_KINDS[kind].label}
-            subtitle={formatRelativeDate(receivedDate, today)}
+            title={SOURCE_KINDS[kind].label}
+            subtitle={joinDetails([formatRelativeDate(receivedDate, today), subject])}
             onPress={() => router.push(`/sources/${id}`)}
           />
           {Boolean(sourceExcerpt) && (

@@ -21,11 +21,7 @@ function listFacts(item, today) {
     { icon: 'event-busy', label: 'Not on', text: formatList(excludedDates.map(formatShortDate)) },
     { icon: 'schedule', label: 'Time', text: formatItemTime(item) },
     { icon: 'place', label: 'Location', text: joinDetails([location, isOutdoor && 'Outdoors']) },
-    {
-      icon: 'payments',
-      label: 'Cost',
-      text: costMinor !== null && formatCost(costMinor, currency),
-    },
+    { icon: 'payments', label: 'Cost', text: formatCost(costMinor, currency) },
     { icon: 'flag', label: 'Deadline', text: deadline && formatAbsoluteDate(deadline, today) },
   ].filter(({ text }) => text);
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { formatTime } from '../../utils/dates';
 import { ChipGroup, DateField, Field, MultiSelectChips, Row, TimeField } from '../ui';
 import { ExcludedDatesField } from './ExcludedDatesField';
 import { WEEKDAY_LABELS } from './itemLabels';
@@ -23,6 +24,20 @@ const HIDDEN_VALUES = {
 function getScheduleKind({ weekdays, endDate }) {
   if (weekdays.length > 0) return 'series';
   return endDate ? 'range' : 'single';
+}
+
+function ItemTimeField({ control, name, label }) {
+  const time = useWatch({ control, name });
+  return (
+    <TimeField
+      control={control}
+      name={name}
+      label={label}
+      valueText={time && formatTime(time)}
+      clearable
+      style={styles.time}
+    />
+  );
 }
 
 /** @param {{form: import('react-hook-form').UseFormReturn}} props */
@@ -76,14 +91,8 @@ export function ScheduleFields({ form }) {
         </>
       )}
       <Row wrap align="flex-start">
-        <TimeField
-          control={control}
-          name="startTime"
-          label="Starts"
-          clearable
-          style={styles.time}
-        />
-        <TimeField control={control} name="endTime" label="Ends" clearable style={styles.time} />
+        <ItemTimeField control={control} name="startTime" label="Starts" />
+        <ItemTimeField control={control} name="endTime" label="Ends" />
       </Row>
     </>
   );

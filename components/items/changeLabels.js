@@ -1,4 +1,4 @@
-import { formatShortDate } from '../../utils/dates';
+import { formatShortDate, formatTime } from '../../utils/dates';
 import { formatCost, formatWeekdays } from './itemLabels';
 
 export const STATUS_LABELS = {
@@ -12,8 +12,8 @@ const FIELDS = {
   date: { label: 'Date', formatValue: formatShortDate },
   endDate: { label: 'Last day', formatValue: formatShortDate },
   weekdays: { label: 'Days', formatValue: (value) => formatWeekdays(value.split(',')) },
-  startTime: { label: 'Starts' },
-  endTime: { label: 'Ends' },
+  startTime: { label: 'Starts', formatValue: formatTime },
+  endTime: { label: 'Ends', formatValue: formatTime },
   location: { label: 'Location' },
   costMinor: {
     label: 'Cost',

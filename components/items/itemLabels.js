@@ -3,7 +3,7 @@ import {
   countDaysBetween,
   formatAbsoluteDate,
   formatShortDate,
-  formatTimeRange,
+  formatTime,
 } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatList } from '../../utils/text';
@@ -24,7 +24,9 @@ export function formatWeekdays(weekdays) {
   return formatList(weekdays.map((weekday) => WEEKDAY_LABELS[weekday]));
 }
 
+/** "£8" or "Free". Null if no cost is known. */
 export function formatCost(costMinor, currency) {
+  if (costMinor === null) return null;
   return costMinor === 0 ? 'Free' : formatMoney(costMinor, currency);
 }
 
@@ -48,10 +50,11 @@ export function formatItemDays({ date, endDate, weekdays }, today) {
     : formatAbsoluteDate(date, today);
 }
 
-/** @param {Item} item */
+/** "9am", "9am–3:30pm" or "Until 3:30pm". Null if the item has no time. */
 export function formatItemTime({ startTime, endTime }) {
-  if (startTime) return formatTimeRange(startTime, endTime);
-  return endTime ? `Until ${endTime}` : null;
+  if (!endTime) return startTime && formatTime(startTime);
+  if (!startTime) return `Until ${formatTime(endTime)}`;
+  return `${formatTime(startTime)}–${formatTime(endTime)}`;
 }
 
 export function formatChildNames(familyChildren, childIds) {

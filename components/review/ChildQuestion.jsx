@@ -6,7 +6,7 @@ import { ChildChips } from '../items/ChildChips';
 import { useItemUpdate } from '../items/useItemUpdate';
 import { Button, Column, QueryState, Row, Skeleton, Text } from '../ui';
 
-/** Assigns an item to one child, or to both of two, with a single press. */
+/** Assigns an item to one child, or to all of them, with a single press. */
 export function ChildQuestion({ itemId, question }) {
   const { children, query } = useChildren();
   const update = useItemUpdate(itemId);
@@ -48,10 +48,10 @@ export function ChildQuestion({ itemId, question }) {
           {children.map(({ id, name }) => (
             <Button key={id} {...buttonProps} label={name} onPress={() => assignChildren([id])} />
           ))}
-          {children.length === 2 && (
+          {children.length > 1 && (
             <Button
               {...buttonProps}
-              label="Both"
+              label={children.length === 2 ? 'Both' : 'Everyone'}
               onPress={() => assignChildren(children.map(({ id }) => id))}
             />
           )}
@@ -59,7 +59,7 @@ export function ChildQuestion({ itemId, question }) {
             <Button
               {...buttonProps}
               variant="outline"
-              label="More than one"
+              label="Some of them"
               onPress={() => setSelectedIds([])}
             />
           )}

@@ -5,6 +5,7 @@ import { MIN_TARGET_SIZE, spacing } from '../../constants';
 import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { joinDetails } from '../../utils/text';
 import { formatCost, formatItemDays, formatItemTime } from '../items/itemLabels';
+import { PricedTitle } from '../items/PricedTitle';
 import { Column, Icon, Text, Touchable } from '../ui';
 
 /**
@@ -19,12 +20,13 @@ export function ItemHeading({ item, prefix }) {
   return (
     <Touchable onPress={() => router.push(`/items/${item.id}`)} style={styles.heading}>
       <Column flex gap="xxs">
-        <Text variant="subheading">{item.title}</Text>
+        <PricedTitle
+          title={item.title}
+          amount={formatCost(item.costMinor, item.currency)}
+          struckThrough={item.status !== 'scheduled'}
+        />
         {Boolean(details) && <Text color="textSecondary">{details}</Text>}
       </Column>
-      {item.costMinor !== null && (
-        <Text variant="subheading">{formatCost(item.costMinor, item.currency)}</Text>
-      )}
       <Icon name="chevron-right" color="hint" />
     </Touchable>
   );
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
   },
 });

@@ -1,5 +1,6 @@
 import { Excerpt } from '../items/Excerpt';
-import { Badge, Column, Row } from '../ui';
+import { UncertaintyBadges } from '../items/UncertaintyBadges';
+import { Column } from '../ui';
 import { ChildQuestion } from './ChildQuestion';
 import { DateQuestion } from './DateQuestion';
 
@@ -16,10 +17,10 @@ export function hasQuestions({ visibility, isChildUncertain, isDateUncertain }) 
 export function ItemQuestions({ item, excerpt }) {
   return (
     <Column>
-      <Row wrap gap="sm">
-        {item.isChildUncertain && <Badge tone="warning" icon="help-outline" label="Check child" />}
-        {item.isDateUncertain && <Badge tone="warning" icon="help-outline" label="Check date" />}
-      </Row>
+      <UncertaintyBadges
+        isChildUncertain={item.isChildUncertain}
+        isDateUncertain={item.isDateUncertain}
+      />
       <Excerpt text={excerpt} />
       {item.isChildUncertain && (
         <ChildQuestion itemId={item.id} question="We couldn’t tell. Who is this for?" />

@@ -6,14 +6,17 @@ import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { showToast } from '../../stores/toastStore';
 import { formatAbsoluteDate } from '../../utils/dates';
 import { ChangedChip } from '../items/ChangedChip';
-import { STATUS_LABELS } from '../items/changeLabels';
 import { ChildChips } from '../items/ChildChips';
 import { Excerpt } from '../items/Excerpt';
+import { StatusBadge } from '../items/StatusBadge';
 import { useItemUpdate } from '../items/useItemUpdate';
 import { TASK_TYPES } from '../tasks/taskLabels';
-import { Badge, Button, Card, Column, Icon, Row, Separator, Text } from '../ui';
+import { Button, Card, Column, Icon, Row, Separator, Text } from '../ui';
 import { ItemHeading } from './ItemHeading';
 import { hasQuestions, ItemQuestions } from './ItemQuestions';
+
+const DISMISS_ACTION = { label: 'Not for us', fields: { visibility: 'dismissed' } };
+const REINSTATE_ACTION = { label: 'It’s back on', fields: { status: 'scheduled' } };
 
 function listDetails({ location, requests, deadline, notes }, today) {
   return [
@@ -36,6 +39,7 @@ export function SourceItemCard({ item, sourceId }) {
   const details = listDetails(item, useFamilyDate());
   const excerpt = item.sources.find(({ id }) => id === sourceId)?.sourceExcerpt;
   const isScheduled = item.status === 'scheduled';
+  const action = isScheduled ? DISMISS_ACTION : REINSTATE_ACTION;
 
   function assignChildren(childIds) {
     if (childIds.length > 0) update.mutate({ childIds });
@@ -45,7 +49,7 @@ export function SourceItemCard({ item, sourceId }) {
   return (
     <Card style={styles.card}>
       <ItemHeading item={item} />
-      {!isScheduled && <Badge tone="error" icon="event-busy" label={STATUS_LABELS[item.status]} />}
+      <StatusBadge status={item.status} />
       <ChangedChip changes={item.changes} currency={item.currency} />
       {isScheduled && details.length > 0 && (
         <Column gap="xs">
@@ -72,21 +76,12 @@ export function SourceItemCard({ item, sourceId }) {
       <Column gap="xs">
         <Separator />
         <Row wrap gap="none" style={styles.actions}>
-          {isScheduled ? (
-            <Button
-              small
-              variant="text"
-              label="Not for us"
-              onPress={() => update.mutate({ visibility: 'dismissed' })}
-            />
-          ) : (
-            <Button
-              small
-              variant="text"
-              label="It’s back on"
-              onPress={() => update.mutate({ status: 'scheduled' })}
-            />
-          )}
+          <Button
+            small
+            variant="text"
+            label={action.label}
+            onPress={() => update.mutate(action.fields)}
+          />
           <Button
             small
             variant="text"

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { createSourceReviewQuery } from '../../api/review';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { Banner, Card, Column, QueryState, SectionHeading, SkeletonList, Text } from '../ui';
 import { AddItemButton } from './AddItemButton';
 import { OtherYearGroupItems } from './OtherYearGroupItems';
@@ -15,11 +16,11 @@ function ReviewSections({ review, sourceId }) {
   const { items, reviewReasons, pendingChanges, news, senderOffer } = review;
   const familyItems = items.filter(({ visibility }) => visibility !== 'other_year_group');
   const otherItems = items.filter(({ visibility }) => visibility === 'other_year_group');
-  const hasDoubts = reviewReasons.length + pendingChanges.length > 0;
+  const hasQuestions = reviewReasons.length + pendingChanges.length > 0;
 
   return (
     <Column>
-      {hasDoubts && <SectionHeading title="Please check" icon="help-outline" tone="warning" />}
+      {hasQuestions && <SectionHeading title="Please check" icon="help-outline" tone="warning" />}
       {pendingChanges.map((change) => (
         <PendingChangeCard key={change.id} change={change} />
       ))}
@@ -36,7 +37,7 @@ function ReviewSections({ review, sourceId }) {
         ),
       )}
       {senderOffer && <SenderOffer offer={senderOffer} sourceId={sourceId} />}
-      {items.length === 0 && !hasDoubts && (
+      {items.length === 0 && !hasQuestions && (
         <Banner
           tone="neutral"
           icon="search-off"
@@ -62,7 +63,8 @@ function ReviewSections({ review, sourceId }) {
 }
 
 function ProcessedSourceItems({ sourceId }) {
-  const query = useQuery({ ...createSourceReviewQuery(sourceId), refetchOnMount: 'always' });
+  const query = useQuery(createSourceReviewQuery(sourceId));
+  useRefetchOnFocus(query);
   return (
     <QueryState query={query} skeleton={<SkeletonList rowCount={1} />}>
       {(review) => <ReviewSections review={review} sourceId={sourceId} />}

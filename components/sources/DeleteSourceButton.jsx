@@ -1,11 +1,10 @@
 import { deleteSource, evictSource } from '../../api/sources';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { confirmAction } from '../../stores/confirmationStore';
 import { goBack } from '../../utils/navigation';
 import { IconButton } from '../ui';
 
 export function DeleteSourceButton({ sourceId }) {
-  const deletion = useApiMutation(deleteSource, {
+  const deletion = useApiMutation(() => deleteSource(sourceId), {
     successMessage: 'Message deleted',
     onSuccess: () => {
       goBack('/inbox');
@@ -13,16 +12,14 @@ export function DeleteSourceButton({ sourceId }) {
     },
   });
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  function confirmDeletion() {
+    deletion.mutateAfterConfirmation({
       icon: 'delete-outline',
       title: 'Delete this message?',
       message:
         'Its items and tasks go too, for the whole family, unless another message mentions them.',
       confirmLabel: 'Delete',
-      destructive: true,
     });
-    if (isConfirmed) deletion.mutate(sourceId);
   }
 
   return (

@@ -19,13 +19,7 @@ export function PageGallery({ sourceId, pages }) {
         onPress={() => setOpenIndex(index)}
         style={[styles.tile, { backgroundColor: colors.surface2, borderColor: colors.border }]}
       >
-        <PageImage
-          sourceId={sourceId}
-          page={page}
-          contentFit="cover"
-          contentPosition="top"
-          style={styles.image}
-        />
+        <PageImage sourceId={sourceId} page={page} style={styles.image} />
         <Row gap="xs" style={styles.caption}>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {page.label}

@@ -2,14 +2,17 @@ import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { createImageRequest } from '../../api/sources';
+import { getSourceFileRequest } from '../../api/sources';
 import { spacing } from '../../constants';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Column, Icon, Text } from '../ui';
 
 function RemoteImage({ sourceId, page, style, ...imageProps }) {
   const [hasFailed, setHasFailed] = useState(false);
-  const request = useMemo(() => createImageRequest(sourceId, page.id), [sourceId, page.id]);
+  const imageSource = useMemo(() => {
+    const { url, headers } = getSourceFileRequest(sourceId, page.id);
+    return { uri: url, headers };
+  }, [sourceId, page.id]);
 
   if (hasFailed) {
     return (
@@ -24,7 +27,7 @@ function RemoteImage({ sourceId, page, style, ...imageProps }) {
   return (
     <Image
       alt={page.label}
-      source={request}
+      source={imageSource}
       // A disk cache would outlive the session.
       cachePolicy="memory"
       contentFit="contain"

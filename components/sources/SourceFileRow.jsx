@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
-import { ApiError } from '../../api/errors';
-import { downloadSourceFile } from '../../api/sources';
+import { getSourceFileRequest } from '../../api/sources';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
@@ -17,29 +16,30 @@ function getFileIcon(contentType) {
 /**
  * A press downloads `file` and opens the share sheet, from which it can be viewed or saved.
  *
- * @param {{sourceId: string, file: import('../../api/sources').SourceFile}} props
+ * @param {{sourceId: string, file: import('../../api/sources').SourceFile,
+ *   title?: string}} props
  */
-export function SourceFileRow({ sourceId, file }) {
+export function SourceFileRow({ sourceId, file, title = file.fileName }) {
   const { colors } = useTheme();
-  const { shareFile } = useServices();
+  const { shareDownload } = useServices();
 
-  async function openFile() {
-    const content = await downloadSourceFile(sourceId, file.id);
-    await shareFile({ name: file.fileName, content, mimeType: file.contentType });
+  function openFile() {
+    const request = getSourceFileRequest(sourceId, file.id);
+    return shareDownload({ ...request, name: file.fileName, mimeType: file.contentType });
   }
 
   const { mutate, isPending } = useMutation({
     mutationFn: openFile,
-    onError: (error) =>
-      showToast(error instanceof ApiError ? error.message : 'Couldn’t open this file.', 'error'),
+    onError: () =>
+      showToast('Couldn’t open this file. Check your connection and try again.', 'error'),
   });
 
   return (
     <SettingsRow
       icon={getFileIcon(file.contentType)}
-      title={file.fileName}
+      title={title}
       subtitle={formatFileSize(file.byteCount)}
-      aria-label={`Open ${file.fileName}`}
+      aria-label={`Open ${title}`}
       disabled={isPending}
       onPress={() => mutate()}
       trailing={

@@ -5,10 +5,12 @@ import { SourceFileRow } from './SourceFileRow';
 import { SOURCE_KINDS } from './sourceLabels';
 import { listPages } from './sourcePages';
 
+const ORIGINAL_TITLES = { email: 'Original email', pdf: 'Original PDF' };
+
 /** @param {{source: import('../../api/sources').Source}} props */
 export function SourceOriginal({ source }) {
   const pages = listPages(source);
-  const files = source.kind === 'photo' ? [] : [...source.attachments, ...source.originals];
+  const originals = source.kind === 'photo' ? [] : source.originals;
 
   return (
     <Column>
@@ -20,10 +22,18 @@ export function SourceOriginal({ source }) {
           caption={source.kind === 'paste' ? undefined : 'What Gatepost read'}
         />
       )}
-      {files.length > 0 && (
+      {source.attachments.length + originals.length > 0 && (
         <SettingsGroup>
-          {files.map((file) => (
+          {source.attachments.map((file) => (
             <SourceFileRow key={file.id} sourceId={source.id} file={file} />
+          ))}
+          {originals.map((file) => (
+            <SourceFileRow
+              key={file.id}
+              sourceId={source.id}
+              file={file}
+              title={ORIGINAL_TITLES[source.kind]}
+            />
           ))}
         </SettingsGroup>
       )}

@@ -4,7 +4,8 @@ import { spacing } from '../../constants';
 import { useAccount } from '../../hooks/useAccount';
 import { useTaskQueueStore } from '../../stores/taskQueueStore';
 import { selectConfirmedChildren } from '../../utils/children';
-import { Badge, ChildTag, Icon, Row, Text } from '../ui';
+import { UncertaintyBadges } from '../items/UncertaintyBadges';
+import { ChildTag, Icon, Row, Text } from '../ui';
 import { formatDoneBy, formatDueDate, isTaskOverdue, TASK_TYPES } from './taskLabels';
 
 function StatusLabel({ icon, label, color }) {
@@ -35,7 +36,7 @@ export function TaskDetails({ task, familyChildren, today }) {
       {selectConfirmedChildren(familyChildren, task).map((child) => (
         <ChildTag key={child.id} child={child} />
       ))}
-      {task.isChildUncertain && <Badge tone="warning" icon="help-outline" label="Check child" />}
+      <UncertaintyBadges isChildUncertain={task.isChildUncertain} />
       {task.done ? (
         <StatusLabel icon="done" color="success" label={formatDoneBy(task, user?.id)} />
       ) : (

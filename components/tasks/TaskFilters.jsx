@@ -1,7 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
-import { spacing } from '../../constants';
-import { ChipGroup } from '../ui';
+import { FilterChips } from '../ui';
 import { TASK_TYPES } from './taskLabels';
 
 export const ALL_TYPES = 'all';
@@ -13,19 +10,5 @@ const OPTIONS = [
 
 /** @param {{value: string, onChange: (taskType: string) => void}} props */
 export function TaskFilters({ value, onChange }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <ChipGroup options={OPTIONS} value={value} onChange={onChange} />
-    </ScrollView>
-  );
+  return <FilterChips options={OPTIONS} value={value} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});

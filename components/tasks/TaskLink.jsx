@@ -17,7 +17,7 @@ export function TaskLink({ task, style }) {
 
   return (
     <Touchable role="link" onPress={() => openLink(task.actionUrl)} style={[styles.link, style]}>
-      <Text variant="label" color="accent">
+      <Text variant="label" color="accent" numberOfLines={1} ellipsizeMode="middle">
         {linkPrefix} {host}
       </Text>
       <Icon name="open-in-new" size={16} color="accent" />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE, spacing } from '../../constants';
 import { selectConfirmedChildren } from '../../utils/children';
 import { formatMoney } from '../../utils/money';
+import { PricedTitle } from '../items/PricedTitle';
 import { Checkbox, Column, Row, Text, Touchable } from '../ui';
 import { setTaskDone } from './taskActions';
 import { TaskDetails } from './TaskDetails';
@@ -19,7 +20,7 @@ function getSeparateAmount({ title, amountMinor, currency }) {
 /** Tells apart the tasks that share a title: one per child, and one per item. */
 function getCheckboxLabel(task, familyChildren) {
   const names = selectConfirmedChildren(familyChildren, task).map(({ name }) => name);
-  return [task.title, task.itemTitle, ...names].join(', ');
+  return [...new Set([task.title, task.itemTitle]), ...names].join(', ');
 }
 
 /**
@@ -30,9 +31,6 @@ function getCheckboxLabel(task, familyChildren) {
  * @param {(taskId: string) => void} props.onOpen
  */
 export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOpen }) {
-  const amount = getSeparateAmount(task);
-  const titleColor = task.done ? 'hint' : 'text';
-
   return (
     <Row align="flex-start" gap="none" style={styles.row}>
       <Checkbox
@@ -44,20 +42,11 @@ export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOp
       <Column flex gap="none">
         <Touchable onPress={() => onOpen(task.id)} style={styles.body}>
           <Column gap="none">
-            <Row align="flex-start" gap="sm">
-              <Text
-                variant="subheading"
-                color={titleColor}
-                style={[styles.title, task.done && styles.doneTitle]}
-              >
-                {task.title}
-              </Text>
-              {amount && (
-                <Text variant="subheading" color={titleColor}>
-                  {amount}
-                </Text>
-              )}
-            </Row>
+            <PricedTitle
+              title={task.title}
+              amount={getSeparateAmount(task)}
+              struckThrough={task.done}
+            />
             {task.itemTitle !== task.title && (
               <Text color={task.done ? 'hint' : 'textSecondary'} numberOfLines={2}>
                 {task.itemTitle}
@@ -75,7 +64,5 @@ export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOp
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
   body: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingVertical: spacing.md },
-  title: { flex: 1 },
-  doneTitle: { textDecorationLine: 'line-through' },
   link: { marginTop: -spacing.md },
 });

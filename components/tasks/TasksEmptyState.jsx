@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { ADD_MESSAGE_ACTION } from '../add/addMessageAction';
 import { EmptyState } from '../ui';
 import { ALL_TYPES } from './TaskFilters';
 import { TASK_TYPES } from './taskLabels';
@@ -23,8 +22,7 @@ export function TasksEmptyState({ taskType, onShowAll }) {
       icon="task-alt"
       title="No tasks"
       message="Forms, payments and things to bring appear here when a message asks for them."
-      actionLabel="Add a message"
-      onAction={() => router.navigate('/add')}
+      {...ADD_MESSAGE_ACTION}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween, formatRelativeDate } from '../../utils/dates';
+import { formatNumber, joinDetails } from '../../utils/text';
 
 export const TASK_TYPES = {
   form: { label: 'Form', icon: 'edit-note', linkPrefix: 'Open' },
@@ -32,5 +33,8 @@ export function summarizeTasks(tasks, today) {
   const openCount = tasks.filter((task) => !task.done).length;
   const overdueCount = tasks.filter((task) => isTaskOverdue(task, today)).length;
   if (openCount === 0) return 'All done';
-  return overdueCount > 0 ? `${openCount} to do · ${overdueCount} overdue` : `${openCount} to do`;
+  return joinDetails([
+    `${formatNumber(openCount)} to do`,
+    overdueCount > 0 && `${formatNumber(overdueCount)} overdue`,
+  ]);
 }

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, radii, spacing } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
+import { UNRESOLVED_SOURCES_HREF } from '../../utils/navigation';
+import { formatCount } from '../../utils/text';
 import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
 
 const WORD_PATTERN = /([^\s.,:;()]+)/g;
@@ -11,12 +13,12 @@ function InboxLink({ sourceCount }) {
   const { colors } = useTheme();
   return (
     <Touchable
-      onPress={() => router.navigate('/inbox')}
+      onPress={() => router.navigate(UNRESOLVED_SOURCES_HREF)}
       style={[styles.inboxLink, { backgroundColor: colors.card }]}
     >
       <Icon name="mark-email-unread" size={20} color="warning" />
       <Text variant="label" style={styles.inboxLabel}>
-        {sourceCount === 1 ? 'Check 1 message' : `Check ${sourceCount} messages`} in Inbox
+        Check {formatCount(sourceCount, 'message')}
       </Text>
       <Icon name="chevron-right" size={20} />
     </Touchable>

@@ -1,5 +1,6 @@
 import { useTheme } from '../../hooks/useTheme';
 import { applyOpacity } from '../../utils/colors';
+import { formatTime } from '../../utils/dates';
 import { formatList, joinDetails } from '../../utils/text';
 import { ChildTags } from '../items/ChildTags';
 import { formatDayProgress } from '../items/itemLabels';
@@ -11,8 +12,9 @@ import { RowCard } from './RowCard';
 
 /** @param {import('./itemGroups').ItemGroup} group */
 function getHeadingProps({ kind, children }) {
-  if (kind === 'unassigned')
+  if (kind === 'unassigned') {
     return { title: 'Which child?', icon: 'help-outline', tone: 'warning' };
+  }
   if (kind === 'everyone') {
     return {
       title: 'Everyone',
@@ -28,15 +30,16 @@ function isActiveClosure(item) {
   return item.isClosure && item.status === 'scheduled';
 }
 
+function getTimeLabels({ startTime, endTime }) {
+  const endLabel = endTime && formatTime(endTime);
+  if (!startTime) return { label: endLabel ? 'Until' : 'All day', secondaryLabel: endLabel };
+  return { label: formatTime(startTime), secondaryLabel: endLabel && `to ${endLabel}` };
+}
+
 function TimedItemRow({ item, date, barColor, children }) {
   const details = joinDetails([item.location, formatDayProgress(item, date)]);
   return (
-    <ItemRow
-      item={item}
-      label={item.startTime ?? (item.endTime ? 'Until' : 'All day')}
-      secondaryLabel={item.endTime}
-      barColor={barColor}
-    >
+    <ItemRow item={item} {...getTimeLabels(item)} barColor={barColor}>
       {details !== '' && <Text color="textSecondary">{details}</Text>}
       {children}
     </ItemRow>

@@ -1,60 +1,73 @@
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from '../../constants';
+import { MIN_TARGET_SIZE, radii, spacing } from '../../constants';
 import { useTheme } from '../../hooks/useTheme';
-import { formatMoney } from '../../utils/money';
+import { ChangedChip } from '../items/ChangedChip';
+import { formatCost } from '../items/itemLabels';
+import { PricedTitle } from '../items/PricedTitle';
+import { StatusBadge } from '../items/StatusBadge';
+import { UncertaintyBadges } from '../items/UncertaintyBadges';
 import { Column, Row, Text, Touchable } from '../ui';
-import { ItemFlags } from './ItemFlags';
 
-const LABEL_COLUMN_WIDTH = 50;
+const LABEL_COLUMN_WIDTH = 64;
+/** Above this font scale the column would leave too little width, so labels precede the title. */
+const MAX_LABEL_COLUMN_SCALE = 1.3;
 
 /**
  * One item, which opens when pressed. `children` is the detail under its title.
  *
  * @param {object} props
  * @param {import('../../api/today').AgendaItem} props.item
- * @param {string} props.label The time or day, in the left column.
+ * @param {string} props.label The time or day.
  * @param {string | null} [props.secondaryLabel]
  * @param {string} [props.barColor]
  * @param {boolean} [props.changesHidden]
  */
 export function ItemRow({ item, label, secondaryLabel, barColor, changesHidden, children }) {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  const hasLabelColumn = fontScale <= MAX_LABEL_COLUMN_SCALE;
   const isScheduled = item.status === 'scheduled';
-  const textColor = isScheduled ? 'text' : 'hint';
+  const labels = (
+    <>
+      <Text variant="label" color={isScheduled ? 'text' : 'hint'}>
+        {label}
+      </Text>
+      {Boolean(secondaryLabel) && (
+        <Text variant="caption" color="hint">
+          {secondaryLabel}
+        </Text>
+      )}
+    </>
+  );
 
   return (
     <Touchable onPress={() => router.push(`/items/${item.id}`)} style={styles.row}>
-      <Column gap="none" style={[styles.labelColumn, { width: LABEL_COLUMN_WIDTH * fontScale }]}>
-        <Text variant="label" color={textColor}>
-          {label}
-        </Text>
-        {Boolean(secondaryLabel) && (
-          <Text variant="caption" color="hint">
-            {secondaryLabel}
-          </Text>
-        )}
-      </Column>
+      {hasLabelColumn && (
+        <View style={[styles.labelColumn, { width: LABEL_COLUMN_WIDTH * fontScale }]}>
+          {labels}
+        </View>
+      )}
       <View style={[styles.bar, { backgroundColor: (isScheduled && barColor) || colors.border }]} />
       <Column flex gap="xs">
-        <Row align="flex-start" gap="sm">
-          <Text
-            variant="subheading"
-            color={textColor}
-            style={[styles.title, !isScheduled && styles.cancelledTitle]}
-          >
-            {item.title}
-          </Text>
-          {item.costMinor > 0 && (
-            <Text variant="subheading" color={textColor}>
-              {formatMoney(item.costMinor, item.currency)}
-            </Text>
-          )}
-        </Row>
+        {!hasLabelColumn && (
+          <Row wrap gap="sm" align="baseline">
+            {labels}
+          </Row>
+        )}
+        <PricedTitle
+          title={item.title}
+          amount={formatCost(item.costMinor, item.currency)}
+          struckThrough={!isScheduled}
+        />
         {children}
-        <ItemFlags item={item} changesHidden={changesHidden} />
+        <StatusBadge status={item.status} />
+        <UncertaintyBadges
+          isChildUncertain={item.isChildUncertain}
+          isDateUncertain={item.isDateUncertain}
+        />
+        {!changesHidden && <ChangedChip changes={item.changes} currency={item.currency} />}
       </Column>
     </Touchable>
   );
@@ -70,6 +83,4 @@ const styles = StyleSheet.create({
   },
   labelColumn: { paddingTop: spacing.xxs },
   bar: { width: 3, marginRight: spacing.xs, borderRadius: radii.pill },
-  title: { flex: 1 },
-  cancelledTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ADD_MESSAGE_ACTION } from '../add/addMessageAction';
 import { EmptyState } from '../ui';
 
 const STEPS = {
@@ -14,16 +15,14 @@ const STEPS = {
     icon: 'forward-to-inbox',
     title: 'Add your first school message',
     message: 'Paste a chat, photograph a letter or pick a PDF. Gatepost finds the dates and costs.',
-    actionLabel: 'Add a message',
-    onAction: () => router.navigate('/add'),
+    ...ADD_MESSAGE_ACTION,
   },
   addMessage: {
     icon: 'wb-sunny',
     tone: 'success',
     title: 'A clear week ahead',
     message: 'When school sends something new, forward it or add it here.',
-    actionLabel: 'Add a message',
-    onAction: () => router.navigate('/add'),
+    ...ADD_MESSAGE_ACTION,
   },
 };
 

@@ -10,6 +10,7 @@ export { DateField, TimeField } from './DateTimeField';
 export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Field } from './Field';
+export { FilterChips } from './FilterChips';
 export { FormError } from './FormError';
 export { FormSheet } from './FormSheet';
 export { Header } from './Header';

@@ -105,6 +105,19 @@ test('a tap that starts the app opens its brief above Today', async () => {
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
+test('a tap that is reported twice opens its brief once', async () => {
+  const tap = createTap('/briefs/brief-1');
+  Notifications.getLastNotificationResponse.mockReturnValue(tap);
+  await renderWithChannel('/', 'notify');
+  await findHeading('Morning brief');
+  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  await act(() => listener(tap));
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
 test.each([
   ['/briefs/brief-1', 'Morning brief'],
   ['/account', 'Brief settings'],
