@@ -1,5 +1,6 @@
 """Clocks that show another time than the host's."""
 
+import multiprocessing
 from datetime import UTC, datetime, timedelta
 
 
@@ -18,10 +19,14 @@ class FixedClock:
 
 
 class OffsetClock:
-    """Runs at normal speed from `start_time`. Copies in other processes show the same time."""
+    """Runs at normal speed from `start_time`. Child processes share its time."""
 
     def __init__(self, start_time: datetime) -> None:
-        self._offset = start_time - datetime.now(UTC)
+        self._offset_seconds = multiprocessing.RawValue("d")
+        self.set_time(start_time)
 
     def get_current_time(self) -> datetime:
-        return datetime.now(UTC) + self._offset
+        return datetime.now(UTC) + timedelta(seconds=self._offset_seconds.value)
+
+    def set_time(self, time: datetime) -> None:
+        self._offset_seconds.value = (time - datetime.now(UTC)).total_seconds()

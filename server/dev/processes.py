@@ -1,8 +1,10 @@
 """The entry point of each development server process."""
 
 import logging
+from datetime import datetime
+from http import HTTPStatus
 
-from flask import Response, jsonify
+from flask import Response, jsonify, request
 from flask_cors import CORS
 from werkzeug.serving import make_server
 
@@ -21,7 +23,7 @@ BROWSER_PREVIEW_ORIGIN = r"http://(localhost|127\.0\.0\.1):\d+$"
 
 
 def run_api_process(config: Config, clock: Clock, host: str, port: int) -> None:
-    """Serve the API, plus the caught mail at `GET /dev/mail`."""
+    """Serve the API, the caught mail at `GET /dev/mail`, and an OffsetClock at `PUT /dev/clock`."""
     configure_logging()
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     mail_catcher = MailCatcher(config)
@@ -33,6 +35,14 @@ def run_api_process(config: Config, clock: Clock, host: str, port: int) -> None:
     @set_access_level(AccessLevel.ANONYMOUS)
     def list_caught_mails() -> Response:
         return jsonify(list(mail_catcher.mails))
+
+    if isinstance(clock, OffsetClock):
+
+        @app.put("/dev/clock")
+        @set_access_level(AccessLevel.ANONYMOUS)
+        def set_clock() -> Response:
+            clock.set_time(datetime.fromisoformat(request.get_json()["time"]))
+            return Response(status=HTTPStatus.NO_CONTENT)
 
     make_server(host, port, app, threaded=True).serve_forever()
 
