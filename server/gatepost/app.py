@@ -10,6 +10,7 @@ from gatepost.services import Services
 from gatepost.web.access import authorize_request
 from gatepost.web.context import RUNTIME_EXTENSION
 from gatepost.web.errors import register_error_handlers
+from gatepost.web.json_body import reject_malformed_json
 from gatepost.web.openapi import create_api
 from gatepost.web.transaction import close_session, commit_transaction
 
@@ -36,6 +37,7 @@ def create_app(config: Config, services: Services) -> Flask:
     register_error_handlers(app)
 
     app.before_request(authorize_request)
+    app.before_request(reject_malformed_json)
     app.after_request(commit_transaction)
     app.after_request(_add_privacy_headers)
     app.teardown_request(close_session)

@@ -19,6 +19,7 @@ class EmailAddress(SingleLineText):
 
     def __init__(self, **options: Unpack[FieldOptions]) -> None:
         super().__init__(max_length=MAX_EMAIL_LENGTH, **options)
+        self.metadata = {"examples": ["sam@example.org"]}
 
     def clean_text(self, text: str) -> str:
         """Undo what copying and phone keyboards add to an address."""

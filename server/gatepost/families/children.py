@@ -13,7 +13,7 @@ from gatepost.extractor.year_groups import get_next_year_group, normalize_year_g
 from gatepost.families.models import Child, ChildColour, Family
 from gatepost.families.school_year import get_school_year
 from gatepost.local_time import convert_to_local
-from gatepost.web.errors import ApiError
+from gatepost.web.errors import ApiError, InvalidInputError
 
 MAX_CHILD_COUNT = 20
 COLOURS: tuple[ChildColour, ...] = get_args(ChildColour)
@@ -44,6 +44,7 @@ def create_child(
     if len(siblings) >= MAX_CHILD_COUNT:
         message = f"A family can have at most {MAX_CHILD_COUNT} children."
         raise ApiError(HTTPStatus.CONFLICT, "child_limit", message)
+    _require_unique_name(name, siblings)
     used_colours = [sibling.colour for sibling in siblings]
     child = Child(
         family_id=family.id,
@@ -63,9 +64,12 @@ def create_child(
 
 
 def update_child(
-    family: Family, child: Child, changes: Mapping[str, object], now: datetime
+    session: Session, family: Family, child: Child, changes: Mapping[str, object], now: datetime
 ) -> bool:
     """Apply `changes`, and return whether they affect which items match the child."""
+    if "name" in changes:
+        siblings = [other for other in list_children(session, family.id) if other is not child]
+        _require_unique_name(str(changes["name"]), siblings)
     previous_year_group = child.year_group
     previous_criteria = _get_match_criteria(child)
     for column_name, value in changes.items():
@@ -95,6 +99,13 @@ def move_children_up(children: Iterable[Child], school_year: int) -> None:
         if year_group := suggest_year_group(child, school_year):
             child.year_group = year_group
             child.school_year = school_year
+
+
+def _require_unique_name(name: str, siblings: Iterable[Child]) -> None:
+    """A request repeated after a timeout would otherwise add the child, and each task, twice."""
+    if any(sibling.name.casefold() == name.casefold() for sibling in siblings):
+        message = f"You already have a child called {name}. Add an initial to tell them apart."
+        raise InvalidInputError({"name": message})
 
 
 def _get_match_criteria(child: Child) -> tuple[object, ...]:

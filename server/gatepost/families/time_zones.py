@@ -1,21 +1,8 @@
 """The IANA time zones that a family can choose."""
 
 import functools
+import importlib.resources
 import zoneinfo
-
-REGIONS = frozenset(
-    {
-        "Africa",
-        "America",
-        "Antarctica",
-        "Asia",
-        "Atlantic",
-        "Australia",
-        "Europe",
-        "Indian",
-        "Pacific",
-    }
-)
 
 
 @functools.cache
@@ -29,7 +16,10 @@ def find_time_zone(name: str) -> str | None:
     return _index_time_zones().get(name.lower().replace(" ", "_"))
 
 
+@functools.cache
 def list_time_zones() -> list[str]:
-    """Return UTC and the zones named after a place, without aliases such as "EST5EDT"."""
-    names = _index_time_zones().values()
-    return sorted(name for name in names if name == "UTC" or name.partition("/")[0] in REGIONS)
+    """Return UTC and each country's zones, without aliases such as "Asia/Calcutta"."""
+    table = importlib.resources.files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8")
+    # Columns: country code, coordinates, zone name, comment.
+    rows = [line.split("\t") for line in table.splitlines() if not line.startswith("#")]
+    return sorted(["UTC", *(row[2] for row in rows)])

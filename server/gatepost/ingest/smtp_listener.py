@@ -29,6 +29,18 @@ class InboundMailHandler:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
 
+    async def handle_EHLO(
+        self,
+        _server: SMTP,
+        session: Session,
+        _envelope: Envelope,
+        hostname: str,
+        replies: list[str],
+    ) -> list[str]:
+        """A sender that sees AUTH may add `AUTH=<>` to MAIL, which aiosmtpd refuses for good."""
+        session.host_name = hostname
+        return [reply for reply in replies if not reply.startswith("250-AUTH")]
+
     async def handle_RCPT(
         self, _server: SMTP, _session: Session, envelope: Envelope, address: str, _options: object
     ) -> str:

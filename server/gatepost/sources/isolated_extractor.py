@@ -8,7 +8,7 @@ from gatepost.documents.isolation import run_isolated, start_fork_server
 from gatepost.extractor.interface import ExtractionRequest, Extractor
 from gatepost.runtime import Runtime
 
-EXTRACTION_TIMEOUT_SECONDS = 10
+EXTRACTION_TIMEOUT_SECONDS = 30
 
 
 @dataclass(frozen=True)
@@ -16,7 +16,7 @@ class IsolatedExtractor:
     """`extractor` must be picklable. A crash or a timeout raises ReaderProcessError."""
 
     extractor: Extractor
-    timeout_seconds: float = EXTRACTION_TIMEOUT_SECONDS
+    timeout_seconds: float
 
     def extract_items(self, request: ExtractionRequest) -> Mapping[str, object]:
         return run_isolated(partial(self.extractor.extract_items, request), self.timeout_seconds)
@@ -24,6 +24,6 @@ class IsolatedExtractor:
 
 def enable_process_isolation(runtime: Runtime) -> None:
     """Isolate the extractor of `runtime`, and load the libraries ahead of the first job."""
-    extractor = IsolatedExtractor(runtime.services.extractor)
+    extractor = IsolatedExtractor(runtime.services.extractor, EXTRACTION_TIMEOUT_SECONDS)
     runtime.services = replace(runtime.services, extractor=extractor)
     start_fork_server()

@@ -136,6 +136,22 @@ def test_move_up_changes_no_item(client, session, family):
 
 
 def test_invisible_characters_are_removed_from_a_pasted_name(client):
-    response = client.post("/children", json={"name": "\u200eMaya\u200b", "yearGroup": "Year 4"})
+    response = add_child(client, name="\u200eMaya\u200b")
 
     assert response.json["name"] == "Maya"
+
+
+def test_second_child_with_the_same_name_is_refused(client, session, family):
+    create_child(session, family, name="Maya")
+
+    response = add_child(client, name="maya")
+
+    assert "already have a child" in response.json["fields"]["name"]
+
+
+@pytest.mark.parametrize(("name", "expected_status"), [("Maya", 422), ("LEO", 200)])
+def test_child_cannot_take_a_siblings_name(client, session, family, name, expected_status):
+    create_child(session, family, name="Maya")
+    child = create_child(session, family, name="Leo")
+
+    assert client.patch(f"/children/{child.id}", json={"name": name}).status_code == expected_status

@@ -86,4 +86,4 @@ def test_time_zone_list_has_places_but_no_aliases(new_user_client):
     time_zones = new_user_client.get("/time-zones").json["timeZones"]
 
     assert {"Europe/Dublin", "Pacific/Auckland", "UTC"} <= set(time_zones)
-    assert "EST5EDT" not in time_zones
+    assert {"Asia/Calcutta", "EST5EDT"}.isdisjoint(time_zones)

@@ -186,5 +186,7 @@ def test_mail_is_accepted_over_starttls(runtime, config, address, session, tmp_p
     with open_listener(runtime), smtplib.SMTP("127.0.0.1", config.listener_port) as connection:
         connection.starttls(context=client_context)
         connection.sendmail(SENDER, address, create_mail())
+        extensions = set(connection.esmtp_features)
 
     assert count_rows(session, Source) == 1
+    assert "auth" not in extensions

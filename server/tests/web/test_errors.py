@@ -1,3 +1,6 @@
+import pytest
+
+
 def test_unknown_path_uses_the_error_format(app):
     response = app.test_client().get("/no-such-route")
 
@@ -33,3 +36,10 @@ def test_unhandled_exception_logs_neither_its_text_nor_the_path(app, client, cap
 
     assert "GET /failing/<key>\nRuntimeError" in caplog.text
     assert "xylophone" not in caplog.text
+
+
+@pytest.mark.parametrize(
+    "body", ["{text", "[" * 100_000, "1" * 5000], ids=["syntax", "nesting", "long_number"]
+)
+def test_malformed_json_gets_400(client, body):
+    assert client.post("/sources", data=body, content_type="application/json").status_code == 400

@@ -50,7 +50,7 @@ def edit_child(changes: dict[str, object], child_id: UUID) -> dict[str, object]:
     """Correct a child, and match upcoming items again."""
     family, now = get_current_family(), get_request_time()
     child = get_family_record(Child, child_id)
-    if update_child(family, child, changes, now):
+    if update_child(get_session(), family, child, changes, now):
         rematch_upcoming_items(get_session(), family, now)
     _end_notice_if_moved_up()
     return _describe_child(child)
