@@ -8,6 +8,7 @@ from flask import Response, jsonify, request
 from flask_cors import CORS
 from werkzeug.serving import make_server
 
+from dev.clocks import OffsetClock
 from dev.mail_catcher import MailCatcher
 from dev.services import create_dev_services
 from gatepost.app import create_app
