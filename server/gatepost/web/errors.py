@@ -4,6 +4,7 @@ import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import psycopg
 from flask import Flask, Response, jsonify
 from marshmallow import Schema, fields
 from procrastinate.exceptions import ConnectorException
@@ -70,6 +71,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
     app.register_error_handler(HTTPException, _render_http_exception)
     app.register_error_handler(OperationalError, _render_database_error)
+    app.register_error_handler(psycopg.OperationalError, _render_database_error)
     app.register_error_handler(ConnectorException, _render_database_error)
 
 
