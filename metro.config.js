@@ -1,7 +1,12 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The server's virtual environment holds thousands of files that Metro need not crawl or watch.
-config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/].*/].flat();
+
+// With dev/ blocked, a production bundle that imports any of its files fails to build.
+const blockedPatterns = ['dev', 'server'].map(
+  (directory) => new RegExp(`^${RegExp.escape(path.join(__dirname, directory, path.sep))}`),
+);
+config.resolver.blockList = [config.resolver.blockList, blockedPatterns].flat();
 
 module.exports = config;

@@ -1,10 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const productionConfig = require('../metro.config');
-
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.blockList = productionConfig.resolver.blockList;
+// The server's virtual environment holds thousands of files that Metro need not crawl or watch.
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/].*/].flat();
 
 module.exports = config;

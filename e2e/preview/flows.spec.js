@@ -61,13 +61,13 @@ test('a swipe reveals the button that deletes a child', async ({ page }) => {
 
 test('a ticked task stays ticked after a reload', async ({ page }) => {
   await signInAsOwner(page);
-  await openTab(page, 'Tasks');
-  await getHeading(page, 'Tasks').waitFor();
+  await page.goto('/tasks');
+  const checkbox = page.getByRole('checkbox', { name: /form.*Science Museum/i });
 
-  await page.getByRole('checkbox', { name: /form.*Science Museum/i }).check();
+  await checkbox.check();
   await page.reload();
 
-  await expect(page.getByRole('checkbox', { name: /form.*Science Museum/i })).toBeChecked();
+  await expect(checkbox).toBeChecked();
 });
 
 test('the forwarding address is copied', async ({ page }) => {

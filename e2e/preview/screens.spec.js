@@ -5,6 +5,7 @@ const { getHeading, openTab, signInAsOwner } = require('./interactions');
 /** Each screen's heading, and the tab and the button that lead to it. */
 const SCREENS = [
   { heading: 'Today', tab: 'Today' },
+  { heading: 'Briefs', tab: 'Today', button: 'Past briefs' },
   { heading: 'Tasks', tab: 'Tasks' },
   { heading: 'Add', tab: 'Add' },
   { heading: 'Inbox', tab: 'Inbox' },
@@ -14,7 +15,6 @@ const SCREENS = [
   { heading: 'Children', tab: 'Settings', button: 'Children' },
   { heading: 'Family members', tab: 'Settings', button: 'Family members' },
   { heading: 'Brief settings', tab: 'Settings', button: 'Times and delivery' },
-  { heading: 'Briefs', tab: 'Settings', button: 'Past briefs' },
   { heading: 'Account', tab: 'Settings', button: 'Your account' },
 ];
 
