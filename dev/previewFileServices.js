@@ -5,13 +5,6 @@ export const previewFileServices = {
     formData.append(fieldName, await response.blob(), name);
   },
 
-  async shareFile({ name, content, mimeType }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    link.download = name;
-    link.click();
-  },
-
   // The browser holds picked files in memory only.
   async clearCachedFiles() {},
 };

@@ -1,5 +1,4 @@
 import { showToast } from '../stores/toastStore';
-import { previewFileServices } from './previewFileServices';
 
 /** Browser stand-ins for the system share sheet. */
 export const previewShareServices = {
@@ -8,10 +7,12 @@ export const previewShareServices = {
     showToast('Copied. A phone opens its share sheet here.', 'info');
   },
 
-  async shareDownload({ url, headers, name, mimeType }) {
+  async shareDownload({ url, headers, name }) {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`Download failed: status=${response.status}`);
-    const content = new Uint8Array(await response.arrayBuffer());
-    await previewFileServices.shareFile({ name, content, mimeType });
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = name;
+    link.click();
   },
 };

@@ -7,7 +7,6 @@ import { photoPicker } from './photoPicker';
 import { pushNotifications } from './pushNotifications';
 import { resizePhoto } from './resizePhoto';
 import { shareDownload } from './shareDownload';
-import { shareFile } from './shareFile';
 import { shareText } from './shareText';
 import { tokenStorage } from './tokenStorage';
 
@@ -33,7 +32,6 @@ export const deviceServices = {
   resizePhoto,
   choosePdf,
   appendFilePart,
-  shareFile,
   shareDownload,
   shareText,
   clearCachedFiles,
