@@ -41,6 +41,7 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> sa
         isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
         # A ping would double the cost of the single statement that autocommit callers run.
         pool_pre_ping=not autocommit,
+        skip_autocommit_rollback=True,
         # Bound parameters hold message text, which must stay out of logged exceptions.
         hide_parameters=True,
     )

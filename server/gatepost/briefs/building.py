@@ -5,6 +5,7 @@ of it back, and the family's row lock excludes other workers and every write to 
 """
 
 import datetime as dt
+from functools import cache, partial
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
@@ -12,19 +13,13 @@ from sqlalchemy.orm import Session
 
 from gatepost.briefs.composer import BriefContent, compose_alert, compose_brief
 from gatepost.briefs.delivery import queue_delivery
-from gatepost.briefs.models import Brief, BriefSchedule, BriefSlot, PendingAlert
+from gatepost.briefs.models import Brief, BriefSchedule, BriefSlot, PendingAlert, ScheduledSlot
+from gatepost.briefs.reporting_period import ReportingPeriod, find_reporting_period
 from gatepost.briefs.schedule import advance_schedule
 from gatepost.families.models import Family, Member
-from gatepost.items.net_changes import CHANGED_CHIP_DURATION
 from gatepost.local_time import convert_to_local
 from gatepost.sources.models import Source
-from gatepost.today.agenda import load_agenda
-from gatepost.weather.notes import find_weather_note
-
-# How far back a brief reports changes to a member who has received none for longer.
-MAX_REPORTING_PERIOD = dt.timedelta(days=30)
-# The number of received briefs that mention an unresolved source.
-UNRESOLVED_MENTION_COUNT = 2
+from gatepost.today.agenda import Agenda, load_agenda
 
 DUE_SCHEDULES_QUERY = (
     select(BriefSchedule, Member)
@@ -33,25 +28,36 @@ DUE_SCHEDULES_QUERY = (
         BriefSchedule.family_id == bindparam("family_id"), BriefSchedule.due_at <= bindparam("now")
     )
 )
-RECEIVED_BRIEF_TIMES_QUERY = (
-    select(Brief.created_at)
-    .where(
-        Brief.user_id == bindparam("user_id"),
-        Brief.due_at > bindparam("earliest_time"),
-        Brief.is_received,
-        Brief.slot != "urgent_alert",
+HAS_UNRESOLVED_SOURCE_QUERY = select(
+    exists().where(
+        Source.family_id == bindparam("family_id"),
+        Source.status != "done",
+        Source.received_at >= bindparam("since"),
     )
-    .order_by(Brief.due_at.desc())
-    .limit(UNRESOLVED_MENTION_COUNT)
 )
 
 
 def build_due_briefs(session: Session, family: Family, now: dt.datetime) -> None:
     """Store one brief for each due schedule. After downtime, a schedule may still be due."""
     rows = session.execute(DUE_SCHEDULES_QUERY, {"family_id": family.id, "now": now}).all()
+    # Members who have received the same briefs get the same content.
+    compose_once = cache(partial(_compose_scheduled_brief, session, family.id))
+    briefs = []
     for schedule, member in rows:
-        if brief := _build_scheduled_brief(session, member, schedule, now):
-            session.add(brief)
+        period = find_reporting_period(session, member, now)
+        agenda, content = compose_once(schedule.slot, schedule.for_date, period)
+        # An empty morning brief is stored, so that the app can show it.
+        if content.is_empty and schedule.slot == "evening":
+            continue
+        brief = _create_brief(
+            member, schedule.slot, schedule.for_date, content, schedule.due_at, now
+        )
+        if note := agenda.find_weather_note(member.user_id):
+            brief.weather_summary = note.summary
+        briefs.append(brief)
+    # The writes follow every query, so that they take one flush.
+    session.add_all(briefs)
+    for schedule, member in rows:
         advance_schedule(schedule, family, member)
 
 
@@ -70,55 +76,23 @@ def build_due_alerts(session: Session, family: Family, now: dt.datetime) -> None
         content = compose_alert(agenda, {alert.item_id for alert in alerts})
         if not content.is_empty:
             due_at = max(alert.due_at for alert in alerts)
-            brief = _create_brief(member, "urgent_alert", today, content, due_at, now)
-            queue_delivery(brief, member.brief_channel, now)
-            session.add(brief)
+            session.add(_create_brief(member, "urgent_alert", today, content, due_at, now))
         for alert in alerts:
             session.delete(alert)
 
 
-def _build_scheduled_brief(
-    session: Session, member: Member, schedule: BriefSchedule, now: dt.datetime
-) -> Brief | None:
-    """Return None for an empty evening brief. An empty morning brief is stored, not sent."""
-    received_times = _list_received_times(session, member, now)
-    agenda = load_agenda(
-        session.connection(), member.family_id, schedule.for_date, received_times[0]
+def _compose_scheduled_brief(
+    session: Session,
+    family_id: UUID,
+    slot: ScheduledSlot,
+    for_date: dt.date,
+    period: ReportingPeriod,
+) -> tuple[Agenda, BriefContent]:
+    agenda = load_agenda(session.connection(), family_id, for_date, period.changes_since)
+    are_sources_reported = agenda.unresolved_source_count > 0 and not session.scalar(
+        HAS_UNRESOLVED_SOURCE_QUERY, {"family_id": family_id, "since": period.sources_since}
     )
-    are_sources_reported = agenda.unresolved_source_count > 0 and not _has_unresolved_source_since(
-        session, member.family_id, received_times[-1]
-    )
-    content = compose_brief(agenda, schedule.slot, are_sources_reported=are_sources_reported)
-    if content.is_empty and schedule.slot == "evening":
-        return None
-    brief = _create_brief(member, schedule.slot, schedule.for_date, content, schedule.due_at, now)
-    if agenda.has_outdoor_item and (
-        note := find_weather_note(session.connection(), member.user_id, agenda.date)
-    ):
-        brief.weather_summary = note.summary
-    if not content.is_empty:
-        queue_delivery(brief, member.brief_channel, now)
-    return brief
-
-
-def _list_received_times(session: Session, member: Member, now: dt.datetime) -> list[dt.datetime]:
-    """Return when the last `UNRESOLVED_MENTION_COUNT` received briefs were built, newest first.
-
-    The start of the reporting period stands in for a brief that does not exist.
-    """
-    earliest_time = now - MAX_REPORTING_PERIOD
-    parameters = {"user_id": member.user_id, "earliest_time": earliest_time}
-    times = list(session.scalars(RECEIVED_BRIEF_TIMES_QUERY, parameters))
-    # A new member is told of the changes that Today showed when they joined.
-    period_start = max(member.joined_at - CHANGED_CHIP_DURATION, earliest_time)
-    return times + [period_start] * (UNRESOLVED_MENTION_COUNT - len(times))
-
-
-def _has_unresolved_source_since(session: Session, family_id: UUID, since: dt.datetime) -> bool:
-    condition = exists().where(
-        Source.family_id == family_id, Source.status != "done", Source.received_at >= since
-    )
-    return bool(session.scalar(select(condition)))
+    return agenda, compose_brief(agenda, slot, are_sources_reported=are_sources_reported)
 
 
 def _create_brief(
@@ -129,7 +103,7 @@ def _create_brief(
     due_at: dt.datetime,
     now: dt.datetime,
 ) -> Brief:
-    return Brief(
+    brief = Brief(
         family_id=member.family_id,
         user_id=member.user_id,
         slot=slot,
@@ -143,3 +117,6 @@ def _create_brief(
         item_ids=content.item_ids,
         task_ids=content.task_ids,
     )
+    if not content.is_empty:
+        queue_delivery(brief, member.brief_channel, now)
+    return brief

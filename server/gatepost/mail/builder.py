@@ -1,5 +1,6 @@
 """Builds a mail with an HTML part and a text part from plain text."""
 
+import quopri
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -64,12 +65,10 @@ def build_mail(
 ) -> EmailMessage:
     """Pass the same `message_id` on every attempt, so that a mailbox can discard a repeat."""
     message = EmailMessage(MAIL_POLICY)
-    text = sanitize_text(render_template("mail.txt", content=content))
-    html = sanitize_text(render_template("mail.html", content=content))
-    # Quoted-printable passes through relays that lack 8BITMIME.
-    message.set_content(text, cte="quoted-printable")
-    message.make_alternative(PART_BOUNDARY)
-    message.add_alternative(html, subtype="html", cte="quoted-printable")
+    message.set_raw("MIME-Version", "1.0")
+    message.set_raw("Content-Type", f'multipart/alternative; boundary="{PART_BOUNDARY}"')
+    message.attach(_build_text_part("plain", render_template("mail.txt", content=content)))
+    message.attach(_build_text_part("html", render_template("mail.html", content=content)))
 
     sender_domain = parseaddr(config.mail_from)[1].rpartition("@")[2]
     message["From"] = config.mail_from
@@ -77,11 +76,21 @@ def build_mail(
     message["Subject"] = _clean_subject(content.subject)
     message.set_raw("Date", format_datetime(now))
     message.set_raw("Message-ID", f"<{message_id or uuid4()}@{sender_domain}>")
-    message["Auto-Submitted"] = "auto-generated"
+    message.set_raw("Auto-Submitted", "auto-generated")
     if content.unsubscribe_url:
         message.set_raw("List-Unsubscribe", f"<{content.unsubscribe_url}>")
-        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+        message.set_raw("List-Unsubscribe-Post", "List-Unsubscribe=One-Click")
     return message
+
+
+def _build_text_part(subtype: str, text: str) -> EmailMessage:
+    """Quoted-printable passes through relays that lack 8BITMIME."""
+    part = EmailMessage(MAIL_POLICY)
+    part.set_raw("Content-Type", f'text/{subtype}; charset="utf-8"')
+    part.set_raw("Content-Transfer-Encoding", "quoted-printable")
+    # `set_content` encodes in Python, at an eighth of the whole cost of a brief.
+    part.set_payload(quopri.encodestring(sanitize_text(text).encode()).decode())
+    return part
 
 
 def _clean_subject(subject: str) -> str:

@@ -13,6 +13,7 @@ from gatepost.today.query import load_family_records
 from gatepost.today.records import AgendaChild, AgendaItem, FamilyRecords, NewsHeadline
 from gatepost.today.task_selection import list_tasks
 from gatepost.today.uncertain_sources import count_uncertain_sources
+from gatepost.weather.notes import WeatherNote
 
 DUE_SOON_DURATION = dt.timedelta(days=2)
 COMING_UP_DURATION = dt.timedelta(days=7)
@@ -42,6 +43,8 @@ class Agenda:
     # Those of the unresolved sources that need review only for `current_uncertain_items`.
     uncertain_source_count: int = 0
     has_sources: bool = False
+    weather_suggestion: str | None = None
+    weather_dismissed_by: list[UUID] = field(default_factory=list)
 
     @property
     def has_outdoor_item(self) -> bool:
@@ -58,6 +61,11 @@ class Agenda:
             for item in self.uncertain_items
             if item.is_date_uncertain or not (item.date and _is_past(item, self.date))
         ]
+
+    def find_weather_note(self, user_id: UUID) -> WeatherNote | None:
+        if self.weather_suggestion is None or user_id in self.weather_dismissed_by:
+            return None
+        return WeatherNote(self.date, self.weather_suggestion) if self.has_outdoor_item else None
 
     def list_open_tasks(self, last_due_date: dt.date) -> list[ListedTask]:
         return [task for task in self.tasks if not task.done and task.is_due_by(last_due_date)]
@@ -89,6 +97,8 @@ def build_agenda(records: FamilyRecords, date: dt.date, since: dt.datetime) -> A
         news=list({headline.text: headline for headline in records.news}.values()),
         unresolved_source_count=records.unresolved_source_count,
         has_sources=records.has_sources,
+        weather_suggestion=records.weather_suggestion,
+        weather_dismissed_by=records.weather_dismissed_by,
     )
 
 

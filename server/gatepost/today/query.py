@@ -17,6 +17,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     Uuid,
+    and_,
     any_,
     bindparam,
     cast,
@@ -24,15 +25,21 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
-    union_all,
 )
 
-from gatepost.families.models import Child
+from gatepost.compiled_query import CompiledQuery
+from gatepost.families.models import Child, Family, Member
 from gatepost.items.models import Item, ItemChange
 from gatepost.sources.models import Source
 from gatepost.tasks.listing import IS_CHILD_UNCERTAIN, TASK_QUERY
 from gatepost.tasks.models import Task
 from gatepost.today.records import FamilyRecords
+from gatepost.weather.models import (
+    FORECAST_MATCHES_FAMILY,
+    CachedForecast,
+    WeatherArea,
+    WeatherDismissal,
+)
 
 # How long after its arrival a past or undated item still asks "Check child" or "Check date".
 UNCERTAIN_ITEM_RETENTION = dt.timedelta(days=30)
@@ -78,18 +85,19 @@ CHANGES = select(
     _is_on_or_after(ItemChange.changed_at, SINCE),
     ~ItemChange.is_parent_edit,
 )
-ITEM_IDS = union_all(
-    select(Item.id).where(
-        Item.family_id == FAMILY_ID,
-        _is_on_or_after(Item.last_date, FIRST_DATE),
-        (func.coalesce(Item.date, Item.deadline) <= LAST_DATE) | IS_UNCERTAIN,
-    ),
-    select(Item.id).where(
-        Item.family_id == FAMILY_ID,
-        _is_on_or_after(Item.created_at, func.least(SINCE, UNCERTAIN_SINCE)),
-        (Item.created_at >= SINCE) | IS_UNCERTAIN,
-    ),
-    CHANGES.with_only_columns(ItemChange.item_id),
+# Each of these repeats `family_id`, so that each is one range of its own index.
+IS_UPCOMING = and_(
+    Item.family_id == FAMILY_ID,
+    _is_on_or_after(Item.last_date, FIRST_DATE),
+    (func.coalesce(Item.date, Item.deadline) <= LAST_DATE) | IS_UNCERTAIN,
+)
+IS_RECENT = and_(
+    Item.family_id == FAMILY_ID,
+    _is_on_or_after(Item.created_at, func.least(SINCE, UNCERTAIN_SINCE)),
+    (Item.created_at >= SINCE) | IS_UNCERTAIN,
+)
+IS_CHANGED = Item.id == any_(
+    func.array(CHANGES.with_only_columns(ItemChange.item_id).scalar_subquery())
 )
 ITEMS = select(
     Item.id,
@@ -113,7 +121,7 @@ ITEMS = select(
     Item.excluded_dates,
     Item.last_date,
     Item.created_at,
-).where(Item.id == any_(func.array(ITEM_IDS.scalar_subquery())), Item.visibility == "visible")
+).where(IS_UPCOMING | IS_RECENT | IS_CHANGED, Item.visibility == "visible")
 TASKS = TASK_QUERY.where(
     Task.family_id == FAMILY_ID,
     _is_on_or_after(Task.last_listed_date, FIRST_DATE),
@@ -130,6 +138,17 @@ NEWS = (
 UNRESOLVED_SOURCE_COUNT = select(func.count()).where(
     Source.family_id == FAMILY_ID, Source.status != literal_column("'done'")
 )
+WEATHER_SUGGESTION = (
+    select(CachedForecast.suggestion)
+    .join_from(Family, WeatherArea)
+    .join(CachedForecast, FORECAST_MATCHES_FAMILY)
+    .where(Family.id == FAMILY_ID, CachedForecast.date == FIRST_DATE)
+)
+WEATHER_DISMISSED_BY = (
+    select(WeatherDismissal.user_id)
+    .join(Member)
+    .where(Member.family_id == FAMILY_ID, WeatherDismissal.date == FIRST_DATE)
+)
 
 RECORDS = select(
     _aggregate_rows(CHILDREN).label("children"),
@@ -139,8 +158,10 @@ RECORDS = select(
     _aggregate_rows(NEWS).label("news"),
     UNRESOLVED_SOURCE_COUNT.label("unresolved_source_count"),
     exists().where(Source.family_id == FAMILY_ID).label("has_sources"),
+    WEATHER_SUGGESTION.label("weather_suggestion"),
+    func.array(WEATHER_DISMISSED_BY.scalar_subquery()).label("weather_dismissed_by"),
 ).subquery()
-RECORDS_QUERY = select(cast(func.row_to_json(RECORDS.table_valued()), Text))
+RECORDS_QUERY = CompiledQuery(select(cast(func.row_to_json(RECORDS.table_valued()), Text)))
 RECORDS_ADAPTER = TypeAdapter(FamilyRecords)
 
 
@@ -152,13 +173,15 @@ def load_family_records(
     since: dt.datetime,
 ) -> FamilyRecords:
     """Return what falls from `first_date` to `last_date`, is uncertain, or is new `since`."""
-    parameters = {
-        "family_id": family_id,
-        "first_date": first_date,
-        "last_date": last_date,
-        "since": since,
-        "uncertain_since": dt.datetime.combine(
-            first_date - UNCERTAIN_ITEM_RETENTION, dt.time.min, dt.UTC
-        ),
-    }
-    return RECORDS_ADAPTER.validate_json(connection.execute(RECORDS_QUERY, parameters).scalar_one())
+    uncertain_since = dt.datetime.combine(
+        first_date - UNCERTAIN_ITEM_RETENTION, dt.time.min, dt.UTC
+    )
+    [(records_json,)] = RECORDS_QUERY.fetch_rows(
+        connection,
+        family_id=family_id,
+        first_date=first_date,
+        last_date=last_date,
+        since=since,
+        uncertain_since=uncertain_since,
+    )
+    return RECORDS_ADAPTER.validate_json(records_json)

@@ -81,3 +81,5 @@ class FamilyRecords:
     news: list[NewsHeadline]
     unresolved_source_count: int
     has_sources: bool
+    weather_suggestion: str | None = None
+    weather_dismissed_by: list[UUID] = field(default_factory=list)

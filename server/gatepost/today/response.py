@@ -2,19 +2,15 @@
 
 import datetime as dt
 from dataclasses import dataclass
-from typing import Annotated
 
 from gatepost.briefs.composer import compose_today_paragraph
 from gatepost.local_time import convert_to_instant
 from gatepost.notices.active import ActiveNotice
-from gatepost.notices.schemas import NoticeSchema
 from gatepost.tasks.listing import ListedTask
 from gatepost.today.agenda import DUE_SOON_DURATION, Agenda, Occurrence
 from gatepost.today.day import DayResponse, get_day_end
 from gatepost.today.records import AgendaItem, NewsHeadline
-from gatepost.today.serialization import serialize_with_schema
 from gatepost.weather.notes import WeatherNote
-from gatepost.weather.schemas import WeatherNoteSchema
 
 
 @dataclass
@@ -35,8 +31,8 @@ class TodayResponse(DayResponse):
     news: list[NewsHeadline]
     unresolved_source_count: int
     has_sources: bool
-    weather: Annotated[WeatherNote, serialize_with_schema(WeatherNoteSchema())] | None
-    notices: list[Annotated[ActiveNotice, serialize_with_schema(NoticeSchema())]]
+    weather: WeatherNote | None
+    notices: list[ActiveNotice]
 
 
 def build_today_response(

@@ -11,7 +11,6 @@ from gatepost.today.agenda import load_agenda
 from gatepost.today.response import build_today_response
 from gatepost.today.schemas import TodaySchema
 from gatepost.today.serialization import render_json_response
-from gatepost.weather.notes import find_weather_note
 from gatepost.web.context import get_local_date, get_membership, get_runtime
 from gatepost.web.polling import UNCHANGED_DESCRIPTION, skip_unchanged_poll
 
@@ -31,9 +30,7 @@ def get_today() -> Response:
     with get_runtime().autocommit_engine.connect() as connection:
         agenda = load_agenda(connection, membership.family_id, date, since)
         notices = list_active_notices(connection, membership)
-        weather = None
-        if agenda.has_outdoor_item:
-            weather = find_weather_note(connection, membership.user_id, date)
+    weather = agenda.find_weather_note(membership.user_id)
     return render_json_response(
         build_today_response(agenda, membership.time_zone, weather, notices)
     )

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Text, bindparam, cast, func, select
-from sqlalchemy.exc import DBAPIError
+import psycopg
+from sqlalchemy import Text, bindparam, cast, func, select
 
 from gatepost.accounts.models import AuthSession
 from gatepost.accounts.tokens import hash_token
+from gatepost.compiled_query import CompiledQuery
 from gatepost.families.models import Family, Member, Role
 from gatepost.notices.models import Notice
 from gatepost.runtime import Runtime
@@ -41,7 +42,7 @@ ACTIVE_NOTICE_IDS = (
     )
     .scalar_subquery()
 )
-CALLER_QUERY = (
+CALLER_QUERY = CompiledQuery(
     select(
         AuthSession.user_id,
         Member.family_id,
@@ -59,18 +60,18 @@ CALLER_QUERY = (
 def find_caller(runtime: Runtime, token: str) -> Caller | None:
     token_hash = hash_token(token)
     try:
-        row = _fetch_caller_row(runtime, token_hash)
-    except DBAPIError as error:
-        # This pool is not pinged, so a dropped connection shows here. The pool has now been reset.
-        if not error.connection_invalidated:
-            raise
-        row = _fetch_caller_row(runtime, token_hash)
-    if row is None:
+        rows = _fetch_caller_rows(runtime, token_hash)
+    except psycopg.OperationalError:
+        # This pool is not pinged, so dropped connections are detected here.
+        runtime.autocommit_engine.dispose()
+        rows = _fetch_caller_rows(runtime, token_hash)
+    if not rows:
         return None
-    return Caller(row.user_id, token_hash, Membership(*row) if row.family_id else None)
+    user_id, family_id, *_ = rows[0]
+    return Caller(user_id, token_hash, Membership(*rows[0]) if family_id else None)
 
 
-def _fetch_caller_row(runtime: Runtime, token_hash: str) -> Row[*tuple[Any, ...]] | None:
-    parameters = {"token_hash": token_hash, "now": runtime.get_current_time()}
+def _fetch_caller_rows(runtime: Runtime, token_hash: str) -> list[tuple[Any, ...]]:
+    now = runtime.get_current_time()
     with runtime.autocommit_engine.connect() as connection:
-        return connection.execute(CALLER_QUERY, parameters).first()
+        return CALLER_QUERY.fetch_rows(connection, token_hash=token_hash, now=now)

@@ -53,7 +53,9 @@ def test_notification_links_to_its_brief(session, client, run_scheduler, push_se
     run_scheduler(TUESDAY_MORNING)
 
     assert push_sender.sent_notifications[0].notification == Notification(
-        "Today: Museum trip", "Maya has Museum trip.", f"/briefs/{get_morning_brief(session).id}"
+        "Today: Museum trip",
+        "Maya has the museum trip.",
+        f"/briefs/{get_morning_brief(session).id}",
     )
 
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, time, timedelta
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import func, select
 
 from gatepost.items.models import ItemChange
 from gatepost.notices.publishing import publish_family_notice
@@ -16,6 +16,7 @@ from tests.factories import (
     create_task,
     save_record,
 )
+from tests.statements import count_statements
 
 DAY = timedelta(days=1)
 
@@ -137,12 +138,17 @@ def test_response_is_constant_while_its_etag_is(client, session, family, clock):
     assert evening_response.json == morning_response.json
 
 
-def test_response_takes_one_statement_after_authentication(client, session, family, runtime):
+def test_response_takes_one_statement_after_authentication(client, session, family):
     create_task(session, create_changed_item(session, family))
-    executions = []
-    for engine in (runtime.engine, runtime.autocommit_engine):
-        event.listen(engine, "before_cursor_execute", lambda *args: executions.append(args))
-
+    # The first connection of an engine runs statements of its own.
     client.get("/today")
 
-    assert len(executions) == 2
+    assert count_statements(lambda: client.get("/today")) == 2
+
+
+def test_dropped_connection_is_replaced_within_the_request(client, session, runtime):
+    with runtime.autocommit_engine.connect() as connection:
+        backend_pid = connection.scalar(select(func.pg_backend_pid()))
+    session.execute(select(func.pg_terminate_backend(backend_pid, 5000)))
+
+    assert client.get("/today").status_code == 200

@@ -1,12 +1,12 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import Engine, event
 
 from gatepost.families.revision import begin_family_write
 from gatepost.notices.models import Notice
 from gatepost.web.polling import skip_unchanged_poll
 from tests.factories import NOW, create_family, save_record
+from tests.statements import count_statements
 
 
 @pytest.fixture(autouse=True)
@@ -26,16 +26,8 @@ def test_unchanged_poll_returns_304(client):
 
 def test_unchanged_poll_runs_one_query(client):
     headers = fetch_conditional_headers(client)
-    statements = []
 
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    client.get("/polled", headers=headers)
-    event.remove(Engine, "before_cursor_execute", record_statement)
-
-    assert len(statements) == 1
+    assert count_statements(lambda: client.get("/polled", headers=headers)) == 1
 
 
 def test_write_invalidates_the_etag(client, session, family):

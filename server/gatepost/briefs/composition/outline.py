@@ -1,8 +1,10 @@
 """Sorts an agenda into the topics of a brief."""
 
 import datetime as dt
+from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, field
+from itertools import chain
 from uuid import UUID
 
 from gatepost.briefs.composition.task_groups import TaskGroup, group_tasks
@@ -18,7 +20,8 @@ class ChildDay:
 
     children: list[AgendaChild]
     items: list[AgendaItem] = field(default_factory=list)
-    bring_groups: list[TaskGroup] = field(default_factory=list)
+    # One list for each of `items`.
+    bring_action_lists: list[list[str]] = field(default_factory=list)
 
     @property
     def child_ids(self) -> list[UUID]:
@@ -26,9 +29,7 @@ class ChildDay:
 
     @property
     def bring_actions(self) -> list[str]:
-        return list(
-            dict.fromkeys(action for group in self.bring_groups for action in group.actions)
-        )
+        return list(dict.fromkeys(chain.from_iterable(self.bring_action_lists)))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -121,13 +122,14 @@ def _group_by_children(
     items: list[AgendaItem], bring_groups: list[TaskGroup], children: list[AgendaChild]
 ) -> list[ChildDay]:
     """Return each child's own items, in the family's order, and then the shared ones."""
+    actions_by_item_id: dict[UUID, list[str]] = defaultdict(list)
+    for group in bring_groups:
+        actions_by_item_id[group.item_id] += group.actions
     days: dict[tuple[int, ...], ChildDay] = {}
     for item in items:
         indexes = tuple(index for index, child in enumerate(children) if child.id in item.child_ids)
         if indexes not in days:
             days[indexes] = ChildDay([children[index] for index in indexes])
         days[indexes].items.append(item)
-        days[indexes].bring_groups.extend(
-            group for group in bring_groups if group.item_id == item.id
-        )
+        days[indexes].bring_action_lists.append(actions_by_item_id.get(item.id, []))
     return [days[indexes] for indexes in sorted(days, key=lambda key: (len(key) != 1, key))]

@@ -51,21 +51,23 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
     opening = [_describe_empty_day(outline)] if outline.is_day_empty else []
     indexes = dict.fromkeys(wordings, 0)
 
-    def join_wordings() -> str:
-        selection = [capitalize_first(wordings[topic][index]) for topic, index in indexes.items()]
-        return " ".join(opening + selection)
+    def select_wordings() -> list[str]:
+        return opening + [wordings[topic][index] for topic, index in indexes.items()]
+
+    def exceeds_max_length() -> bool:
+        return len(" ".join(select_wordings())) > max_length
 
     shortened_topics = []
     for topic in SHORTENING_ORDER:
-        if topic in wordings and len(join_wordings()) > max_length:
+        if topic in wordings and exceeds_max_length():
             indexes[topic] += 1
             shortened_topics.append(topic)
     # The last step may have freed enough length to undo earlier ones.
     for topic in reversed(shortened_topics):
         indexes[topic] -= 1
-        if len(join_wordings()) > max_length:
+        if exceeds_max_length():
             indexes[topic] += 1
-    return join_wordings()
+    return " ".join(map(capitalize_first, select_wordings()))
 
 
 def _describe_empty_day(outline: Outline) -> str:

@@ -5,7 +5,6 @@ The shortest wording holds no title or name, so its length is bounded. An empty 
 
 from collections import defaultdict
 from collections.abc import Iterable
-from uuid import UUID
 
 from gatepost.briefs.composition.changes import describe_changes, summarize_changes
 from gatepost.briefs.composition.item_phrases import (
@@ -191,14 +190,11 @@ def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
 
 def _describe_day_items(child_day: ChildDay) -> str:
     """What to bring follows the item that it is for."""
-    actions_by_item_id: dict[UUID, list[str]] = defaultdict(list)
-    for group in child_day.bring_groups:
-        actions_by_item_id[group.item_id] += group.actions
     phrases = []
-    for item in child_day.items:
+    for item, actions in zip(child_day.items, child_day.bring_action_lists, strict=True):
         phrase = append_time(embed_title(item.title), item)
-        if actions := join_words(actions_by_item_id[item.id]):
-            phrase += f": {actions}" if len(child_day.items) == 1 else f" ({actions})"
+        if request := join_words(actions):
+            phrase += f": {request}" if len(child_day.items) == 1 else f" ({request})"
         phrases.append(phrase)
     return join_words(phrases)
 

@@ -1,6 +1,6 @@
 """Fits an item's title into the middle of a sentence."""
 
-import re
+from itertools import takewhile
 
 from gatepost.briefs.wording import lowercase_first
 
@@ -22,15 +22,16 @@ COUNT_NOUNS_TEXT = """
 """
 COUNT_NOUNS = frozenset(COUNT_NOUNS_TEXT.split())
 
-PREPOSITION = re.compile(r" (?:to|at|for|in|with|against|vs?) ", re.IGNORECASE)
-DETERMINER = re.compile(r"\b(?:the|an?|our|your|no)\b|['’]", re.IGNORECASE)
+PREPOSITIONS = frozenset({"to", "at", "for", "in", "with", "against", "v", "vs"})
+DETERMINERS = frozenset({"the", "a", "an", "our", "your", "no"})
 
 
 def embed_title(title: str) -> str:
     """Return "swimming", "the woodland walk", "the Legoland trip" or "Noah's party"."""
-    noun_phrase = PREPOSITION.split(title)[0]
-    first_word = noun_phrase.partition(" ")[0].rstrip("'’").lower()
-    if first_word in COMMON_WORDS and noun_phrase[1:].islower():
+    noun_phrase = " ".join(takewhile(lambda word: word not in PREPOSITIONS, title.split()))
+    words = noun_phrase.lower().split(" ")
+    if words[0].rstrip("'’") in COMMON_WORDS and noun_phrase[1:].islower():
         title = lowercase_first(title)
-    is_count_noun = noun_phrase.rpartition(" ")[2].lower() in COUNT_NOUNS
-    return f"the {title}" if is_count_noun and not DETERMINER.search(noun_phrase) else title
+    is_possessive = "'" in noun_phrase or "’" in noun_phrase
+    takes_article = words[-1] in COUNT_NOUNS and DETERMINERS.isdisjoint(words) and not is_possessive
+    return f"the {title}" if takes_article else title
