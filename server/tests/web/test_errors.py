@@ -1,5 +1,8 @@
 import pytest
 
+from dev.config import create_dev_config
+from gatepost.app import create_app
+
 
 def test_unknown_path_uses_the_error_format(app):
     response = app.test_client().get("/no-such-route")
@@ -43,3 +46,12 @@ def test_unhandled_exception_logs_neither_its_text_nor_the_path(app, client, cap
 )
 def test_malformed_json_gets_400(client, body):
     assert client.post("/sources", data=body, content_type="application/json").status_code == 400
+
+
+@pytest.mark.parametrize("path", ["/health", "/health/ready", "/today"])
+def test_unreachable_database_gets_503(tmp_path, services, path):
+    app = create_app(create_dev_config(f"postgresql:///gatepost?host={tmp_path}"), services)
+
+    response = app.test_client().get(path, headers={"Authorization": "Bearer token"})
+
+    assert response.status_code == 503
