@@ -1,34 +1,42 @@
-"""The rule-based extractor. Each stage is a subpackage; docs/extraction.md describes them."""
+"""The extractor. Each stage is a subpackage; docs/extraction.md describes them."""
 
 from collections.abc import Mapping
 
-from gatepost.extractor.assembly.audiences import AudienceResolver
-from gatepost.extractor.assembly.items import create_items
+from gatepost.extractor.assembly.audiences import find_document_schools
+from gatepost.extractor.assembly.items import ItemBuilder
 from gatepost.extractor.grouping.grouper import group_statements
+from gatepost.extractor.grouping.outline import Outline
 from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.locales import get_locale
 from gatepost.extractor.reporting.news import find_news
 from gatepost.extractor.reporting.unresolved import find_unresolved
 from gatepost.extractor.roles.audiences import AudienceMatcher
+from gatepost.extractor.roles.date_roles import assign_date_roles
+from gatepost.extractor.roles.layouts import classify_layout
 from gatepost.extractor.roles.statements import create_statements
-from gatepost.extractor.schema import Extraction
+from gatepost.extractor.scoring import Scorer, load_weights
 from gatepost.extractor.segmentation.segmenter import segment_document
 
 
 class GrammarExtractor:
+    def __init__(self, scorer: Scorer | None = None) -> None:
+        """Only training passes a `scorer`."""
+        self._scorer = scorer
+
     def extract_items(self, request: ExtractionRequest) -> Mapping[str, object]:
         locale, today = get_locale(request.time_zone), request.received_at.date()
-        audience_matcher = AudienceMatcher(request, locale)
-        statements = create_statements(segment_document(request, locale), audience_matcher)
-        drafts, outline = group_statements(statements)
-        audience_resolver = AudienceResolver(outline, audience_matcher)
-        items = [
-            item
-            for draft in drafts
-            for item in create_items(draft, audience_resolver.create_audience(draft), today, locale)
-        ]
-        return Extraction(
-            items=items,
-            unresolved=find_unresolved(statements, drafts, today),
-            news=find_news(outline, drafts),
-        ).model_dump()
+        scorer = self._scorer or Scorer(load_weights())
+        matcher = AudienceMatcher(request, locale)
+        statements = create_statements(segment_document(request, locale), matcher)
+        layout = classify_layout(statements, scorer)
+        assign_date_roles(statements, layout, scorer)
+        outline = Outline(statements, layout, matcher.family_labels)
+        drafts = group_statements(outline, scorer)
+        builder = ItemBuilder(
+            find_document_schools(outline, matcher), layout, scorer, today, locale
+        )
+        return {
+            "items": [item for draft in drafts for item in builder.create_items(draft)],
+            "unresolved": find_unresolved(statements, drafts, today),
+            "news": find_news(outline, drafts),
+        }

@@ -37,7 +37,7 @@ _NEXT_LABELS = {
 
 _NAMED_LABEL_PATTERNS = {
     "Nursery": r"nursery|pre ?school|fs ?1|year n",
-    "Reception": r"reception|rec|(?:year|yr|y) ?r|fs ?2",
+    "Reception": r"reception|rec|(?:year|yr|y) ?[r0]|fs ?2",
     "Pre-K": r"pre ?k|pk|pre ?kindergarten|jk|junior kindergarten",
     "TK": r"tk|transitional kindergarten",
     "Kindergarten": r"kindergarten|kindergarte?ners?|kinder|kindy|k|kg|sk|senior kindergarten",

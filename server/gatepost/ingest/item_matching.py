@@ -40,7 +40,7 @@ def match_item(
     if duplicate := find_duplicate(mention, items, sibling_ids):
         return ItemMatch(duplicate)
     if mention.is_update:
-        return _match_update(mention, items)
+        return _match_update(mention, items, sibling_ids)
     items = [item for item in items if item.id not in sibling_ids and _is_open(mention, item)]
     matches = [item for item in items if _is_unannounced_move(mention, item)]
     if len(matches) > 1:
@@ -148,14 +148,18 @@ def _is_supplement(mention: Mention, item: Item) -> bool:
     return compare_titles(mention, item) >= minimum
 
 
-def _match_update(mention: Mention, items: Sequence[Item]) -> ItemMatch:
+def _match_update(
+    mention: Mention, items: Sequence[Item], sibling_ids: Collection[UUID]
+) -> ItemMatch:
     recent_items = [item for item in items if _can_change(mention, item)]
     ranks = {item: rank for item in recent_items if (rank := _rank_update(mention, item))}
     best_items = [item for item, rank in ranks.items() if rank == max(ranks.values())]
     if len(best_items) == 1:
         return ItemMatch(best_items[0])
     possible_items = best_items or [
-        item for item in recent_items if _is_possible_target(mention, item)
+        item
+        for item in recent_items
+        if item.id not in sibling_ids and _is_possible_target(mention, item)
     ]
     candidates = [item for item in possible_items if item.visibility == "visible"]
     return ItemMatch(candidates=candidates[:MAX_CANDIDATE_COUNT])

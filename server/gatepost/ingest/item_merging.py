@@ -164,7 +164,10 @@ def _is_same_location(first: str | None, second: str | None) -> bool:
     if not first or not second:
         return False
     first_keywords, second_keywords = extract_keywords(first), extract_keywords(second)
-    return first_keywords <= second_keywords or second_keywords <= first_keywords
+    is_shortened = first_keywords <= second_keywords or second_keywords <= first_keywords
+    return is_shortened and (first_keywords ^ second_keywords).isdisjoint(
+        ("village", "church", "town")
+    )
 
 
 def _merge_children(item: Item, mention: Mention) -> None:

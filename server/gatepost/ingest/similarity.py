@@ -13,6 +13,7 @@ from gatepost.items.titles import (
     EVENT_KIND_KEYWORDS,
     QUALIFIER_KEYWORDS,
     extract_keywords,
+    get_main_title,
     normalize_title,
 )
 
@@ -33,10 +34,18 @@ class Similarity(IntEnum):
 
 def compare_titles(mention: Mention, item: Item) -> Similarity:
     """Compare with the item's current title and with those that messages gave it."""
+    hosts = [PARTY_HOST.search(text.casefold()) for text in (mention.extracted.title, item.title)]
+    if hosts[0] and hosts[1] and hosts[0][1] != hosts[1][1]:
+        return Similarity.NONE
     titles = {item.title, *item.stated_values.get("title", [])}
-    similarity = max(_compare_title(mention, item, title) for title in titles)
+    similarity = max(
+        _compare_title(mention, item, mention_title, item_title)
+        for mention_title in {mention.extracted.title, get_main_title(mention.extracted.title)}
+        for item_title in titles | set(map(get_main_title, titles))
+    )
     is_follow_up = mention.is_update or mention.extracted.date in (None, item.date)
-    if is_follow_up and _shares_alternative_title(mention, item):
+    is_paraphrase = mention.is_update and _shares_subject(mention, item)
+    if is_paraphrase or (is_follow_up and _shares_alternative_title(mention, item)):
         return max(similarity, Similarity.SIMILAR)
     return similarity
 
@@ -67,6 +76,18 @@ def is_known_date(item: Item, date: dt.date | None) -> bool:
     )
 
 
+def _shares_subject(mention: Mention, item: Item) -> bool:
+    """Return True for "Flu team visit" and "Flu vaccination", not "Art club" and "Art trip"."""
+    keywords, item_keywords = mention.title_keywords, extract_keywords(item.title)
+    kinds, item_kinds = keywords & EVENT_KIND_KEYWORDS, item_keywords & EVENT_KIND_KEYWORDS
+    subjects, item_subjects = (
+        k - EVENT_KIND_KEYWORDS - QUALIFIER_KEYWORDS for k in (keywords, item_keywords)
+    )
+    is_other_kind = kinds and item_kinds and not kinds & item_kinds
+    is_contained = subjects <= item_subjects or item_subjects <= subjects
+    return bool(subjects & item_subjects) and is_contained and not is_other_kind
+
+
 def _shares_alternative_title(mention: Mention, item: Item) -> bool:
     """Return True for "Pantomime" and a "Cinderella trip" whose letter also said "pantomime"."""
     titles = [mention.extracted.title, *mention.extracted.alternative_titles]
@@ -79,15 +100,11 @@ def _shares_alternative_title(mention: Mention, item: Item) -> bool:
     )
 
 
-def _compare_title(mention: Mention, item: Item, title: str) -> Similarity:
-    mention_title = mention.extracted.title
+def _compare_title(mention: Mention, item: Item, mention_title: str, title: str) -> Similarity:
     if normalize_title(mention_title) == normalize_title(title) and title != PLACEHOLDER_TITLE:
         return Similarity.EQUAL
-    hosts = [PARTY_HOST.search(text.casefold()) for text in (mention_title, title)]
-    if hosts[0] and hosts[1] and hosts[0][1] != hosts[1][1]:
-        return Similarity.NONE
 
-    keywords, item_keywords = mention.title_keywords, extract_keywords(title)
+    keywords, item_keywords = extract_keywords(mention_title), extract_keywords(title)
     item_context = item_keywords | extract_keywords(
         f"{item.location or ''} {item.source_excerpt or ''}"
     )

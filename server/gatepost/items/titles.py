@@ -16,8 +16,8 @@ STOP_WORDS = frozenset(STOP_WORDS_TEXT.split())
 
 # Each key replaces the words beside it.
 SYNONYMS = {
-    "trip": "visit outing excursion",
-    "match": "game fixture",
+    "trip": "visit outing excursion residential",
+    "match": "game fixture friendly",
     "photo": "photograph photographer photography picture",
     "fair": "fayre fete",
     "vaccination": "vaccine jab immunisation immunization",
@@ -57,9 +57,14 @@ def normalize_title(title: str) -> str:
     return " ".join(sorted(extract_keywords(title)) or title.casefold().split())
 
 
+def get_main_title(title: str) -> str:
+    """Return "Open Day" for "Open Day – Education Week"."""
+    return title.partition(" – ")[0]
+
+
 def compute_fingerprint(title: str, school: str | None, child_ids: Iterable[UUID]) -> str:
     children = ",".join(sorted(str(child_id) for child_id in child_ids))
-    return f"{normalize_title(title)}|{normalize_title(school or '')}|{children}"
+    return f"{normalize_title(get_main_title(title))}|{normalize_title(school or '')}|{children}"
 
 
 def _remove_plural(word: str) -> str:

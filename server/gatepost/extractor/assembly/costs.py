@@ -1,66 +1,93 @@
 """Chooses the total cost of one child's place from the amounts in a draft."""
 
+from gatepost.extractor.features import describe_context, find_bucket, list_true_features
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
-from gatepost.extractor.roles.model import AmountRole, Statement
+from gatepost.extractor.grouping.relations import get_position
+from gatepost.extractor.roles.model import AmountMention, Statement
 from gatepost.extractor.schema import MAX_AMOUNT_MINOR
+from gatepost.extractor.scoring import Option, Scorer
 from gatepost.extractor.spans.model import MoneySpan
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
-_MAX_TERSE_LENGTH = 12
-_MAX_DAY_COST_MINOR = 200_00
+_AMOUNT_BUCKETS = (99, 200, 1000, 5000, 20000, 100000)
+# A larger sum beside a one-day event is the school's own bill or target.
+_MAX_DAY_COST_MINOR = 400_00
 _FREE_CUES = load_phrases("money", "free_cues")
 
 
-def choose_cost(draft: Draft) -> MoneySpan | None:
-    changed_statements = [s for s in draft.statements if s.change.is_move or s.is_correction]
-    new_cost = find_amount(changed_statements[::-1], "total", "cost", "unspecified")
-    if new_cost:
-        return new_cost
-    statements = [s for s in (draft.anchor, *draft.statements) if _has_plausible_amount(s, draft)]
-    if draft.anchor.clause.message.is_chat:
-        # In a chat, a later answer corrects an earlier guess.
-        statements.sort(key=lambda statement: "think" in statement.clause.text.word_set)
-    if cost := find_amount(statements, "total") or find_amount(
-        [draft.anchor], "cost", "unspecified"
-    ):
-        return cost
-    if cost := find_amount(statements, "cost"):
-        return cost
-    deposit, balance = find_amount(statements, "deposit"), find_amount(statements, "balance")
-    if deposit and balance:
-        total_minor = min(deposit.amount_minor + balance.amount_minor, MAX_AMOUNT_MINOR)
-        return MoneySpan(total_minor, deposit.currency)
-    if any(_FREE_CUES.search(statement.clause.text) for statement in statements):
-        return None
-    return (
-        find_amount(list(filter(_can_state_price, statements)), "unspecified")
-        or balance
-        or deposit
-        or find_amount(statements, "rate")
-    )
-
-
-def _has_plausible_amount(statement: Statement, draft: Draft) -> bool:
-    """A large sum beside a one-day event is the school's bill or target, unless it is asked for."""
-    is_one_day = draft.date is not None and len(draft.date.dates) == 1
-    if not is_one_day or statement.requests or not statement.amounts:
-        return True
-    is_stay = any(
-        other.weekdays or other.get_date("end") for other in draft.statements[:MAX_SEARCH_COUNT]
-    )
-    return is_stay or any(
-        amount.span.amount_minor < _MAX_DAY_COST_MINOR
-        or amount.role in ("total", "deposit", "balance")
+def choose_cost(draft: Draft, scorer: Scorer) -> MoneySpan | None:
+    mentions = [
+        (statement, amount)
+        for statement in draft.statements
         for amount in statement.amounts
+        if amount.span.amount_minor <= _MAX_DAY_COST_MINOR or not _lasts_one_day(draft)
+    ][:MAX_SEARCH_COUNT]
+    if not mentions:
+        return None
+    amounts = [amount for _, amount in mentions]
+    options: list[Option[MoneySpan | None]] = [
+        Option(amount.span, _describe_amount(amount, statement, amounts, draft))
+        for statement, amount in mentions
+    ]
+    if total := _sum_instalments(amounts):
+        options.append(Option(total, ["sum", *{amount.role for amount in amounts}], "sum"))
+    options.append(Option(None, _describe_draft(draft), "none"))
+    probabilities: dict[MoneySpan | None, float] = {}
+    for cost, probability in scorer.rank_options("cost", draft, options):
+        probabilities[cost] = probabilities.get(cost, 0) + probability
+    mentions[0][0].confidence *= max(probabilities.values())
+    return max(probabilities, key=lambda cost: probabilities[cost])
+
+
+def _lasts_one_day(draft: Draft) -> bool:
+    statements = draft.statements[:MAX_SEARCH_COUNT]
+    is_longer = any(
+        s.weekdays or s.get_date("end") or "deposit" in s.clause.text.word_set for s in statements
+    )
+    return (
+        draft.date is not None
+        and len(draft.date.dates) == 1
+        and not is_longer
+        and not (draft.name and draft.name.head == "trip")
     )
 
 
-def _can_state_price(statement: Statement) -> bool:
-    """An amount with no word such as "cost" is a price only in terse text or beside a request."""
-    is_terse = statement.clause.kind != "prose" or len(statement.clause.text) <= _MAX_TERSE_LENGTH
-    return is_terse or bool(statement.requests or statement.dates or statement.event_name)
+def _sum_instalments(amounts: list[AmountMention]) -> MoneySpan | None:
+    parts = {amount.role: amount.span for amount in reversed(amounts)}
+    if "deposit" not in parts or "balance" not in parts:
+        return None
+    total_minor = parts["deposit"].amount_minor + parts["balance"].amount_minor
+    return MoneySpan(min(total_minor, MAX_AMOUNT_MINOR), parts["deposit"].currency)
 
 
-def find_amount(statements: list[Statement], *roles: AmountRole) -> MoneySpan | None:
-    amounts = (amount for statement in statements for amount in statement.amounts)
-    return next((amount.span for amount in amounts if amount.role in roles), None)
+def _describe_amount(
+    amount: AmountMention, statement: Statement, amounts: list[AmountMention], draft: Draft
+) -> list[str]:
+    value = amount.span.amount_minor
+    prices = [other for other in amounts if other.role != "other"]
+    is_one_day = draft.date is not None and len(draft.date.dates) == 1
+    conditions = {
+        "first_price": prices and amount is prices[0],
+        "largest_price": len(prices) > 1 and value == max(p.span.amount_minor for p in prices),
+        "is_repeated": sum(other.span == amount.span for other in amounts) > 1,
+        "only_amount": len(amounts) == 1,
+        "first_in_clause": amount is statement.amounts[0],
+        "last_in_clause": amount is statement.amounts[-1],
+    }
+    return [
+        f"cue={amount.role}",
+        f"size={find_bucket(value, _AMOUNT_BUCKETS)}/{is_one_day}",
+        f"position={get_position(statement, draft.anchor)}",
+        *{f"cue={amount.role}/rival={other.role}" for other in amounts if other is not amount},
+        *list_true_features(conditions),
+        *statement.features,
+        *describe_context(statement.clause.text, amount.index, amount.index + 1),
+    ]
+
+
+def _describe_draft(draft: Draft) -> list[str]:
+    statements = draft.statements[:MAX_SEARCH_COUNT]
+    return [
+        *draft.describe_draft(),
+        f"free={any(_FREE_CUES.search(statement.clause.text) for statement in statements)}",
+    ]

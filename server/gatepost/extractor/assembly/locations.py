@@ -11,6 +11,7 @@ _MAX_LOCATION_LENGTH = 80
 _LABELS = load_phrases("locations", "labels")
 _DESTINATION_PREFIXES = load_phrases("locations", "destination_prefixes")
 _OTHER_PLACE_PREFIXES = load_phrases("locations", "other_place_prefixes")
+_ANNOUNCEMENTS = load_phrases("locations", "announcements")
 _OUTDOOR_CUES = load_phrases("locations", "outdoor_cues")
 _INDOOR_CUES = load_phrases("locations", "indoor_cues")
 _VENUE_NOUNS = load_words("venue_nouns", "locations")
@@ -23,14 +24,15 @@ def find_location(draft: Draft) -> str | None:
     changed_statements = [s for s in reversed(draft.statements) if s.change.is_move]
     for statement in (*changed_statements, draft.anchor, *draft.statements):
         text = statement.clause.text
-        if phrase := _find_labelled_location(text) or _find_venue(statement, draft):
+        phrase = _find_labelled_location(text) or _find_announced_location(statement, draft)
+        if phrase := phrase or _find_venue(statement, draft):
             return format_title(format_phrase(text, *phrase), _MAX_LOCATION_LENGTH) or None
     return None
 
 
 def is_outdoor_event(draft: Draft, title: TokenSequence, location: TokenSequence) -> bool:
     """The location decides; failing that the title, then what the message asks to bring."""
-    texts = [statement.clause.text for statement in draft.statements if statement.requests]
+    texts = [statement.clause.text for statement in draft.statements if statement.request_types]
     for text in (location, title, draft.anchor.clause.text, *texts):
         if _INDOOR_CUES.search(text):
             return False
@@ -49,11 +51,27 @@ def _find_labelled_location(text: TokenSequence) -> PhraseMatch | None:
     return PhraseMatch(label.end, end) if end > label.end else None
 
 
+def _find_announced_location(statement: Statement, draft: Draft) -> PhraseMatch | None:
+    """Return the place in "will be held in the Humanities block", whatever its noun."""
+    text = statement.clause.text
+    prefix = _ANNOUNCEMENTS.search(text) if statement is draft.anchor or statement.change else None
+    phrase = read_noun_phrase(text, prefix.end) if prefix else None
+    is_period = phrase and text.words[phrase.start] in (
+        "morning",
+        "afternoon",
+        "evening",
+        "week",
+        "weekend",
+        "school",
+    )
+    return None if is_period or (phrase and text.words[phrase.end - 1] == "day") else phrase
+
+
 def _find_venue(statement: Statement, draft: Draft) -> PhraseMatch | None:
     text = statement.clause.text
     states_event = statement is draft.anchor or statement.change.is_move
     if not states_event and (
-        statement.requests or not (statement.times or statement.clause.kind != "prose")
+        statement.request_types or not (statement.times or statement.clause.kind != "prose")
     ):
         return None
     for index, word in enumerate(["", *text.words]):

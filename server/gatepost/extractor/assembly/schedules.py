@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 
 from gatepost.extractor.grouping.model import Draft
-from gatepost.extractor.roles.model import DateMention, DateRole
+from gatepost.extractor.roles.model import DateMention, DateRole, Statement
 from gatepost.extractor.spans.date_resolution import find_next_weekday
 from gatepost.extractor.vocabulary.phrases import load_phrases
 from gatepost.extractor.year_groups import CARDINAL_WORDS, NUMBERS_BY_WORD
@@ -32,7 +32,7 @@ class Schedule:
 def create_schedules(draft: Draft, today: dt.date) -> list[Schedule]:
     """Return one schedule, or one per day for a list of unrelated days."""
     weekdays = draft.anchor.weekdays or next(
-        (statement.weekdays for statement in draft.statements if statement.weekdays), ()
+        (s.weekdays for s in draft.statements if s.weekdays and _describes_series(s, draft)), ()
     )
     end_dates = collect_dates(draft, "end")
     if draft.date is None:
@@ -51,6 +51,14 @@ def create_schedules(draft: Draft, today: dt.date) -> list[Schedule]:
     if draft.date.is_range or is_consecutive or len(draft.date.dates) == 1:
         return [Schedule(dates[0], dates[-1] if dates[-1] > dates[0] else None)]
     return [Schedule(date) for date in dict.fromkeys(dates)]
+
+
+def _describes_series(statement: Statement, draft: Draft) -> bool:
+    """Return False for an aside such as "the adviser is only in on Wednesdays"."""
+    has_details = statement.times or statement.dates or statement.clause.kind != "prose"
+    return bool(
+        has_details or draft.is_named_by(statement) or _SERIES_CUES.search(statement.clause.text)
+    )
 
 
 def collect_dates(draft: Draft, role: DateRole) -> list[dt.date]:
@@ -74,7 +82,10 @@ def _get_series_weekdays(
         return stated_weekdays if len(dates) == 1 or duration >= _WEEK else ()
     if len({date.weekday() for date in dates}) > 1:
         return ()
-    has_cue = any(_SERIES_CUES.search(statement.clause.text) for statement in draft.statements)
+    has_cue = any(
+        _SERIES_CUES.search(statement.clause.text) or any(time.span.end for time in statement.times)
+        for statement in draft.statements
+    )
     if len(dates) > 2:
         is_series = any(later - earlier == _WEEK for earlier, later in pairwise(dates))
     elif len(dates) == 2:

@@ -3,25 +3,25 @@
 import datetime as dt
 
 from gatepost.extractor.assembly.deadlines import DueDate
+from gatepost.extractor.assembly.requests import choose_bring_requests, choose_form_request
 from gatepost.extractor.grouping.model import Draft
-from gatepost.extractor.naming.formatting import format_title, join_phrases
+from gatepost.extractor.naming.formatting import format_phrase, format_title, join_phrases
 from gatepost.extractor.roles.model import AmountRole, RequestMention, Statement
 from gatepost.extractor.schema import MAX_REQUEST_TITLE_LENGTH, ExtractedRequest, RequestType
+from gatepost.extractor.scoring import Scorer
 from gatepost.extractor.spans.model import MoneySpan
-from gatepost.extractor.vocabulary.phrases import load_table
 
-_MAX_OBJECT_COUNT = 10
+_MAX_OBJECT_COUNT = 7
 _CURRENCY_SYMBOLS = {"GBP": "£", "EUR": "€"}
-_FORM_VERBS = [title.split()[0] for title in load_table("requests")["form_cues"]]
 
 
 def create_tasks(
-    draft: Draft, cost: MoneySpan | None, due_dates: list[DueDate]
+    draft: Draft, cost: MoneySpan | None, due_dates: list[DueDate], scorer: Scorer
 ) -> list[ExtractedRequest]:
     return [
-        *_create_form_tasks(draft, due_dates),
+        *_create_form_tasks(draft, due_dates, scorer),
         *_create_payment_tasks(draft, cost, due_dates),
-        *_create_bring_tasks(draft, due_dates),
+        *_create_bring_tasks(draft, due_dates, scorer),
     ]
 
 
@@ -38,7 +38,7 @@ def _collect_requests(
         (statement, request)
         for statement in draft.statements
         for request in statement.requests
-        if request.type == request_type
+        if request.type == request_type and not request.is_conditional
     ]
 
 
@@ -60,21 +60,15 @@ def _create_task(
     )
 
 
-def _create_form_tasks(draft: Draft, due_dates: list[DueDate]) -> list[ExtractedRequest]:
-    requests = _collect_requests(draft, "form")
-    if not requests:
-        has_slip = any(statement.clause.kind == "slip" for statement in draft.statements)
-        return [_create_task("form", "Return reply slip", None)] if has_slip else []
-    statement, request = min(
-        requests,
-        key=lambda pair: (
-            not pair[0].get_date("deadline"),
-            _FORM_VERBS.index(pair[1].title.split()[0]),
-        ),
-    )
-    return [
-        _create_task("form", request.title, _find_due_date(statement, request.index, due_dates))
-    ]
+def _create_form_tasks(
+    draft: Draft, due_dates: list[DueDate], scorer: Scorer
+) -> list[ExtractedRequest]:
+    chosen = choose_form_request(draft, scorer)
+    if chosen is None:
+        return []
+    statement, request = chosen
+    due_date = _find_due_date(statement, request.index, due_dates)
+    return [_create_task("form", request.title, due_date)]
 
 
 def _create_payment_tasks(
@@ -119,16 +113,19 @@ def _create_deposit_tasks(
     ]
 
 
-def _create_bring_tasks(draft: Draft, due_dates: list[DueDate]) -> list[ExtractedRequest]:
+def _create_bring_tasks(
+    draft: Draft, due_dates: list[DueDate], scorer: Scorer
+) -> list[ExtractedRequest]:
     objects_by_task: dict[tuple[str, dt.date | None], list[str]] = {}
     listed_objects: list[str] = []
-    for statement, request in _collect_requests(draft, "bring")[: 2 * _MAX_OBJECT_COUNT]:
+    for statement, request in choose_bring_requests(draft, scorer)[: 3 * _MAX_OBJECT_COUNT]:
         key = (request.title, _find_due_date(statement, request.index, due_dates))
-        for phrase in request.objects:
-            if not any(f" {phrase} " in f" {listed} " for listed in listed_objects):
-                listed_objects.append(phrase)
-                objects_by_task.setdefault(key, []).append(phrase)
+        phrase = format_phrase(statement.clause.text, *request.object_phrase, is_lowercase=True)
+        if not any(f" {phrase} " in f" {listed} " for listed in listed_objects):
+            listed_objects.append(phrase)
+            objects_by_task.setdefault(key, []).append(phrase)
     return [
-        _create_task("bring", f"{verb} {join_phrases(objects[:_MAX_OBJECT_COUNT])}", due_date)
-        for (verb, due_date), objects in objects_by_task.items()
+        _create_task("bring", f"{verb} {join_phrases(objects[i : i + _MAX_OBJECT_COUNT])}", date)
+        for (verb, date), objects in objects_by_task.items()
+        for i in range(0, len(objects), _MAX_OBJECT_COUNT)
     ]

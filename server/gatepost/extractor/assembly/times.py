@@ -1,79 +1,103 @@
 """Chooses the start and end time of an item from the times in its statements."""
 
 import datetime as dt
+from typing import NamedTuple
 
-from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.features import describe_context, find_bucket
+from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
+from gatepost.extractor.grouping.relations import compare_audiences, get_position
 from gatepost.extractor.roles.model import Statement, TimeMention
+from gatepost.extractor.scoring import Option, Scorer
 from gatepost.extractor.spans.model import TimeSpan
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _EVENING_CUES = load_phrases("times", "evening_cues")
 _AMBIGUOUS_HOURS = (7, 8)
+_HOUR_BUCKETS = (7, 9, 11, 13, 15, 17, 19)
 
 
-def choose_times(draft: Draft, is_multi_day: bool) -> tuple[dt.time | None, dt.time | None]:
-    statements = sorted(draft.statements, key=lambda statement: _rank_statement(statement, draft))
-    mentions = [
-        mention
-        for statement in statements
-        if not _is_about_another_day(statement, draft)
-        for mention in statement.times
-    ]
-    is_evening = bool(mentions) and _is_evening_event(draft)
-    start_mention = next(
-        (
-            mention
-            for mention in mentions
-            if mention.role != "end" or _is_whole_range(mention, mentions)
-        ),
-        None,
-    )
-    if start_mention is None:
-        return _place_single_time(draft, mentions)
-    start_span = _apply_evening(start_mention.span, is_evening)
-    end_times = [
-        end_time
-        for mention in mentions
-        if mention is start_mention or mention.role == "end" or not start_span.end
-        if (end_time := _get_end_time(mention, start_span.start, is_evening, is_multi_day))
-    ]
-    if _is_pick_up(draft) and start_span.end is None:
-        return start_span.start, None
-    return start_span.start, max(end_times, default=None)
+class _Candidate(NamedTuple):
+    span: TimeSpan
+    statement: Statement
+    features: list[str]
 
 
-def _is_about_another_day(statement: Statement, draft: Draft) -> bool:
-    date = statement.get_date("event")
-    if date is None or date.is_bare_weekday or draft.previous_date or statement is draft.anchor:
-        return False
-    return draft.date is not None and not any(map(draft.covers_date, date.dates))
-
-
-def _rank_statement(statement: Statement, draft: Draft) -> tuple[int, int]:
-    """The latest change comes first, then the anchor, then the others in document order."""
-    if statement.change.is_move or statement.is_correction:
-        return 0, -statement.position
-    return (1 if statement is draft.anchor else 2), statement.position
-
-
-def _is_whole_range(mention: TimeMention, mentions: list[TimeMention]) -> bool:
-    return mention.span.end is not None and mention is mentions[0]
-
-
-def _place_single_time(
-    draft: Draft, mentions: list[TimeMention]
+def choose_times(
+    draft: Draft, is_multi_day: bool, scorer: Scorer
 ) -> tuple[dt.time | None, dt.time | None]:
-    """The closing time of an early finish is the time at which the parent acts."""
-    if not mentions or draft.anchor.change.status != "scheduled":
+    mentions = [(s, time) for s in draft.statements for time in s.times][:MAX_SEARCH_COUNT]
+    if not mentions:
         return None, None
-    time = mentions[0].span.start
-    return (time, None) if _is_pick_up(draft) else (None, time)
+    is_evening = _is_evening_event(draft)
+    candidates = [
+        _Candidate(
+            _apply_evening(time.span, is_evening), statement, _describe_time(time, statement, draft)
+        )
+        for statement, time in mentions
+    ]
+    no_time = Option(None, draft.describe_draft(), "none")
+    start_options = [*_list_start_options(candidates), no_time]
+    start_time = scorer.rank_options("start_time", draft, start_options)[0].value
+    end_options = [*_list_end_options(candidates, start_time, is_multi_day), no_time]
+    return start_time, scorer.rank_options("end_time", draft, end_options)[0].value
 
 
-def _is_pick_up(draft: Draft) -> bool:
-    return draft.name is not None and (
-        draft.name.kind == "calendar" or draft.name.head == "pick-up"
+def _list_start_options(candidates: list[_Candidate]) -> list[Option[dt.time | None]]:
+    starts = sorted({candidate.span.start for candidate in candidates})
+    return [
+        Option(
+            span.start,
+            [
+                *features,
+                f"order={min(index, 2)}/{min(starts.index(span.start), 2)}/{len(starts) == 1}",
+                f"hour={find_bucket(span.start.hour, _HOUR_BUCKETS)}",
+            ],
+        )
+        for index, (span, _, features) in enumerate(candidates)
+    ]
+
+
+def _list_end_options(
+    candidates: list[_Candidate], start_time: dt.time | None, is_multi_day: bool
+) -> list[Option[dt.time | None]]:
+    start = next((c for c in candidates if c.span.start == start_time), None)
+    latest_time = max(candidate.span.end or candidate.span.start for candidate in candidates)
+    options: list[Option[dt.time | None]] = []
+    for span, statement, features in candidates:
+        time = span.end or span.start
+        relation = start and (span.start == start_time, statement is start.statement)
+        features = [
+            *features,
+            f"start={relation}/{start and bool(start.span.end)}",
+            f"latest={time == latest_time}/{is_multi_day}",
+            f"hour={find_bucket(time.hour, _HOUR_BUCKETS)}",
+        ]
+        if start_time and time < start_time and not (span.has_meridiem or is_multi_day):
+            time = _move_to_afternoon(time)
+        if start_time is None or time > start_time or (is_multi_day and time != start_time):
+            options.append(Option(time, features))
+    return options
+
+
+def _describe_time(time: TimeMention, statement: Statement, draft: Draft) -> list[str]:
+    date = min(statement.dates, key=lambda date: abs(date.index - time.index), default=None)
+    is_superseded = any(
+        other.times and (other.change.is_move or other.is_correction)
+        for other in draft.statements[:MAX_SEARCH_COUNT]
+        if other.position > statement.position
     )
+    return [
+        f"cue={time.role}/{bool(time.span.end)}",
+        f"cue={time.role}/{draft.name and draft.name.kind}",
+        f"position={get_position(statement, draft.anchor)}",
+        f"date={date and date.role}/{date and draft.covers_date(date.dates[0])}",
+        f"audience={compare_audiences(statement.audience, draft.audience)}",
+        f"superseded={is_superseded}",
+        f"names_draft={draft.is_named_by(statement)}",
+        f"meridiem={time.span.has_meridiem}",
+        *statement.features,
+        *describe_context(statement.clause.text, time.index, time.index + 1),
+    ]
 
 
 def _is_evening_event(draft: Draft) -> bool:
@@ -91,15 +115,3 @@ def _apply_evening(span: TimeSpan, is_evening: bool) -> TimeSpan:
 
 def _move_to_afternoon(time: dt.time) -> dt.time:
     return time.replace(hour=time.hour % 12 + 12)
-
-
-def _get_end_time(
-    mention: TimeMention, start_time: dt.time, is_evening: bool, is_multi_day: bool
-) -> dt.time | None:
-    span = _apply_evening(mention.span, is_evening)
-    end_time = span.end or (span.start if mention.role == "end" else None)
-    if end_time is None or is_multi_day:
-        return end_time
-    if end_time <= start_time and not span.has_meridiem:
-        end_time = _move_to_afternoon(end_time)
-    return end_time if end_time > start_time else None

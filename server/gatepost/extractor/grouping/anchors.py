@@ -1,19 +1,19 @@
 """Creates one draft per dated event, merging the statements that repeat or correct a date."""
 
+from gatepost.extractor.features import describe_edges, find_bucket
 from gatepost.extractor.grouping.audiences import resolve_audience
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
-from gatepost.extractor.grouping.name_ranking import resolve_name
-from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
-from gatepost.extractor.grouping.repeats import (
-    corrects_date,
-    ends_stay,
-    repeats_event,
-    states_previous_date,
-)
+from gatepost.extractor.grouping.name_ranking import assign_name
+from gatepost.extractor.grouping.outline import Outline
+from gatepost.extractor.grouping.relations import compare_dates, compare_drafts, describe_relation
 from gatepost.extractor.roles.model import DateMention, Statement
+from gatepost.extractor.scoring import Scorer
+from gatepost.extractor.vocabulary.phrases import load_phrases
+
+_RESERVATIONS = load_phrases("dates", "reservations")
 
 
-def create_event_drafts(outline: Outline) -> list[Draft]:
+def create_event_drafts(outline: Outline, scorer: Scorer) -> list[Draft]:
     """Return the drafts in document order."""
     dated = [
         (statement, date)
@@ -23,103 +23,125 @@ def create_event_drafts(outline: Outline) -> list[Draft]:
     drafts: list[Draft] = []
     # Full dates come first, so that "on Friday" can refer to a date that is stated later.
     for statement, date in sorted(dated, key=lambda pair: not pair[1].has_day_number):
-        _add_statement(statement, date, drafts, outline)
+        candidate = create_draft(statement, date, outline, scorer)
+        rival = min(
+            drafts[-MAX_SEARCH_COUNT:],
+            key=lambda draft: _rank_rival(candidate, date, draft),
+            default=None,
+        )
+        if rival and _corrects_date(candidate, date, rival):
+            _merge_correction(candidate, rival)
+            continue
+        if rival and rival.date and _corrects_date(rival, rival.date, candidate):
+            date.role = "previous"
+            rival.statements.append(statement)
+            continue
+        features = _describe_candidate(candidate, date, rival, outline)
+        probability = scorer.estimate_probability("anchor", (candidate, drafts), features)
+        is_repeat = rival is not None and _refers_to_date(date, rival)
+        if probability >= 0.5:
+            drafts.append(candidate)
+            statement.confidence *= 1 if is_repeat else probability
+            if _reserves_date(candidate, rival) or not (candidate.name or statement.requests):
+                statement.confidence = 0
+        elif rival and is_repeat:
+            _merge_repeat(candidate, date, rival)
+        else:
+            statement.confidence *= 1 - probability
     return sorted(drafts, key=lambda draft: draft.anchor.position)
 
 
-def _add_statement(
-    statement: Statement, date: DateMention, drafts: list[Draft], outline: Outline
-) -> None:
-    name, audience = resolve_name(statement, outline), resolve_audience(statement, outline)
-    candidate = Draft(statement, name, audience, date, statements=[statement])
-    nearby_drafts = sorted(
-        (
-            draft
-            for draft in drafts[-MAX_SEARCH_COUNT:]
-            if not draft.audience.excludes_audience(audience)
-        ),
-        key=lambda draft: abs(draft.anchor.position - statement.position),
+def create_draft(
+    statement: Statement, date: DateMention | None, outline: Outline, scorer: Scorer
+) -> Draft:
+    draft = Draft(statement, date, statements=[statement])
+    assign_name(draft, outline, scorer)
+    draft.audience = resolve_audience(draft, outline, scorer)
+    return draft
+
+
+def _reserves_date(candidate: Draft, rival: Draft | None) -> bool:
+    """Return True for "please keep 9 May free" when nothing says what for."""
+    statement, name = candidate.anchor, candidate.name
+    has_name = name and name.kind != "guessed" and not (rival and rival.matches_name(name))
+    return not (has_name or statement.names) and bool(_RESERVATIONS.search(statement.clause.text))
+
+
+def _rank_rival(candidate: Draft, date: DateMention, draft: Draft) -> tuple[int, ...]:
+    """Return a sort key, lowest for the draft that `candidate` most likely repeats."""
+    return (
+        not _refers_to_date(date, draft),
+        draft.audience.excludes_audience(candidate.audience),
+        not draft.matches_name(candidate.name),
+        abs(draft.anchor.position - candidate.anchor.position),
     )
-    for draft in nearby_drafts:
-        if repeats_event(candidate, date, draft, outline):
-            _merge_repeat(candidate, date, draft)
-            return
-    if nearby_drafts and ends_stay(candidate, date, nearby_drafts[0]):
-        date.role = "end"
-        return
-    for draft in nearby_drafts:
-        if draft.date and corrects_date(candidate, draft):
-            draft.previous_date = draft.previous_date or draft.date.dates[0]
-            draft.date = date
-            draft.statements.append(statement)
-            return
-    if any(states_previous_date(candidate, date, draft) for draft in nearby_drafts):
-        date.role = "previous"
-    elif _is_due_date(statement, date, nearby_drafts):
-        date.role = "deadline"
-    elif _announces_event(candidate, date, nearby_drafts):
-        drafts.append(candidate)
+
+
+def _refers_to_date(date: DateMention, draft: Draft) -> bool:
+    if draft.date is None:
+        return False
+    if draft.covers_date(date.dates[0]) or draft.date.dates[0] in date.dates:
+        return True
+    # "Come to the hall on the Monday" names a day of the event, not the next Monday.
+    weekdays = {draft.date.dates[0].weekday(), draft.date.dates[-1].weekday()}
+    return date.is_bare_weekday and date.dates[0].weekday() in weekdays
+
+
+def _describe_candidate(
+    candidate: Draft, date: DateMention, rival: Draft | None, outline: Outline
+) -> list[str]:
+    statement, name = candidate.anchor, candidate.name
+    state = "first" if rival is None else "repeat" if _refers_to_date(date, rival) else "further"
+    features = [
+        f"form={date.form}/{outline.layout}",
+        f"row={statement.clause.is_row}/{outline.layout}",
+        f"role_probability={find_bucket(date.probability, (0.6, 0.8, 0.95))}",
+        f"name={name and name.kind}/{name and name.is_generic}/{candidate.has_own_name}",
+        *statement.features,
+    ]
+    if rival:
+        features += compare_drafts(candidate, rival) + describe_relation(statement, rival, outline)
+        features.append(f"span={compare_dates(date.dates[0], rival)}/{outline.layout}")
+    text = statement.clause.text
+    return [
+        *[f"{state}:{feature}" for feature in features],
+        f"head={name and name.head}",
+        *describe_edges(text, date.index, date.index + 1),
+        *text.word_set,
+    ]
+
+
+def _corrects_date(candidate: Draft, date: DateMention, draft: Draft) -> bool:
+    """Return whether `candidate` gives a new date for the earlier `draft` of the same message."""
+    statement, anchor = candidate.anchor, draft.anchor
+    if anchor.position > statement.position or _refers_to_date(date, draft):
+        return False
+    if draft.audience.excludes_audience(candidate.audience):
+        return False
+    is_same_topic = not statement.has_own_name or draft.matches_name(candidate.name)
+    if previous := statement.get_date("previous"):
+        return is_same_topic and draft.covers_date(previous.dates[0])
+    if anchor.clause.is_row and statement.clause.is_row and not statement.clause.message.is_chat:
+        return False
+    follows_postponement = anchor.change.status == "postponed" and not statement.clause.is_row
+    return is_same_topic and (
+        statement.change.is_move
+        or statement.is_correction
+        or follows_postponement
+        or anchor.is_question
+    )
+
+
+def _merge_correction(candidate: Draft, draft: Draft) -> None:
+    draft.previous_date = draft.previous_date or (draft.date.dates[0] if draft.date else None)
+    draft.date = candidate.date
+    draft.statements.append(candidate.anchor)
 
 
 def _merge_repeat(candidate: Draft, date: DateMention, draft: Draft) -> None:
     draft.statements.append(candidate.anchor)
-    if draft.date and date.has_day_number and len(date.dates) > len(draft.date.dates):
+    is_longer = draft.date and date.has_day_number and len(date.dates) > len(draft.date.dates)
+    if is_longer and (draft.covers_date(date.dates[0]) or not candidate.anchor.request_types):
         draft.date = date
-    if not draft.anchor.audience and candidate.anchor.audience:
+    if not draft.audience:
         draft.audience = candidate.audience
-    is_weak_name = draft.name is None or draft.name.is_generic or draft.name.kind == "implied"
-    is_weak_name |= is_row(draft.anchor) and date is draft.date and not draft.anchor.has_own_name
-    if is_weak_name and candidate.anchor.has_own_name:
-        draft.name = candidate.name
-
-
-def _is_due_date(statement: Statement, date: DateMention, nearby_drafts: list[Draft]) -> bool:
-    """Return True for "please return the slip on Friday", which has no word such as "by"."""
-    request_types = {request.type for request in statement.requests}
-    if not request_types or statement.times or len(date.dates) > 1:
-        return False
-    if statement.has_own_name or is_row(statement):
-        return False
-    precedes_event = any(
-        draft.date
-        and date.dates[0] < draft.date.dates[0]
-        and is_same_section(statement, draft.anchor)
-        for draft in nearby_drafts[:1]
-    )
-    return precedes_event or ("bring" not in request_types and statement.event_name is None)
-
-
-def _is_earlier_today(statement: Statement) -> bool:
-    now = statement.clause.message.reference.time()
-    times = [time.span.end or time.span.start for time in statement.times]
-    is_evening = not statement.clause.text.word_set.isdisjoint(("evening", "night"))
-    return (
-        bool(times)
-        and max(times) < now
-        and not (statement.change or is_evening or max(times).hour < 9)
-    )
-
-
-def _announces_event(candidate: Draft, date: DateMention, nearby_drafts: list[Draft]) -> bool:
-    statement = candidate.anchor
-    has_details = bool(statement.times or statement.requests or statement.change)
-    if date.has_day_number:
-        return candidate.name is not None or has_details
-    is_today = date.dates[0] == statement.clause.message.reference.date()
-    if is_today and _is_earlier_today(statement):
-        return False
-    if statement.has_own_name:
-        return has_details or not statement.is_past_tense
-    if statement.clause.kind == "fragment" and not (has_details or is_row(statement)):
-        return False
-    if any(
-        draft.name is candidate.name or draft.matches_name(candidate.name)
-        for draft in nearby_drafts
-    ):
-        return is_row(statement) or any(
-            is_same_line(statement, draft.anchor) and statement.audience for draft in nearby_drafts
-        )
-    if statement.event_name and not is_today:
-        return True
-    is_named = candidate.name is not None and candidate.name.kind != "guessed"
-    return has_details or (is_named and not is_today and not nearby_drafts)

@@ -1,155 +1,155 @@
-"""Attaches each undated statement to the draft whose topic it continues, or starts a new draft."""
+"""Attaches each remaining statement to the drafts that it is about, or starts an undated draft."""
 
+import datetime as dt
 from bisect import bisect_left
 
+from gatepost.extractor.features import find_bucket
+from gatepost.extractor.grouping.anchors import create_draft
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
-from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
-from gatepost.extractor.grouping.undated import create_undated_draft
-from gatepost.extractor.naming.model import Name
+from gatepost.extractor.grouping.outline import Outline, is_same_line, is_same_section
+from gatepost.extractor.grouping.relations import compare_drafts, describe_relation, get_position
 from gatepost.extractor.roles.model import Statement
+from gatepost.extractor.scoring import Option, Scorer
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
+# An existing draft, the statement itself as the anchor of a new draft, or None for no draft.
+Target = Draft | Statement | None
+
+_MAX_CANDIDATE_COUNT = 6
+# A yearless deadline further than this after its event is overdue instead.
+_HALF_YEAR = dt.timedelta(days=183)
 _TOPIC_SHIFTS = load_phrases("layout", "topic_shifts")
 _COLLECTIVE_CUES = load_phrases("layout", "collective_cues")
 
 
-def attach_statements(event_drafts: list[Draft], outline: Outline) -> list[Draft]:
+def attach_statements(event_drafts: list[Draft], outline: Outline, scorer: Scorer) -> list[Draft]:
     """Return `event_drafts` and the drafts of undated actions and updates, in document order."""
     drafts = list(event_drafts)
-    anchored = {statement for draft in drafts for statement in draft.statements}
-    for statement in outline.statements:
-        if statement in anchored or statement.clause.kind in ("footer", "signature", "dateline"):
-            continue
+    targets = {statement: [draft] for draft in drafts for statement in draft.statements}
+    pending = [s for s in outline.statements if s not in targets and s.has_details]
+    # A deadline or a change is the likeliest anchor of an undated draft, so it goes first.
+    for statement in sorted(pending, key=lambda s: (not s.get_date("deadline"), not s.change)):
         index = bisect_left(drafts, statement.position, key=lambda draft: draft.anchor.position)
-        nearby_drafts = drafts[max(0, index - MAX_SEARCH_COUNT) : index + MAX_SEARCH_COUNT]
-        targets = _find_targets(statement, nearby_drafts, outline)
-        for draft in targets:
-            draft.statements.append(statement)
-        if not targets and (new_draft := create_undated_draft(statement, outline)):
-            drafts.insert(index, new_draft)
+        candidates = _list_candidates(statement, drafts, index, outline)
+        target = _choose_target(statement, candidates, outline, scorer)
+        if isinstance(target, Statement):
+            new_draft = create_draft(statement, None, outline, scorer)
+            target = next((draft for draft in candidates if draft.has_same_name(new_draft)), None)
+            if target is None:
+                drafts.insert(index, new_draft)
+                targets[statement] = [new_draft]
+        if target:
+            sharers = _find_sharers(statement, target, candidates, outline, scorer)
+            targets[statement] = [target, *sharers]
+            for draft in targets[statement]:
+                draft.statements.append(statement)
+    for statement in outline.statements if drafts else []:
+        if not statement.has_details and statement.clause.kind not in ("footer", "signature"):
+            for draft in _get_neighbour_targets(statement, targets, outline):
+                draft.statements.append(statement)
     for draft in drafts:
         draft.statements.sort(key=lambda statement: statement.position)
     return drafts
 
 
-def _find_targets(statement: Statement, drafts: list[Draft], outline: Outline) -> list[Draft]:
-    target = _find_target(statement, drafts, outline) if drafts else None
-    is_unrelated_event = outline.is_newsletter and statement.get_date("past")
-    if target is None or _is_due_after_event(statement, target) or is_unrelated_event:
-        return []
-    is_local = (
-        is_same_line(statement, target.anchor) and statement.position > target.anchor.position
-    )
-    line_index = target.anchor.clause.line_index
-    is_after_list = any(draft.anchor.clause.line_index == line_index - 1 for draft in drafts)
-    is_collective = bool(_COLLECTIVE_CUES.search(statement.clause.text))
-    siblings = [
+def _list_candidates(
+    statement: Statement, drafts: list[Draft], index: int, outline: Outline
+) -> list[Draft]:
+    """Return the drafts on each side of `index`, then those further away that may be meant."""
+    earlier = drafts[max(0, index - MAX_SEARCH_COUNT) : index][::-1]
+    later = drafts[index : index + MAX_SEARCH_COUNT]
+    context = [statement, *outline.get_earlier_in_line(statement)[:2]]
+    context += filter(None, [outline.get_heading(statement)])
+    distant = earlier[1:] + later[1:]
+    named = [draft for draft in distant if any(map(draft.is_named_by, context))]
+    nearby = [
         draft
-        for draft in drafts
-        if draft.is_sibling(target)
-        or (draft.is_parallel(target) and is_after_list)
-        or _shares_price_list(draft, target)
-        or (is_collective and is_same_section(draft.anchor, target.anchor))
-        if not outline.is_newsletter or is_same_section(draft.anchor, target.anchor)
-        if not is_local or is_collective or is_same_line(draft.anchor, target.anchor)
+        for draft in distant
+        if not outline.is_newsletter or is_same_section(statement, draft.anchor)
     ]
-    addressed = [d for d in siblings if not d.audience.excludes_audience(statement.audience)]
-    return addressed or (siblings if statement.times else [])
+    candidates = dict.fromkeys(earlier[:1] + later[:1] + named + nearby)
+    return [draft for draft in candidates if _can_attach(statement, draft, context, outline)][
+        :_MAX_CANDIDATE_COUNT
+    ]
 
 
-def _find_target(statement: Statement, drafts: list[Draft], outline: Outline) -> Draft | None:
-    # The nearest earlier draft comes first, then the later ones.
-    drafts = sorted(drafts, key=lambda draft: _get_distance(statement, draft))
-    line = [other for other in outline.get_line(statement) if other.position <= statement.position]
-    for other in reversed(line):
-        if draft := _find_named_draft(other, drafts):
-            return draft
-        if draft := next((draft for draft in drafts if other in draft.statements[-9:]), None):
-            return draft
-        if _starts_topic(other, outline):
-            return _find_later_draft(statement, drafts)
-    return _find_later_draft(statement, drafts) or _find_section_draft(statement, drafts, outline)
-
-
-def _get_distance(statement: Statement, draft: Draft) -> tuple[bool, int]:
-    offsets = [statement.position - other.position for other in draft.statements[-9:]]
-    return min((offset < 0, abs(offset)) for offset in offsets)
-
-
-def _find_named_draft(statement: Statement, drafts: list[Draft]) -> Draft | None:
-    for name in statement.names:
-        if name.kind != "implied" and not (name.kind == "action" and name.is_generic):
-            for draft in drafts:
-                if draft.matches_name(name) and not draft.audience.excludes_audience(
-                    statement.audience
-                ):
-                    return draft
-    return None
-
-
-def _find_later_draft(statement: Statement, drafts: list[Draft]) -> Draft | None:
-    """Return the draft that is dated later in the paragraph of `statement`."""
-    for draft in drafts:
-        later_statements = (s for s in draft.statements[-9:] if s.position > statement.position)
-        if any(is_same_line(statement, other) for other in later_statements):
-            return draft
-    return None
-
-
-def _find_section_draft(
-    statement: Statement, drafts: list[Draft], outline: Outline
-) -> Draft | None:
-    heading = outline.get_heading(statement)
-    if not outline.is_newsletter:
-        return next((draft for draft in drafts if not _is_calendar_event(draft)), drafts[0])
-    for draft in drafts:
-        if any(is_same_section(statement, other) for other in draft.statements[-9:]):
-            is_diary_entry = is_row(draft.anchor) and draft.name in draft.anchor.names
-            if not is_diary_entry or _continues_row(statement, draft, outline):
-                return draft
-            break
-    return _find_named_draft(heading, drafts) if heading else None
-
-
-def _is_calendar_event(draft: Draft) -> bool:
-    return draft.name is not None and draft.name.kind == "calendar"
-
-
-def _continues_row(statement: Statement, draft: Draft, outline: Outline) -> bool:
-    """Return whether `statement` describes the row of `draft`, and is not text after a list."""
-    if draft.anchor.position > statement.position:
-        return bool(draft.anchor.amounts)
-    previous_lines = [s for s in outline.get_preceding(draft.anchor) if s.clause.is_line_start]
-    follows_row = bool(previous_lines) and is_row(previous_lines[0])
-    return not follows_row or bool(draft.anchor.amounts) or statement.clause.kind == "fragment"
-
-
-def _starts_topic(statement: Statement, outline: Outline) -> bool:
-    """Return whether `statement`, which names no draft, turns to a subject of its own."""
-    names = [name for name in statement.names if _is_specific(name)]
-    if not names:
-        return False
-    is_paragraph_start = outline.is_newsletter and statement.clause.is_line_start
-    return bool(_TOPIC_SHIFTS.search(statement.clause.text)) or (
-        is_paragraph_start and outline.get_heading(statement) in (None, statement)
-    )
-
-
-def _is_specific(name: Name) -> bool:
-    return not name.is_generic and (name.kind in ("event", "action") or name.start == 0)
-
-
-def _is_due_after_event(statement: Statement, draft: Draft) -> bool:
+def _can_attach(
+    statement: Statement, draft: Draft, context: list[Statement], outline: Outline
+) -> bool:
+    members = draft.statements[-MAX_SEARCH_COUNT:]
     deadline = statement.get_date("deadline")
-    if deadline is None or draft.date is None or not deadline.has_day_number:
-        return False
-    is_series = any(other.weekdays for other in draft.statements[-9:])
-    return deadline.dates[0] > draft.date.dates[-1] and not is_series
-
-
-def _shares_price_list(first: Draft, second: Draft) -> bool:
-    """Return True for two priced rows of one table, to which "book by Friday" applies alike."""
-    return is_same_section(first.anchor, second.anchor) and all(
-        is_row(draft.anchor) and draft.anchor.amounts and "<cell>" in draft.anchor.clause.text.words
-        for draft in (first, second)
+    if deadline and deadline.form == "full" and draft.date:
+        is_after_event = dt.timedelta() < deadline.dates[0] - draft.date.dates[-1] < _HALF_YEAR
+        if is_after_event and not any(member.weekdays for member in members):
+            return False
+    if deadline and deadline.index == 0 and statement.clause.is_row and draft.anchor.clause.is_row:
+        return not outline.is_newsletter or draft.is_named_by(statement)
+    return (
+        not outline.is_newsletter
+        or any(is_same_section(statement, member) for member in members)
+        or any(map(draft.is_named_by, context))
     )
+
+
+def _choose_target(
+    statement: Statement, candidates: list[Draft], outline: Outline, scorer: Scorer
+) -> Target:
+    state = f"{find_bucket(len(candidates), (0, 1))}/{outline.layout}"
+    deadline = statement.get_date("deadline")
+    line = [statement, *outline.get_earlier_in_line(statement)[:2]]
+    own_features = [
+        f"candidate_count={state}",
+        f"has_deadline={deadline and deadline.form}/{bool(candidates)}",
+        f"topic_shift={any(_TOPIC_SHIFTS.search(other.clause.text) for other in line)}",
+        *[f"{bool(candidates)}:{feature}" for feature in statement.features],
+        *statement.features,
+        *statement.clause.text.word_set,
+    ]
+    options: list[Option[Target]] = [
+        Option(draft, [f"rank={rank}", *describe_relation(statement, draft, outline)])
+        for rank, draft in enumerate(candidates)
+    ]
+    options += [Option(statement, own_features, "new"), Option(None, own_features, "none")]
+    choices = scorer.rank_options("attachment", statement, options)
+    if statement.get_date("deadline") or statement.change:
+        statement.confidence *= choices[0].probability
+    elif choices[0].value is not statement:
+        statement.confidence *= 1 - next(c.probability for c in choices if c.value is statement)
+    return choices[0].value
+
+
+def _find_sharers(
+    statement: Statement, target: Draft, candidates: list[Draft], outline: Outline, scorer: Scorer
+) -> list[Draft]:
+    """Return the other drafts to which `statement` applies, as one price does to two discos."""
+    sharers = []
+    for draft in candidates:
+        is_apart = outline.is_newsletter and not is_same_section(draft.anchor, target.anchor)
+        if draft is target or is_apart:
+            continue
+        position = get_position(statement, target.anchor)
+        comparison = compare_drafts(draft, target)
+        features = [
+            f"collective={bool(_COLLECTIVE_CUES.search(statement.clause.text))}",
+            f"target={position}/{outline.layout}",
+            f"target={position}/{comparison[0]}",
+            f"named={target.is_named_by(statement)}/{draft.is_named_by(statement)}",
+            *comparison,
+            *describe_relation(statement, draft, outline),
+            *statement.features,
+        ]
+        if scorer.estimate_probability("sharing", (statement, target, draft), features) > 0.5:
+            sharers.append(draft)
+    return sharers
+
+
+def _get_neighbour_targets(
+    statement: Statement, targets: dict[Statement, list[Draft]], outline: Outline
+) -> list[Draft]:
+    """A statement with no details belongs with the nearest attached one, its paragraph first."""
+    neighbours = [other for other in outline.get_neighbours(statement) if other in targets]
+    for is_near in (is_same_line, is_same_section):
+        for other in neighbours:
+            if is_near(statement, other):
+                return targets[other]
+    return targets[neighbours[0]] if neighbours and not outline.is_newsletter else []

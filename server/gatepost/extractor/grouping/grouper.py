@@ -2,16 +2,14 @@
 
 from gatepost.extractor.grouping.anchors import create_event_drafts
 from gatepost.extractor.grouping.attachment import attach_statements
-from gatepost.extractor.grouping.diaries import propagate_diary_dates
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.grouping.outline import Outline
 from gatepost.extractor.grouping.sittings import join_consecutive_dates, split_by_audience
-from gatepost.extractor.roles.model import Statement
+from gatepost.extractor.scoring import Scorer
 
 
-def group_statements(statements: list[Statement]) -> tuple[list[Draft], Outline]:
-    propagate_diary_dates(statements)
-    outline = Outline(statements)
-    drafts = attach_statements(create_event_drafts(outline), outline)
-    drafts = join_consecutive_dates(drafts)
-    return [sitting for draft in drafts for sitting in split_by_audience(draft)], outline
+def group_statements(outline: Outline, scorer: Scorer) -> list[Draft]:
+    drafts = attach_statements(create_event_drafts(outline, scorer), outline, scorer)
+    return [
+        sitting for draft in join_consecutive_dates(drafts) for sitting in split_by_audience(draft)
+    ]

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.roles.model import AudienceMention, DateMention, Statement
+from gatepost.extractor.scoring import Choice
 
 # Searches among drafts and statements stop after this many, which keeps grouping linear.
 MAX_SEARCH_COUNT = 40
@@ -14,10 +15,11 @@ MAX_SEARCH_COUNT = 40
 class Draft:
     # The statement that introduced the event or action.
     anchor: Statement
-    name: Name | None
-    audience: AudienceMention
     # None for an action, and for an update that states no date.
-    date: DateMention | None = None
+    date: DateMention | None
+    name: Name | None = None
+    ranked_names: list[Choice[Name]] = field(default_factory=list)
+    audience: AudienceMention = field(default_factory=AudienceMention)
     previous_date: dt.date | None = None
     statements: list[Statement] = field(default_factory=list)
 
@@ -37,16 +39,42 @@ class Draft:
     def matches_name(self, name: Name | None) -> bool:
         return name is not None and self.name is not None and self.name.matches_name(name)
 
-    def is_parallel(self, other: "Draft") -> bool:
-        """Return whether both are the same kind of event for different groups, as in two trips."""
-        has_same_head = self.name and other.name and self.name.head == other.name.head
-        return bool(has_same_head) and self.audience.excludes_audience(other.audience)
+    def has_same_name(self, other: "Draft") -> bool:
+        if (
+            self.name is None
+            or other.name is None
+            or self.audience.excludes_audience(other.audience)
+        ):
+            return False
+        return self.name.stems <= other.name.stems or other.name.stems <= self.name.stems
 
-    def is_sibling(self, other: "Draft") -> bool:
-        """Return whether both are sittings of one event, as in a disco for each key stage."""
-        return other is self or (
-            self.name is not None
-            and other.name is not None
-            and self.name.head == other.name.head
-            and self.name.matches_name(other.name)
+    @property
+    def has_own_name(self) -> bool:
+        """True when the anchor names the draft, rather than a heading or another sentence."""
+        return self.is_named_by(self.anchor)
+
+    def is_named_by(self, statement: Statement) -> bool:
+        name = self.name
+        if name is None:
+            return False
+        return (
+            not name.modifiers.isdisjoint(statement.stems)
+            or any(map(name.matches_name, statement.names))
+            or (not name.modifiers and name.head in statement.stems)
         )
+
+    def describe_draft(self) -> list[str]:
+        """Return the features that predict whether the draft has a field at all."""
+        statements = self.statements[:MAX_SEARCH_COUNT]
+        request_types = sorted(
+            {name for statement in statements for name in statement.request_types}
+        )
+        has_deadline = any(statement.get_date("deadline") for statement in statements)
+        return [
+            f"kind={self.name and self.name.kind}/{self.is_action}",
+            f"head={self.name and self.name.head}",
+            f"date={self.date and self.date.form}",
+            f"status={self.anchor.change.status}",
+            f"statement_count={min(len(statements) // 3, 4)}",
+            f"requests={request_types}/{has_deadline}",
+        ]

@@ -1,106 +1,161 @@
 """Chooses the name of an event or action from the names in and around its statement."""
 
-from typing import NamedTuple
+from itertools import starmap
 
-from gatepost.extractor.grouping.outline import Outline, is_row, is_same_line, is_same_section
-from gatepost.extractor.naming.features import describe_name, score_features
+from gatepost.extractor.features import find_bucket, list_true_features
+from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.grouping.outline import Outline, is_same_line, is_same_section
+from gatepost.extractor.naming.features import describe_name
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.naming.structure import find_guessed_names
 from gatepost.extractor.roles.model import Statement
+from gatepost.extractor.scoring import Choice, Option, Scorer
+
+_MAX_GUESS_DISTANCE = 2
+_MAX_RANKED_COUNT = 10
 
 
-class Candidate(NamedTuple):
-    name: Name
-    features: list[str]
-
-
-def resolve_name(statement: Statement, outline: Outline, is_action: bool = False) -> Name | None:
-    """`is_action` is True for a request that belongs to no dated event."""
-    candidates = list_candidates(statement, outline, is_action)
-    if not candidates:
-        return None
-    name = max(candidates, key=lambda candidate: score_features(candidate.features)).name
-    own_name = statement.event_name
+def assign_name(draft: Draft, outline: Outline, scorer: Scorer) -> None:
+    options = _list_options(draft, outline)
+    if not options:
+        return
+    draft.ranked_names = _pool_probabilities(scorer.rank_options("title", draft, options))
+    name, own_name = draft.ranked_names[0].value, draft.anchor.event_name
     if own_name and own_name.is_generic and own_name.kind == "event" and name.kind == "inferred":
-        return name.append_head(own_name)
-    return name
+        name = name.append_head(own_name)
+    draft.name = name
 
 
-def list_candidates(statement: Statement, outline: Outline, is_action: bool) -> list[Candidate]:
+def _pool_probabilities(choices: list[Choice[Name]]) -> list[Choice[Name]]:
+    """Credit a name with the probability of its less likely variants: "Disco" to "Spring disco"."""
+    probabilities: dict[Name, float] = {}
+    for name, probability in choices[:_MAX_RANKED_COUNT]:
+        variants = (
+            other
+            for other in probabilities
+            if name.stems <= other.stems or other.stems <= name.stems
+        )
+        variant = next(variants, name)
+        total = probabilities.pop(variant, 0) + probability
+        probabilities[name if variant.is_generic and probability > total / 10 else variant] = total
+    return sorted(starmap(Choice, probabilities.items()), key=lambda choice: -choice.probability)
+
+
+def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
+    statement = draft.anchor
     sources = [(statement, "own_clause")]
-    names_itself = is_row(statement) and statement.event_name and outline.is_newsletter
-    for other in [] if names_itself else outline.get_neighbours(statement):
-        if other.names and (relation := _get_relation(statement, other, outline)):
-            sources.append((other, relation))
-    text = statement.clause.text
-    guessed_names = find_guessed_names(text, statement.names)
-    candidates = [
-        Candidate(name, [*describe_name(name, text), "own_clause", *_describe_topic(name, outline)])
-        for name in guessed_names
+    sources += [
+        (other, relation)
+        for other in outline.get_neighbours(statement)
+        if (relation := _get_relation(statement, other, outline))
     ]
+    options: list[Option[Name]] = []
     for source, relation in sources:
-        source_features = [relation, *_describe_source(statement, source, outline)]
-        for index, name in enumerate(source.names):
-            features = [*name.features, *source_features, *_describe_topic(name, outline)]
-            features += ["first_in_clause"] * (index == 0)
-            features += [f"{name.kind}_for_action"] * is_action
-            features += [f"{name.kind}_elsewhere"] * (source is not statement)
-            features += _compare_with_own_name(name, statement) if source is not statement else []
-            candidates.append(Candidate(name, features))
-    return candidates
+        names, text = source.names, source.clause.text
+        is_near = -1 <= statement.position - source.position <= _MAX_GUESS_DISTANCE
+        if is_near or relation in ("section_heading", "document_title") or outline.layout == "note":
+            names = names + find_guessed_names(text, names, source.clause.kind != "prose")
+        source_features = _describe_source(draft, source, relation, outline) if names else []
+        for index, name in enumerate(names):
+            mention_count = min(outline.count_mentions(name), 4)
+            features = [
+                *describe_name(name, text),
+                *source_features,
+                f"kind={name.kind}/{relation}",
+                f"kind={name.kind}/{source.clause.kind}",
+                f"for_action={draft.is_action}/{name.kind}",
+                f"for_action={draft.is_action}/{name.head}",
+                f"rank={min(index, 2)}",
+                f"coverage={_compare_with_overlaps(name, names)}",
+                f"row={statement.clause.is_row}/{source is statement}/{name.kind}",
+                f"own_name={_compare_with_own_name(name, statement)}",
+                f"repeats={mention_count}/{name.kind}",
+                f"repeats={mention_count}/{relation}",
+            ]
+            options.append(Option(name, features))
+    return options
 
 
 def _get_relation(statement: Statement, other: Statement, outline: Outline) -> str | None:
     """Return where `other` stands, or None when it cannot name the topic of `statement`."""
+    if other.clause.kind in ("salutation", "signature", "footer"):
+        return None
     side = "before" if other.position < statement.position else "after"
-    if other is outline.get_list_introduction(statement):
+    if other.clause is statement.clause.list_introduction:
         return "list_introduction"
-    if not outline.is_newsletter and other in outline.titles:
-        return "document_title"
     if other is outline.get_heading(statement):
         return "section_heading"
     if is_same_line(statement, other):
         return f"paragraph_{side}"
+    if not outline.is_newsletter and other in outline.titles:
+        return "document_title"
+    dates = [outline.dates_by_line.get(s.clause.line_index) for s in (statement, other)]
+    if all(dates) and dates[0] != dates[1] and not statement.change:
+        return None if outline.is_newsletter or side == "after" else "other_event"
     if not outline.is_newsletter:
         return f"letter_{side}"
-    return f"section_{side}" if is_same_section(statement, other) else None
+    if statement.clause.is_row and (statement.has_own_name or side == "after"):
+        return None
+    if other in outline.titles:
+        return "masthead"
+    return (
+        f"section_{side}" if is_same_section(statement, other) and not other.clause.is_row else None
+    )
 
 
-def _describe_source(statement: Statement, source: Statement, outline: Outline) -> list[str]:
+def _describe_source(draft: Draft, source: Statement, relation: str, outline: Outline) -> list[str]:
+    statement, clause = draft.anchor, source.clause
+    heading = outline.get_heading(statement)
+    has_nearer_heading = bool(heading and heading.names and source.position < heading.position)
+    features = [
+        f"{relation}/{outline.layout}",
+        f"{relation}/{statement.clause.kind}",
+        f"{relation}/{min(outline.event_count, 2)}/{has_nearer_heading}",
+    ]
     if source is statement:
-        return ["own_fragment"] if statement.clause.kind != "prose" else []
-    clause = source.clause
-    date, own_date = source.get_date("event"), statement.get_date("event")
+        return features
+    date = source.get_date("event")
     conditions = {
-        "not_prose": clause.kind != "prose",
-        "question": clause.terminator == "?",
+        "is_question": clause.terminator == "?",
+        "is_run_in_heading": relation == "section_heading"
+        and clause.kind != "heading"
+        and not is_same_line(statement, source),
         "subject_line": clause.line.is_subject,
         "large_type": clause.line.relative_font_size >= 2,
-        "first_line": source.position == 0,
-        "nearest_heading": source is outline.get_heading(statement),
         "past_tense": source.is_past_tense,
-        "other_date": date is not None and (own_date is None or date.dates != own_date.dates),
-        "has_audience": bool(source.audience),
-        "has_details": bool(source.times or source.amounts),
-        "adjacent": abs(source.position - statement.position) == 1,
-        "distant": abs(source.position - statement.position) > 5 and clause.kind == "prose",
+        "same_date": date and draft.covers_date(date.dates[0]),
+        "other_date": date and not draft.covers_date(date.dates[0]),
+        "has_audience": source.audience,
+        "has_school": source.school_names,
+        "has_details": source.times or source.amounts,
     }
-    return [feature for feature, is_present in conditions.items() if is_present]
+    is_letterhead = source.position < outline.salutation_position
+    distance = find_bucket(statement.position - source.position, (-4, -2, -1, 1, 2, 5))
+    return [
+        *features,
+        *list_true_features(conditions),
+        f"distance={distance}/{outline.layout}",
+        f"follows_salutation={source.position == outline.salutation_position + 1}/{clause.kind}",
+        f"terminator={clause.terminator}/{clause.kind}/{min(len(clause.text) // 2, 5)}",
+        f"line={min(clause.line_index, 4)}/{clause.kind}/{is_letterhead}/{outline.layout}",
+    ]
 
 
-def _describe_topic(name: Name, outline: Outline) -> list[str]:
-    stems = name.modifiers or {name.head}
-    conditions = {
-        "repeated": any(outline.stem_counts[stem] > 1 for stem in stems),
-        "head_repeated": outline.stem_counts[name.head] > 1,
-    }
-    return [feature for feature, is_present in conditions.items() if is_present]
-
-
-def _compare_with_own_name(name: Name, statement: Statement) -> list[str]:
+def _compare_with_own_name(name: Name, statement: Statement) -> str:
     own_name = statement.event_name
-    if own_name is None:
-        return []
+    if own_name is None or name is own_name:
+        return "self" if own_name else "none"
     if name.matches_name(own_name):
-        return ["extends_own_name" if name.modifiers > own_name.modifiers else "matches_own_name"]
-    return ["contradicts_own_name"] if statement.has_own_name else []
+        return "extends" if name.modifiers > own_name.modifiers else "matches"
+    return f"contradicts_{own_name.kind}/{statement.has_own_name}"
+
+
+def _compare_with_overlaps(name: Name, names: list[Name]) -> str:
+    """Return whether `name` contains, or is part of, a better-known name in the same clause."""
+    for other in names:
+        if other is name:
+            break
+        if other.start < name.end and name.start < other.end:
+            is_longer = name.end - name.start > other.end - other.start
+            return f"{is_longer}/{other.kind}/{other.is_generic}"
+    return "none"

@@ -1,19 +1,22 @@
 """The page structure around a statement: its line, section heading and document title."""
 
 from collections import Counter, defaultdict
+from itertools import chain
 
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT
+from gatepost.extractor.naming.model import Name
+from gatepost.extractor.roles.layouts import Layout
 from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.segmentation.layout import get_label
-from gatepost.extractor.vocabulary.phrases import load_phrases
 
 _MAX_TITLE_COUNT = 12
-_MIN_NEWSLETTER_TOPIC_COUNT = 3
-_NEWSLETTER_CUES = load_phrases("layout", "newsletter_cues")
 
 
 class Outline:
-    def __init__(self, statements: list[Statement]) -> None:
+    def __init__(
+        self, statements: list[Statement], layout: Layout, family_labels: frozenset[str]
+    ) -> None:
+        self.family_labels = family_labels
         self.statements = statements
         self._headings: dict[int, Statement] = {}
         self._lines: dict[int, list[Statement]] = defaultdict(list)
@@ -23,33 +26,34 @@ class Outline:
             self._lines[clause.line_index].append(statement)
             if clause.section_index not in self._headings and get_label(clause):
                 self._headings[clause.section_index] = statement
-        # The number of names in which each word stem occurs.
-        self.stem_counts = Counter(
-            stem
-            for statement in statements
-            for stem in {stem for name in statement.names for stem in (name.head, *name.modifiers)}
-        )
+        self._stem_counts = Counter(chain.from_iterable(s.stems for s in statements))
+        event_dates = [(s, date.dates[0]) for s in statements if (date := s.get_date("event"))]
+        self.event_count = len({date for _, date in event_dates})
+        self.dates_by_line = {s.clause.line_index: date for s, date in reversed(event_dates)}
         self.titles = _find_titles(statements)
-        self.is_newsletter = _count_topics(statements) >= _MIN_NEWSLETTER_TOPIC_COUNT or any(
-            _NEWSLETTER_CUES.search(title.clause.text) for title in self.titles
-        )
+        self.layout = layout
+        self.is_newsletter = layout == "newsletter"
+        salutations = [s for s in statements if s.clause.kind == "salutation"][:2]
+        self.salutation_position = salutations[0].position if salutations else -1
+        # The statements that say whom the whole document addresses.
+        self.openings = [*self.titles, *salutations]
+
+    def count_mentions(self, name: Name) -> int:
+        """Return the number of statements that contain the most repeated word of `name`."""
+        return max(self._stem_counts[stem] for stem in name.modifiers or [name.head])
+
+    def get_earlier_in_line(self, statement: Statement) -> list[Statement]:
+        """Return the statements before `statement` in its paragraph, nearest first."""
+        line = self._lines[statement.clause.line_index]
+        index = statement.position - line[0].position
+        return line[max(0, index - MAX_SEARCH_COUNT) : index][::-1]
 
     def get_heading(self, statement: Statement) -> Statement | None:
         return self._headings.get(statement.clause.section_index)
 
-    def has_topic_heading(self, statement: Statement) -> bool:
-        heading = self.get_heading(statement)
-        return heading is not None and bool(heading.names) and heading not in self.titles
-
     def get_list_introduction(self, statement: Statement) -> Statement | None:
         introduction = statement.clause.list_introduction
         return self._statements_by_clause[introduction] if introduction else None
-
-    def get_line(self, statement: Statement) -> list[Statement]:
-        """Return the statements near `statement` in its paragraph, itself included."""
-        line = self._lines[statement.clause.line_index]
-        index = statement.position - line[0].position
-        return line[max(0, index - MAX_SEARCH_COUNT) : index + MAX_SEARCH_COUNT]
 
     def get_preceding(self, statement: Statement) -> list[Statement]:
         """Return the statements before `statement`, nearest first."""
@@ -70,14 +74,6 @@ def is_same_section(first: Statement, second: Statement) -> bool:
     return first.clause.section_index == second.clause.section_index
 
 
-def is_row(statement: Statement) -> bool:
-    """Return whether `statement` is laid out as an entry in a list of dates."""
-    clause = statement.clause
-    if not clause.is_line_start or "<date>" not in clause.text.word_set:
-        return False
-    return clause.kind == "fragment" or clause.line.is_bullet or clause.text.words[0] == "<date>"
-
-
 def _find_titles(statements: list[Statement]) -> list[Statement]:
     """Return the lines above each message's first sentence, and any line in large type."""
     titles: list[Statement] = []
@@ -89,24 +85,6 @@ def _find_titles(statements: list[Statement]) -> list[Statement]:
             started_messages.add(clause.message)
         elif is_large or not (clause.message in started_messages or clause.message.is_chat):
             titles.append(statement)
-        if is_row(statement) and statement.get_date("event") and len(titles) > 1:
+        if statement.clause.is_row and statement.get_date("event") and len(titles) > 1:
             started_messages.add(clause.message)
     return titles[:_MAX_TITLE_COUNT]
-
-
-def _count_topics(statements: list[Statement]) -> int:
-    """Count the differently named events, or the headed sections if two of them have dates."""
-    heads_by_date = {
-        date.dates[0]: (name.head, name.modifiers)
-        for statement in statements
-        if (name := statement.event_name) and (date := statement.get_date("event"))
-        if not name.is_generic
-    }
-    event_count = len(set(heads_by_date.values()))
-    prose = [statement for statement in statements if statement.clause.kind == "prose"]
-    section_count = len({statement.clause.section_index for statement in prose})
-    dated_sections = {
-        date.dates[0]: s.clause.section_index for s in prose if (date := s.get_date("event"))
-    }
-    has_topic_sections = event_count >= 2 or len(set(dated_sections.values())) >= 2
-    return max(event_count, section_count if has_topic_sections else 0)

@@ -64,7 +64,10 @@ def _join_run(run: list[Draft]) -> list[Draft]:
     is_weekly = (
         len(dates) >= _MIN_SERIES_LENGTH and week in gaps and gaps <= {week, 2 * week, 3 * week}
     )
-    if gaps != {dt.timedelta(days=1)} and not is_weekly:
+    spans = [draft.anchor.times[0].span for draft in run if draft.anchor.times]
+    has_own_times = len(set(spans)) == len(run)
+    if has_own_times or (gaps != {dt.timedelta(days=1)} and not is_weekly):
         return run
     statements = list(dict.fromkeys(statement for draft in run for statement in draft.statements))
-    return [replace(run[0], date=replace(first_date, dates=dates), statements=statements)]
+    date = replace(first_date, dates=dates, cued_role="event")
+    return [replace(run[0], date=date, statements=statements)]

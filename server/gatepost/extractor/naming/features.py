@@ -1,66 +1,47 @@
-"""Describes a name and its position in its clause. `title_weights.toml` scores each feature."""
+"""Describes a candidate title by its words and its position in its clause."""
 
-from collections.abc import Iterable
-from functools import cache
-
+from gatepost.extractor.features import (
+    describe_edges,
+    find_bucket,
+    get_word_class,
+    list_true_features,
+)
 from gatepost.extractor.naming.model import Name
-from gatepost.extractor.naming.noun_phrases import is_content_word
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import load_phrases, load_table, load_words
+from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
 
-_PREFIXES = {
-    feature: load_phrases("events", key)
-    for feature, key in (
-        ("background", "background_prefixes"),
-        ("oblique", "oblique_prefixes"),
-        ("hosted", "hosting_verbs"),
-        ("purpose", "purpose_prefixes"),
-    )
-}
+_HOSTING_VERBS = load_phrases("events", "hosting_verbs")
 _SCHEDULING_VERBS = load_phrases("events", "scheduling_verbs")
-_HEAD_CLASSES = {
-    "venue_head": load_words("venue_nouns", "locations"),
-    "paperwork_head": load_words("form_nouns", "requests"),
-    "period_head": load_words("closure_periods", "events"),
-    "person_head": load_words("adults") | load_words("organisations", "events"),
-    "trip_head": frozenset(("trip",)),
-}
-_HONORIFICS = frozenset(("mr", "mrs", "ms", "miss", "dr"))
+_SKIPPED_WORDS = load_words("determiners") | load_words("filler_words") | {"<group>", "'s", '"'}
+_DISTANCE_BUCKETS = (-6, -3, 0, 2, 5)
 
 
 def describe_name(name: Name, text: TokenSequence) -> list[str]:
     preceding_words, words = text.words[: name.start], text.words[name.start : name.end]
-    next_word = text.get_word(name.end)
+    phrase_start = name.start
+    while phrase_start and text.words[phrase_start - 1] in _SKIPPED_WORDS:
+        phrase_start -= 1
     conditions = {
-        f"{name.kind}_kind": True,
-        "generic": name.is_generic,
-        "ambiguous": name.is_ambiguous,
+        "is_generic": name.is_generic,
+        "is_ambiguous": name.is_ambiguous,
+        "is_background": name.is_background,
         "no_modifier": not name.modifiers,
-        "long": len(words) > 4,
-        "bracketed": preceding_words.count("(") > preceding_words.count(")"),
-        "quoted": text.line_text[: text.tokens[name.start].start_offset][-1:] in ("'", '"'),
-        "clause_start": not any(map(is_content_word, preceding_words)) and name.start < 4,
-        "after_our": "our" in preceding_words[-3:],
-        "after_group": text.get_word(name.start - 1) == "<group>",
-        "after_honorific": not _HONORIFICS.isdisjoint((text.get_word(name.start - 1), words[0])),
-        "before_verb": next_word in ("is", "are", "will", "has", "'s"),
-        "before_noun": is_content_word(next_word),
-        "scheduled": bool(_SCHEDULING_VERBS.match_at(text, name.end)),
-        "before_date": "<date>" in text.words[name.end : name.end + 5],
-        "after_date": "<date>" in preceding_words[-4:],
+        "is_bracketed": preceding_words.count("(") > preceding_words.count(")"),
+        "is_quoted": text.line_text[: text.tokens[name.start].start_offset][-1:] in ("'", '"', "*"),
+        "is_hosted": _HOSTING_VERBS.match_before(text, phrase_start),
+        "is_scheduled": _SCHEDULING_VERBS.match_at(text, name.end),
     }
-    return [
-        *(feature for feature, is_present in conditions.items() if is_present),
-        *(feature for feature, cues in _PREFIXES.items() if cues.match_before(text, name.start)),
-        *(feature for feature, heads in _HEAD_CLASSES.items() if name.head in heads),
+    features = [
+        f"kind={name.kind}/{min(len(words), 5)}",
+        f"head={name.head}",
+        f"shape={get_word_class(words[0])} {get_word_class(words[-1])}/{name.kind}",
+        f"governor={text.get_word(phrase_start - 1)}",
+        f"governor={text.get_word(phrase_start - 2)} {text.get_word(phrase_start - 1)}",
+        *["word=" + word for word in words],
+        *list_true_features(conditions),
+        *describe_edges(text, name.start, name.end),
     ]
-
-
-def score_features(features: Iterable[str]) -> float:
-    weights = _load_weights()
-    return sum(weights.get(feature, 0.0) for feature in features)
-
-
-@cache
-def _load_weights() -> dict[str, float]:
-    return load_table("title_weights")
+    if "<date>" in text.word_set:
+        distance = text.words.index("<date>") - name.end
+        features.append(f"date_distance={find_bucket(distance, _DISTANCE_BUCKETS)}")
+    return features

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from functools import lru_cache
 from typing import Literal
 
 from gatepost.extractor.vocabulary.phrases import load_table, load_words
@@ -34,8 +35,12 @@ class Name:
     is_generic: bool = False
     # True when the noun also has everyday senses, as in "a calmer week".
     is_ambiguous: bool = False
-    # Set by `describe_name`.
-    features: tuple[str, ...] = ()
+    # True when the name only explains the topic, as in "because of the concert".
+    is_background: bool = False
+
+    @property
+    def stems(self) -> frozenset[str]:
+        return self.modifiers | {self.head}
 
     def append_head(self, generic_name: "Name") -> "Name":
         """Return "Recorder Ensemble rehearsals" for the generic name "rehearsals"."""
@@ -56,6 +61,7 @@ class Name:
         return self.head == other.head and not (self.modifiers and other.modifiers)
 
 
+@lru_cache(maxsize=8192)
 def get_stem(word: str) -> str:
     singular = (
         word

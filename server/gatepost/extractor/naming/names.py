@@ -1,9 +1,10 @@
 """Collects and ranks the candidate names of one clause."""
 
 from dataclasses import replace
+from typing import get_args
 
+from gatepost.extractor.features import get_subclause
 from gatepost.extractor.naming.event_nouns import add_opponent, find_action_names, find_event_names
-from gatepost.extractor.naming.features import describe_name, score_features
 from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
 from gatepost.extractor.naming.structure import (
     find_activity_names,
@@ -13,11 +14,13 @@ from gatepost.extractor.naming.structure import (
 from gatepost.extractor.segmentation.layout import get_label
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.tokens import TokenSequence
-from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_words
+from gatepost.extractor.vocabulary.phrases import LabelledPhrases, load_phrases, load_words
 
 CLOSURE_TITLES = ("School closed", "No school")
 
 _MAX_WHOLE_CELL_LENGTH = 6
+_KINDS = get_args(NameKind)
+_BACKGROUND_PREFIXES = load_phrases("events", "background_prefixes")
 _CLOSURE_REASONS = load_words("closure_reasons", "events")
 _FIXED_TITLES: dict[NameKind, LabelledPhrases] = {
     "calendar": LabelledPhrases("events", "calendar_events"),
@@ -36,10 +39,20 @@ def find_names(clause: Clause) -> list[Name]:
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)
     names = [
-        replace(name, features=tuple(describe_name(name, text)))
+        replace(name, is_background=True)
+        if _BACKGROUND_PREFIXES.match_before(text, name.start) or _is_cause(text, name)
+        else name
         for name in (*_name_closure(names), *find_action_names(text))
     ]
-    return sorted(names, key=lambda name: -score_features(name.features))
+    return sorted(names, key=_rank_name)
+
+
+def _is_cause(text: TokenSequence, name: Name) -> bool:
+    return get_subclause(text, name.start).startswith(("because", "since"))
+
+
+def _rank_name(name: Name) -> tuple[bool, bool, int, bool]:
+    return name.is_generic, name.is_background, _KINDS.index(name.kind), name.is_ambiguous
 
 
 def _name_closure(names: list[Name]) -> list[Name]:

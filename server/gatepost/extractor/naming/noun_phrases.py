@@ -12,6 +12,13 @@ _BOUNDARY_WORDS = (
     load_words("function_words") | load_words("verbs") | load_words("pupils") | _FILLER_WORDS
 )
 _PARTICIPLE_MODIFIERS = load_words("participle_modifiers", "events")
+_VERB_MODIFIERS = load_words("verb_modifiers", "events")
+_VERB_MARKERS = (
+    load_words("auxiliaries")
+    | load_words("subjects")
+    | load_words("pupils")
+    | {"to", "please", "and", "a"}
+)
 _NON_OWNERS = load_words("non_owners", "events")
 
 
@@ -27,14 +34,26 @@ def find_phrase_start(text: TokenSequence, head_index: int) -> int:
     start = head_index
     while head_index - start < MAX_MODIFIER_COUNT or text.is_hyphenated(start):
         word, earlier_word = text.get_word(start - 1), text.get_word(start - 2)
-        if is_content_word(word) or text.is_hyphenated(start):
+        if (
+            is_content_word(word)
+            or text.is_hyphenated(start)
+            or (word in _VERB_MODIFIERS and earlier_word not in _VERB_MARKERS)
+        ):
             start -= 1
+        elif (
+            word in ("up", "down", "out", "off")
+            and text.words[head_index] == "day"
+            and is_content_word(earlier_word)
+        ):
+            start -= 2
         elif word == "'s" and _is_owner(earlier_word):
             return start - 2
         elif word == "and" and start < head_index and _is_coordinated_modifier(text, start - 2):
             start -= 2
         else:
             break
+    if text.get_word(start - 1) in ("100", "under"):
+        return start - 1
     # The first word of "whole school disco" or "end of term party" belongs to another phrase.
     if start < head_index and text.words[start] in ("school", "term", "year"):
         start += text.get_word(start - 1) in ("whole", "of", "after", "this", "next", "in")

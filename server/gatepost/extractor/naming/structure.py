@@ -1,5 +1,7 @@
 """Names inferred from sentence and page structure, for events that no vocabulary lists."""
 
+import re
+from bisect import bisect_left
 from dataclasses import replace
 
 from gatepost.extractor.naming.event_nouns import create_name, create_trip_name
@@ -21,8 +23,16 @@ _PROGRESSIVE_AUXILIARIES = load_phrases("events", "progressive_auxiliaries")
 _ATTRACTIONS = load_words("attractions", "locations")
 _FIELD_LABELS = load_phrases("layout", "field_labels")
 _GENERIC_HEADINGS = load_phrases("layout", "generic_headings")
+_LIST_HEADINGS = load_phrases("layout", "list_headings")
+_WEEK_PREFIXES = load_phrases("dates", "week_prefixes")
 _VENUE_NOUNS = load_words("venue_nouns", "locations")
 _EDGE_WORDS = load_words("function_words") | load_words("title_edge_words", "events")
+_PARTICLES = frozenset(("up", "out", "off", "down", "along"))
+_LEADING_EDGE_WORDS = _EDGE_WORDS - {"own", "after", "no", "last"} | {"new", "annual", "free"}
+_TRAILING_EDGE_WORDS = _EDGE_WORDS - _PARTICLES - {"me"}
+_NAME_LINKS = load_phrases("events", "name_links")
+_QUOTATION = re.compile(r"(?<!\w)(['\"*])(\w[^\"*,.!?]{2,50}?)[,.!?]?\1(?!\w)")
+_YEAR = re.compile(r"20\d\d")
 _NON_NAMES = (
     load_words("non_names", "events")
     | load_words("adults")
@@ -71,17 +81,48 @@ def find_activity_names(text: TokenSequence) -> list[Name]:
     return names
 
 
-def find_guessed_names(text: TokenSequence, known_names: list[Name]) -> list[Name]:
-    """Return every other noun phrase, as a title of last resort."""
-    names: list[Name] = []
+def find_guessed_names(text: TokenSequence, known_names: list[Name], has_cells: bool) -> list[Name]:
+    """Return every other noun phrase and, when `has_cells`, every other short run of words."""
+    if has_cells and "<date>" not in text.word_set and _LIST_HEADINGS.search(text):
+        return []
+    cells = _split_cells(text) if has_cells else []
+    phrases = [cell for cell, _ in cells if any(len(word) > 2 for word in text.words[slice(*cell)])]
     index = 0
     while index < len(text):
         phrase = read_noun_phrase(text, index) if is_content_word(text.words[index]) else None
         index = phrase.end if phrase else index + 1
         if phrase and _is_name(text, phrase):
-            is_known = any(name.start <= phrase.start < name.end for name in known_names)
-            names += [] if is_known else [create_name(text, phrase, "guessed")]
-    return names
+            phrases.append(phrase)
+            phrases += _extend_phrase(text, phrase)
+    known_ranges = {(name.start, name.end) for name in known_names}
+    return [
+        create_name(text, phrase, "guessed")
+        for phrase in dict.fromkeys(phrases + _find_quotations(text))
+        if phrase not in known_ranges
+    ]
+
+
+def _extend_phrase(text: TokenSequence, phrase: PhraseMatch) -> list[PhraseMatch]:
+    """Return "beach clean up" for "beach clean", and "Robin and the Hoodies" for "Robin"."""
+    link = _NAME_LINKS.match_at(text, phrase.end)
+    if link is None:
+        return []
+    if text.words[phrase.end] in _PARTICLES:
+        return [PhraseMatch(phrase.start, link.end + is_content_word(text.get_word(link.end)))]
+    complement = read_noun_phrase(text, link.end)
+    is_short = complement and complement.end - phrase.start <= _MAX_CELL_LENGTH - 2
+    return [PhraseMatch(phrase.start, complement.end)] if complement and is_short else []
+
+
+def _find_quotations(text: TokenSequence) -> list[PhraseMatch]:
+    offsets = [token.start_offset for token in text.tokens]
+    phrases = [
+        PhraseMatch(bisect_left(offsets, match.start(2)), bisect_left(offsets, match.end(2)))
+        for match in _QUOTATION.finditer(
+            text.line_text, max(0, offsets[0] - 1), text.tokens[-1].end_offset + 2
+        )
+    ]
+    return [phrase for phrase in phrases if 0 < phrase.end - phrase.start <= _MAX_CELL_LENGTH]
 
 
 def _is_activity_word(word: str) -> bool:
@@ -89,21 +130,29 @@ def _is_activity_word(word: str) -> bool:
 
 
 def find_cell_names(text: TokenSequence) -> list[Name]:
-    """Return each run of words between the spans and punctuation of a heading or list row."""
-    names: list[Name] = []
+    """Return the cells of a heading or list row that can name an event."""
+    return [
+        create_name(text, phrase, "inferred")
+        for phrase, cell in _split_cells(text)
+        if _is_name(text, phrase) and not _is_field(text, *cell)
+    ]
+
+
+def _split_cells(text: TokenSequence) -> list[tuple[PhraseMatch, PhraseMatch]]:
+    """Return each run of words between spans and punctuation, trimmed and untrimmed."""
+    cells = []
     start = 0
     for index, word in enumerate([*text.words, ""]):
         if word[:1].isalnum() or word == "'s":
             continue
         phrase = _trim_edges(text, start, index)
-        if (
-            0 < phrase.end - phrase.start <= _MAX_CELL_LENGTH
-            and _is_name(text, phrase)
-            and not _is_field(text, start, index)
-        ):
-            names.append(create_name(text, phrase, "inferred"))
+        is_week_prefix = (
+            word == "<date>" and index - start < 3 and _WEEK_PREFIXES.match_before(text, index)
+        )
+        if 0 < phrase.end - phrase.start <= _MAX_CELL_LENGTH and not is_week_prefix:
+            cells.append((phrase, PhraseMatch(start, index)))
         start = index + 1
-    return names
+    return cells
 
 
 def _is_name(text: TokenSequence, phrase: PhraseMatch) -> bool:
@@ -132,8 +181,10 @@ def _is_field(text: TokenSequence, start: int, end: int) -> bool:
 
 
 def _trim_edges(text: TokenSequence, start: int, end: int) -> PhraseMatch:
-    while start < end and text.words[start] in _EDGE_WORDS and text.words[start] != "own":
+    while start < end and text.words[start] in _LEADING_EDGE_WORDS:
         start += 1
-    while start < end and text.words[end - 1] in _EDGE_WORDS - {"me", "up", "out", "off"}:
+    while start < end and (
+        text.words[end - 1] in _TRAILING_EDGE_WORDS or _YEAR.fullmatch(text.words[end - 1])
+    ):
         end -= 1
     return PhraseMatch(start, end)

@@ -1,4 +1,4 @@
-"""Separates the cost of a child's place from other money, which yields no mention."""
+"""Finds the role that its cues suggest for each amount of money."""
 
 from gatepost.extractor.roles.model import AmountMention, AmountRole
 from gatepost.extractor.spans.model import MoneySpan
@@ -21,7 +21,7 @@ def find_amounts(text: TokenSequence) -> list[AmountMention]:
     return [
         AmountMention(index, span, _get_role(text, index))
         for index, span in text.iterate_spans(MoneySpan)
-        if span.amount_minor and not _is_other_money(text, index)
+        if span.amount_minor
     ]
 
 
@@ -52,6 +52,8 @@ def _continues_other_money(text: TokenSequence, index: int) -> bool:
 
 
 def _get_role(text: TokenSequence, index: int) -> AmountRole:
+    if _is_other_money(text, index):
+        return "other"
     for role in _CUED_ROLES:
         prefix = _PREFIXES[role].match_before(text, index)
         if prefix and "<money>" not in text.words[prefix.start : index]:

@@ -1,17 +1,22 @@
 """Finds the year groups, classes, children and schools that a clause addresses."""
 
-from itertools import pairwise
+from functools import lru_cache
 
 from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.locales import Locale
-from gatepost.extractor.roles.model import AudienceMention
+from gatepost.extractor.roles.model import AudienceMention, AudiencePart
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.segmentation.normalization import normalize_text
 from gatepost.extractor.spans.model import GroupSpan
 from gatepost.extractor.spans.scanner import scan_line
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
-from gatepost.extractor.year_groups import ALL_YEAR_GROUPS, normalize_year_group
+from gatepost.extractor.year_groups import (
+    ALL_YEAR_GROUPS,
+    SCOTTISH_SEQUENCE,
+    YEAR_SEQUENCE,
+    normalize_year_group,
+)
 
 _WHOLE_SCHOOL = load_phrases("audiences", "whole_school")
 _EXCLUSION_PREFIXES = load_phrases("audiences", "exclusion_prefixes")
@@ -25,6 +30,8 @@ _AMBIGUOUS_NAMES = load_words("ambiguous_names", "audiences")
 _SCHOOL_WORDS = load_words("school_words", "audiences")
 _SCHOOL_TYPES = load_words("school_types", "audiences")
 _SCHOOL_NAME_PREFIXES = ("st", "saint", "the", "our", "scoil", "ysgol")
+_HONORIFICS = ("mr", "mrs", "ms", "dr", "st", "saint")
+_VENUE_NOUNS = load_words("venue_nouns", "locations") | {"road", "street", "lane"}
 _CLASS_NAMES = load_words("class_names", "audiences")
 _SECTIONS = load_words("sections", "audiences")
 _EQUIVALENT_YEAR_GROUPS = (
@@ -40,6 +47,10 @@ class AudienceMatcher:
     def __init__(self, request: ExtractionRequest, locale: Locale) -> None:
         self._locale = locale
         self._year_groups = {normalize_year_group(label) for label in request.group_labels}
+        self.family_labels = frozenset(
+            filter(None, (*self._year_groups, *request.group_labels, *request.child_names))
+        )
+        self._uses_years = bool(self._year_groups) and self._year_groups <= set(YEAR_SEQUENCE)
         self._children = {name: self._get_stems(name)[:1] for name in request.child_names}
         self._labels = {
             label: [stem for stem in self._get_stems(label) if stem != _get_stem("class")]
@@ -47,27 +58,38 @@ class AudienceMatcher:
             if normalize_year_group(label) is None
         }
         self._schools = {name: self._get_school_stems(name) for name in request.school_names}
-        own_sections = _SECTIONS & {stem for stems in self._labels.values() for stem in stems}
-        self._other_sections = sorted(_SECTIONS - own_sections) if own_sections else []
+        own_stems = {stem for stems in self._labels.values() for stem in stems}
+        self._other_sections = sorted(_SECTIONS - own_stems) if _SECTIONS & own_stems else []
+        self._other_classes = _CLASS_NAMES - own_stems
 
-    def find_audience(self, clause: Clause) -> AudienceMention:
+    def find_parts(self, clause: Clause) -> list[AudiencePart]:
+        """Return each year group, class, child and "whole school" in `clause`, in order."""
         text = clause.text
+        parts = self._find_year_groups(text) if "<group>" in text.word_set else []
+        for name, stems in self._children.items():
+            for match in _find_stems(text, stems):
+                if text.get_word(match.start - 1) in _HONORIFICS:
+                    continue
+                is_addressed = _selects_child(clause, match)
+                audience = AudienceMention(child_names=(name,))
+                parts.append(
+                    AudiencePart(audience, *match, "addressed" if is_addressed else "mentioned")
+                )
+        matches = [
+            (AudienceMention(group_labels=(label,)), match)
+            for label, stems in self._labels.items()
+            for match in _find_stems(text, stems)
+        ]
+        matches += [
+            (AudienceMention(unknown_group_labels=(label,)), match)
+            for label, match in self._find_unknown_groups(text)
+        ]
         whole_school = _WHOLE_SCHOOL.search(text)
         # "All classes in KS2" restricts the phrase; "Year 6 invite every class" does not.
-        group_words = text.words[whole_school.end :][:4] if whole_school else text.word_set
-        return AudienceMention(
-            year_groups=self._find_year_groups(text) if "<group>" in group_words else (),
-            child_names=tuple(
-                name
-                for name, stems in self._children.items()
-                if any(_selects_child(clause, match) for match in _find_stems(text, stems))
-            ),
-            group_labels=tuple(
-                label for label, stems in self._labels.items() if _find_stems(text, stems)
-            ),
-            unknown_group_labels=self._find_unknown_groups(text),
-            is_whole_school=bool(whole_school),
-        )
+        if whole_school and "<group>" not in text.words[whole_school.end :][:4]:
+            matches.append((AudienceMention(is_whole_school=True), whole_school))
+        parts += [AudiencePart(audience, *match, "addressed") for audience, match in matches]
+        return sorted(parts, key=lambda part: part.start)
 
     def find_schools(self, text: TokenSequence) -> tuple[str, ...]:
         """Return the schools with the longest match. A name may omit its later words."""
@@ -98,13 +120,16 @@ class AudienceMatcher:
             if stems and len(stems[0]) > 4 and stems[0] in letters
         )
 
-    def _find_unknown_groups(self, text: TokenSequence) -> tuple[str, ...]:
-        labels = [f"{stem.title()}s" for stem in self._other_sections if _find_stems(text, [stem])]
-        own_stems = {stem for stems in self._labels.values() for stem in stems}
-        for word, next_word in pairwise(text.words if "class" in text.word_set else []):
-            if next_word == "class" and _get_stem(word) in _CLASS_NAMES - own_stems:
-                labels.append(word.title())
-        return tuple(labels)
+    def _find_unknown_groups(self, text: TokenSequence) -> list[tuple[str, PhraseMatch]]:
+        groups = [
+            (f"{stem.title()}s", match)
+            for stem in self._other_sections
+            for match in _find_stems(text, [stem])
+        ]
+        for index, word in enumerate(text.words if "class" in text.word_set else []):
+            if text.get_word(index + 1) == "class" and _get_stem(word) in self._other_classes:
+                groups.append((word.title(), PhraseMatch(index, index + 1)))
+        return groups
 
     def _find_school(self, text: TokenSequence, school_name: str) -> PhraseMatch | None:
         stems = self._schools[school_name]
@@ -116,8 +141,7 @@ class AudienceMatcher:
         return longest_match
 
     def _get_stems(self, name: str) -> list[str]:
-        text = scan_line(normalize_text(name), self._locale)
-        return [stem for index in range(len(text)) if (stem := _get_token_stem(text, index))]
+        return list(_scan_stems(name, self._locale))
 
     def _get_school_stems(self, name: str) -> list[str]:
         stems = self._get_stems(name)
@@ -125,21 +149,22 @@ class AudienceMatcher:
             stems = stems[1:]
         return [] if _SCHOOL_WORDS.issuperset(stems) else stems
 
-    def _find_year_groups(self, text: TokenSequence) -> tuple[str, ...]:
-        included: list[str] = []
-        excluded: list[str] = []
+    def _find_year_groups(self, text: TokenSequence) -> list[AudiencePart]:
+        parts = []
         for index, span in text.iterate_spans(GroupSpan):
-            labels = map(self._translate_year_group, span.year_groups)
+            labels = tuple(map(self._translate_year_group, span.year_groups))
+            if self._uses_years and len(labels) == 1 and labels[0] in SCOTTISH_SEQUENCE:
+                continue  # A room or a lesson period, such as "S1" or "P4".
+            part = AudiencePart(AudienceMention(labels), index, index + 1, "addressed")
             if _EXCLUSION_PREFIXES.match_before(text, index):
-                excluded += labels
-            elif not (
-                _MENTION_PREFIXES.match_before(text, index)
-                or _MENTION_SUFFIXES.match_at(text, index + 1)
+                others = tuple(label for label in ALL_YEAR_GROUPS if label not in labels)
+                part = part._replace(audience=AudienceMention(others), cue="excluded")
+            elif _MENTION_PREFIXES.match_before(text, index) or _MENTION_SUFFIXES.match_at(
+                text, index + 1
             ):
-                included += labels
-        if excluded and not included:
-            included = list(ALL_YEAR_GROUPS)
-        return tuple(label for label in dict.fromkeys(included) if label not in excluded)
+                part = part._replace(cue="mentioned")
+            parts.append(part)
+        return parts
 
     def _translate_year_group(self, label: str) -> str:
         """Return the family's own label for the same school year, if it uses another."""
@@ -147,6 +172,29 @@ class AudienceMatcher:
             return label
         equivalents = next((group for group in _EQUIVALENT_YEAR_GROUPS if label in group), set())
         return min(equivalents & self._year_groups, default=label)
+
+
+def combine_parts(parts: list[AudiencePart]) -> AudienceMention:
+    """Return everyone whom `parts` address, without the year groups that they exclude."""
+    audiences = [part.audience for part in parts if part.cue == "addressed"]
+    remainders = [part.audience.year_groups for part in parts if part.cue == "excluded"]
+    is_whole_school = any(audience.is_whole_school for audience in audiences)
+    year_groups = [] if is_whole_school else [label for a in audiences for label in a.year_groups]
+    for remainder in remainders:
+        year_groups = [label for label in year_groups or remainder if label in remainder]
+    return AudienceMention(
+        tuple(dict.fromkeys(year_groups)),
+        tuple(dict.fromkeys(name for a in audiences for name in a.child_names)),
+        tuple(dict.fromkeys(label for a in audiences for label in a.group_labels)),
+        tuple(dict.fromkeys(label for a in audiences for label in a.unknown_group_labels)),
+        is_whole_school,
+    )
+
+
+@lru_cache(maxsize=4096)
+def _scan_stems(name: str, locale: Locale) -> tuple[str, ...]:
+    text = scan_line(normalize_text(name), locale)
+    return tuple(stem for index in range(len(text)) if (stem := _get_token_stem(text, index)))
 
 
 def _get_stem(word: str) -> str:
@@ -177,7 +225,7 @@ def _selects_child(clause: Clause, match: PhraseMatch) -> bool:
         return False
     if _OTHER_PERSON_PREFIXES.match_before(text, match.start):
         return False
-    if _OTHER_PERSON_SUFFIXES.match_at(text, match.end):
+    if _OTHER_PERSON_SUFFIXES.match_at(text, match.end) or text.get_word(match.end) in _VENUE_NOUNS:
         return False
     if _AMBIGUOUS_NAMES.isdisjoint((text.words[match.start], _get_stem(text.words[match.start]))):
         return True

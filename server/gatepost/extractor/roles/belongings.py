@@ -1,6 +1,5 @@
 """Reads the list of things after a verb such as "bring" or "wear"."""
 
-from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
 
@@ -11,6 +10,8 @@ _MAX_OBJECT_LENGTH = 9
 _SEPARATORS = (",", "and", "plus")
 _LEADING_WORDS = load_phrases("belongings", "leading_words")
 _INNER_PHRASES = load_phrases("belongings", "inner_phrases")
+_REFUSAL_PREFIXES = load_phrases("belongings", "refusal_prefixes")
+_REFUSAL_SUFFIXES = load_phrases("belongings", "refusal_suffixes")
 _NON_OBJECTS = load_words("non_objects", "belongings") | load_words("pupils") | load_words("adults")
 _FUNCTION_WORDS = load_words("function_words")
 _VERBS = load_words("verbs")
@@ -27,9 +28,10 @@ def read_objects(text: TokenSequence, start: int, end: int) -> list[PhraseMatch]
         phrase = _read_object(text, index, end)
         words = text.words[phrase.start : phrase.end]
         is_subject = objects and text.get_word(phrase.end) in load_words("auxiliaries")
+        is_participle = len(words) == 1 and words[0].endswith(("ed", "ly"))
         is_known = not BELONGINGS.isdisjoint(words)
         is_object = words and (words[-1] in BELONGINGS or words[-1] not in _NON_OBJECTS)
-        if is_object and (is_direct or is_known) and not is_subject:
+        if is_object and (is_direct or is_known) and not (is_subject or is_participle):
             objects.append(phrase)
         index = _find_next_object(text, phrase.end, end)
         # After "in a named bag and...", only a known belonging continues the list.
@@ -41,8 +43,10 @@ def find_belongings(text: TokenSequence, end: int) -> list[PhraseMatch]:
     """Return the known belongings before token `end`, each with its modifiers."""
     objects: list[PhraseMatch] = []
     for index, word in enumerate(text.words[:end]):
-        if word in BELONGINGS and (
-            index + 1 == end or not _is_content_word(text.get_word(index + 1))
+        if (
+            word in BELONGINGS
+            and word not in _FUNCTION_WORDS
+            and (index + 1 == end or not _is_content_word(text.get_word(index + 1)))
         ):
             start = index
             while index - start < 3 and _is_content_word(text.get_word(start - 1)):
@@ -58,8 +62,14 @@ def find_antecedents(text: TokenSequence, end: int) -> list[PhraseMatch]:
     return read_objects(text, article_index, end)[:1] or find_belongings(text, end)
 
 
-def format_objects(text: TokenSequence, objects: list[PhraseMatch]) -> tuple[str, ...]:
-    return tuple(format_phrase(text, *phrase, is_lowercase=True) for phrase in objects)
+def is_refused(text: TokenSequence, start: int) -> bool:
+    """Return True for "no jeans" and "instead of uniform"."""
+    return _REFUSAL_PREFIXES.match_before(text, start) is not None
+
+
+def is_excused(text: TokenSequence, end: int) -> bool:
+    """Return True for "a packed lunch is not required"."""
+    return _REFUSAL_SUFFIXES.match_at(text, end) is not None
 
 
 def _is_content_word(word: str) -> bool:

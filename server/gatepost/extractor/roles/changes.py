@@ -22,6 +22,7 @@ _SHIFT = re.compile(
     """,
     re.VERBOSE,
 )
+_ADJACENT_DAY = re.compile(r"the (?:day|night) (before|after) instead")
 _DAYS_BY_UNIT = {"day": 1, "week": 7, "fortnight": 14}
 
 
@@ -45,7 +46,8 @@ def _is_asserted(cues: PhraseSet, text: TokenSequence) -> bool:
 def _find_shift_days(text: TokenSequence) -> int | None:
     match = _SHIFT.search(text.joined_words)
     if match is None:
-        return None
+        adjacent_day = _ADJACENT_DAY.search(text.joined_words)
+        return {"before": -1, "after": 1}[adjacent_day[1]] if adjacent_day else None
     count = match["count"]
     unit_count = int(count) if count.isdigit() else NUMBERS_BY_WORD.get(count, 1)
     return unit_count * _DAYS_BY_UNIT[match["unit"]] * (-1 if _EARLIER_CUES.search(text) else 1)

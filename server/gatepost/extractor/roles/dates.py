@@ -1,4 +1,4 @@
-"""Resolves the dates of a clause and gives each one its role."""
+"""Resolves the dates of a clause and finds the role that its cues suggest for each."""
 
 import datetime as dt
 import re
@@ -50,7 +50,7 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
         if not dates:
             continue
         has_day_number = any(part.day for part in span.parts)
-        role = _get_role(clause, index, span, dates)
+        role = _get_role(clause, index, span, dates, change)
         if role == "deadline" and context.last_date and dates[0] > context.last_date:
             # In "trip on 3 Dec, pay by the 27th", the deadline is not in the trip's month.
             dates = min(dates, resolve_span(span, clause.message.reference) or dates)
@@ -89,10 +89,13 @@ def _resolve_in_context(span: DateSpan, clause: Clause, context: DateContext) ->
     reference = clause.message.reference
     if context.week_start and first == PartialDate(weekday=first.weekday):
         reference = max(reference, dt.datetime.combine(context.week_start, dt.time()))
-    return resolve_span(span, reference, context.last_date)
+    is_this_month = "of this month" in clause.text.joined_words
+    return resolve_span(span, reference, None if is_this_month else context.last_date)
 
 
-def _get_role(clause: Clause, index: int, span: DateSpan, dates: list[dt.date]) -> DateRole:
+def _get_role(
+    clause: Clause, index: int, span: DateSpan, dates: list[dt.date], change: Change
+) -> DateRole:
     text = clause.text
     weekdays = [part.weekday for part in span.parts if part.day is None]
     is_office_hours = len(weekdays) > 1 and bool(_ROUTINE_CUES.search(clause.sentence))
@@ -104,6 +107,8 @@ def _get_role(clause: Clause, index: int, span: DateSpan, dates: list[dt.date]) 
     ):
         return "fallback"
     role = _get_cued_role(text, index)
+    if role == "previous" and not change:
+        return "notice"
     if role == "deadline" and is_conditional(text, index - 4):
         return "notice"
     if role in ("event", "end") and not _MOVE_CUES.search(text) and _is_past(clause, span, dates):
@@ -173,7 +178,8 @@ def _mark_previous_date(text: TokenSequence, mentions: list[DateMention]) -> Non
     ]
     if not new_mentions:
         return
-    new_mentions[0].role, new_mentions[0].is_new = "event", True
+    new_mentions[0].role = new_mentions[0].cued_role = "event"
+    new_mentions[0].is_new = True
     for mention in candidates:
         if mention.index < new_mentions[0].index:
-            mention.role = "previous"
+            mention.role = mention.cued_role = "previous"

@@ -3,30 +3,55 @@
 import calendar
 import datetime as dt
 from dataclasses import dataclass, field
-from typing import Literal
+from functools import cached_property
+from typing import Literal, NamedTuple
 
-from gatepost.extractor.naming.model import Name
+from gatepost.extractor.features import list_true_features
+from gatepost.extractor.naming.model import Name, get_stem
 from gatepost.extractor.schema import ItemStatus, RequestType
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.spans.model import DateSpan, MoneySpan, PartialDate, TimeSpan
 
 # notice: the day on which something opens or is sent, which needs nothing from the parent.
 DateRole = Literal["event", "deadline", "end", "excluded", "previous", "fallback", "past", "notice"]
-TimeRole = Literal["start", "end", "unspecified"]
-AmountRole = Literal["total", "cost", "unspecified", "deposit", "balance", "rate"]
+TimeRole = Literal["start", "end", "unspecified", "previous", "other"]
+AmountRole = Literal["total", "cost", "unspecified", "deposit", "balance", "rate", "other"]
 
 
 @dataclass
 class DateMention:
     index: int
     dates: list[dt.date]
-    role: DateRole
+    # The role that the vocabulary tables suggest. `role` equals it until `assign_date_roles` runs.
+    cued_role: DateRole
     span: DateSpan
     # "The week of 7 June".
     is_week: bool = False
     # The target of a move: "postponed to Friday".
     is_new: bool = False
     is_uncertain: bool = False
+    # The date heads the line of this statement in a diary.
+    is_inherited: bool = False
+    role: DateRole = field(init=False)
+    # The probability of `role`.
+    probability: float = 1.0
+
+    def __post_init__(self) -> None:
+        self.role = self.cued_role
+
+    @property
+    def form(self) -> str:
+        """How the date is written."""
+        first = self.span.parts[0]
+        if self.is_inherited:
+            return "inherited"
+        if len(self.dates) > 1:
+            return ("range" if self.is_range else "list") + "_of_days" * (not self.has_day_number)
+        if first.day:
+            return "full" if first.month else "day_number"
+        if first.weekday is None:
+            return "today" if first.day_offset == 0 else "relative_day"
+        return "weekday" if self.is_bare_weekday else "relative_weekday"
 
     @property
     def is_range(self) -> bool:
@@ -50,8 +75,8 @@ class DateMention:
         ]
 
 
-def _rank_precision(mention: DateMention) -> tuple[bool, bool]:
-    return mention.has_day_number, mention.span.parts[0].day_offset != 0
+def _rank_precision(mention: DateMention) -> tuple[bool, bool, float]:
+    return mention.has_day_number, mention.is_new, mention.probability
 
 
 @dataclass(frozen=True)
@@ -70,11 +95,18 @@ class AmountMention:
 
 @dataclass(frozen=True)
 class RequestMention:
+    """A possible request. Assembly decides whether it becomes a task."""
+
     index: int
     type: RequestType
     # The whole title of a form task, or the verb of a bring task.
     title: str = ""
-    objects: tuple[str, ...] = ()
+    # Names the vocabulary entry or construction that matched.
+    cue: str = ""
+    # The token range of the thing to bring.
+    object_phrase: tuple[int, int] = (0, 0)
+    # The request concerns only some parents: "if you can help".
+    is_conditional: bool = False
 
 
 @dataclass(frozen=True)
@@ -101,6 +133,15 @@ class AudienceMention:
         return bool(self.labels and other.labels) and self.labels.isdisjoint(other.labels)
 
 
+class AudiencePart(NamedTuple):
+    """One of the groups or children that a clause names."""
+
+    audience: AudienceMention
+    start: int
+    end: int
+    cue: Literal["addressed", "mentioned", "excluded"]
+
+
 @dataclass(frozen=True)
 class Change:
     status: ItemStatus = "scheduled"
@@ -125,19 +166,22 @@ class Statement:
     requests: list[RequestMention] = field(default_factory=list)
     weekdays: tuple[int, ...] = ()
     audience: AudienceMention = field(default_factory=AudienceMention)
+    audience_parts: list[AudiencePart] = field(default_factory=list)
     school_names: tuple[str, ...] = ()
     change: Change = field(default_factory=Change)
     is_question: bool = False
     is_past_tense: bool = False
     # Replaces a value stated earlier in the same chat: "sorry, it's £5".
     is_correction: bool = False
+    # The product of the probabilities of the decisions that were made about this statement.
+    confidence: float = 1.0
 
     def get_date(self, role: DateRole) -> DateMention | None:
         """Return the most precise mention that has `role`."""
         mentions = [mention for mention in self.dates if mention.role == role]
         return max(mentions, key=_rank_precision) if mentions else None
 
-    @property
+    @cached_property
     def event_name(self) -> Name | None:
         return next((name for name in self.names if name.kind != "action"), None)
 
@@ -145,11 +189,57 @@ class Statement:
     def has_own_name(self) -> bool:
         """True when the clause names a specific event, and needs no context for it."""
         name = self.event_name
-        if name is None or name.is_generic or "background" in name.features:
+        if name is None or name.is_generic or name.is_background:
             return False
         is_cell = name.kind == "inferred" and (self.clause.kind != "prose" or name.start <= 2)
         return is_cell or name.kind in ("event", "calendar")
 
     @property
     def has_action(self) -> bool:
-        return bool(self.requests or self.amounts or self.get_date("deadline"))
+        has_price = any(amount.role != "other" for amount in self.amounts)
+        return bool(self.request_types or has_price or self.get_date("deadline"))
+
+    @property
+    def has_details(self) -> bool:
+        """True when the clause may supply a field or a task of an item."""
+        has_date = any(mention.role not in ("past", "notice") for mention in self.dates)
+        details = (self.requests, self.amounts, self.times, self.weekdays, self.change)
+        return has_date or any(details)
+
+    @cached_property
+    def request_types(self) -> frozenset[RequestType]:
+        """The types of the requests that have a cue and no condition."""
+        firm_requests = (r for r in self.requests if r.cue != "noun" and not r.is_conditional)
+        return frozenset(request.type for request in firm_requests)
+
+    @cached_property
+    def specific_name(self) -> Name | None:
+        return next((n for n in self.names if not (n.is_generic or n.is_background)), None)
+
+    @cached_property
+    def stems(self) -> frozenset[str]:
+        return frozenset(map(get_stem, self.clause.text.word_set))
+
+    @cached_property
+    def features(self) -> list[str]:
+        """What every decision knows about the clause, apart from its words."""
+        clause, name = self.clause, self.specific_name
+        conditions = {
+            "is_chat": clause.message.is_chat,
+            "is_line_start": clause.is_line_start,
+            "is_listed": clause.list_introduction,
+            "is_question": self.is_question,
+            "is_past_tense": self.is_past_tense,
+            "is_correction": self.is_correction,
+            "is_move": self.change.is_move,
+            f"status={self.change.status}": self.change.status != "scheduled",
+        }
+        return [
+            f"clause={clause.kind}",
+            f"name_kind={name and name.kind}",
+            f"first_word={clause.text.words[0]}",
+            *["request=" + request_type for request_type in self.request_types],
+            *{f"amount={amount.role}" for amount in self.amounts},
+            *{f"date_cue={mention.cued_role}" for mention in self.dates},
+            *list_true_features(conditions),
+        ]

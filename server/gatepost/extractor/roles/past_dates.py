@@ -2,6 +2,7 @@
 
 from gatepost.extractor.roles.dates import is_past_tense
 from gatepost.extractor.roles.model import DateMention, Statement
+from gatepost.extractor.roles.tenses import get_tense
 from gatepost.extractor.spans.date_resolution import add_years
 
 
@@ -14,7 +15,10 @@ def resolve_past_dates(statements: list[Statement]) -> None:
         if mention.role == "event"
     ]
     has_upcoming_event = any(
-        mention.has_day_number and not is_past for _, mention, is_past in events
+        mention.has_day_number and mention.dates[-1] >= statement.clause.message.reference.date()
+        for statement in statements
+        for mention in statement.dates
+        if mention.cued_role in ("event", "deadline")
     )
     for statement, mention, is_past in events:
         if not is_past or statement.weekdays:
@@ -22,7 +26,7 @@ def resolve_past_dates(statements: list[Statement]) -> None:
         if _means_next_year(statement, mention, has_upcoming_event):
             mention.dates = [add_years(date, 1) for date in mention.dates]
         else:
-            mention.role = "previous" if statement.change else "past"
+            mention.cued_role = "previous" if statement.change else "past"
 
 
 def _means_next_year(statement: Statement, mention: DateMention, has_upcoming_event: bool) -> bool:
@@ -31,7 +35,9 @@ def _means_next_year(statement: Statement, mention: DateMention, has_upcoming_ev
         return False
     if span.parts[0].weekday == add_years(mention.dates[0], 1).weekday():
         return True
-    if has_upcoming_event or is_past_tense(statement.clause.sentence):
+    tense = get_tense(statement.clause.text, mention.index)
+    is_reported = tense.startswith("past") or is_past_tense(statement.clause.sentence)
+    if (has_upcoming_event and not statement.has_action) or is_reported:
         return False
     if statement.change.status != "scheduled":
         return False

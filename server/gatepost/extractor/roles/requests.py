@@ -1,13 +1,13 @@
-"""Finds what a clause asks the parent to sign, pay or bring, unless negated or conditional."""
+"""Finds what a clause asks the parent to sign, pay or bring, unless it is negated."""
+
+from dataclasses import replace
 
 from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.naming.noun_phrases import find_phrase_start
 from gatepost.extractor.roles.belongings import (
     BELONGINGS,
-    CLOTHING,
     find_antecedents,
     find_belongings,
-    format_objects,
     read_objects,
 )
 from gatepost.extractor.roles.model import RequestMention
@@ -25,27 +25,29 @@ _FORM_CUES = LabelledPhrases("requests", "form_cues")
 _FORM_NOUNS = load_words("form_nouns", "requests")
 _PAYMENT_CUES = load_phrases("requests", "payment_cues")
 _KIT = load_phrases("belongings", "kit")
-_NON_REQUEST_CUES = load_phrases("belongings", "non_request_cues")
 _NEGATIONS = load_phrases("requests", "negations")
 _FALSE_NEGATIONS = load_phrases("requests", "false_negations")
 _NEGATION_SUFFIXES = load_phrases("requests", "negation_suffixes")
 _CONDITIONS = load_phrases("requests", "conditions")
 _NEED_SUFFIXES = load_phrases("requests", "need_suffixes")
 _SENDER_SUBJECTS = load_phrases("requests", "sender_subjects")
-# The verb of the task's title, its cues, and the nouns of which its objects must include one.
-_BRING_VERBS = (
-    ("Bring", load_phrases("requests", "bring_verbs"), None),
-    ("Dress as", load_phrases("requests", "costume_verbs"), None),
-    ("Wear", load_phrases("requests", "wear_verbs"), None),
-    ("Wear", load_phrases("requests", "dress_verbs"), CLOTHING | load_words("colours")),
-    ("Bring", load_phrases("requests", "need_verbs"), BELONGINGS),
-)
+_BRING_VERBS = LabelledPhrases("requests", "bring_verbs")
+_BRING_TITLES = {
+    "bring": "Bring",
+    "costume": "Dress as",
+    "wear": "Wear",
+    "dress": "Wear",
+    "need": "Bring",
+}
 
 
 def find_requests(clause: Clause) -> list[RequestMention]:
     text = clause.text
     requests = [*_find_forms(text), *_find_payments(text), *_find_bring_requests(clause)]
-    return [request for request in requests if not is_conditional(text, request.index)]
+    return [
+        replace(request, is_conditional=True) if is_conditional(text, request.index) else request
+        for request in requests
+    ]
 
 
 def is_conditional(text: TokenSequence, index: int) -> bool:
@@ -69,7 +71,7 @@ def _is_negated(text: TokenSequence, cue: PhraseMatch) -> bool:
 
 def _find_forms(text: TokenSequence) -> list[RequestMention]:
     return [
-        RequestMention(cue.start, "form", title.format(form=_get_form_name(text, cue)))
+        RequestMention(cue.start, "form", title.format(form=_get_form_name(text, cue)), title)
         for title, cue in _FORM_CUES.find_all(text)
         if not _is_negated(text, cue) and not _SENDER_SUBJECTS.match_before(text, cue.start)
     ]
@@ -89,58 +91,39 @@ def _find_payments(text: TokenSequence) -> list[RequestMention]:
 
 
 def _find_bring_requests(clause: Clause) -> list[RequestMention]:
+    """Return one request per thing, including each known belonging that no verb asks for."""
     text = clause.text
+    requests = _find_verb_objects(text) or _find_list_entry(clause)
+    if BELONGINGS.isdisjoint(text.word_set):
+        return requests
+    cue = "passive" if _NEED_SUFFIXES.search(text) else "kit" if _KIT.search(text) else "noun"
+    covered_indexes = {index for request in requests for index in range(*request.object_phrase)}
+    for phrase in find_belongings(text, len(text)):
+        if phrase.end - 1 not in covered_indexes:
+            title = "Wear" if text.word_set & {"worn", "wear", "wearing"} else "Bring"
+            requests.append(RequestMention(phrase.start, "bring", title, cue, phrase))
+    return sorted(requests, key=lambda request: request.object_phrase)
+
+
+def _find_verb_objects(text: TokenSequence) -> list[RequestMention]:
     verbs = _find_bring_verbs(text)
     requests: list[RequestMention] = []
-    for position, (cue, title, required_nouns) in enumerate(verbs):
+    for position, (verb, title, cue) in enumerate(verbs):
         end = verbs[position + 1][0].start if position + 1 < len(verbs) else len(text)
-        objects = read_objects(text, cue.end, end)
-        if _has_required_noun(text, objects[:2], required_nouns) and objects[0].start < cue.end + 8:
-            requests.append(
-                RequestMention(cue.start, "bring", title, format_objects(text, objects))
-            )
-        elif text.get_word(cue.end) in ("them", "it", "these") and required_nouns is None:
-            antecedents = format_objects(text, find_antecedents(text, cue.start))
-            requests += [RequestMention(cue.start, "bring", title, antecedents)] * bool(antecedents)
-    return requests or _find_passive_request(text) or _find_list_entry(clause) or _find_kit(text)
+        objects = read_objects(text, verb.end, end)
+        if not objects and text.get_word(verb.end) in ("them", "it", "these"):
+            objects, cue = find_antecedents(text, verb.start), "pronoun"
+        requests += [RequestMention(verb.start, "bring", title, cue, phrase) for phrase in objects]
+    return requests
 
 
-def _find_bring_verbs(text: TokenSequence) -> list[tuple[PhraseMatch, str, frozenset[str] | None]]:
-    verbs: dict[int, tuple[PhraseMatch, str, frozenset[str] | None]] = {}
-    for title, cues, required_nouns in _BRING_VERBS:
-        for cue in cues.find_all(text):
-            if not _is_negated(text, cue) and not _SENDER_SUBJECTS.match_before(text, cue.start):
-                verbs.setdefault(cue.start, (cue, title, required_nouns))
-    return [verbs[start] for start in sorted(verbs)]
-
-
-def _has_required_noun(
-    text: TokenSequence, objects: list[PhraseMatch], required_nouns: frozenset[str] | None
-) -> bool:
-    if required_nouns is None:
-        return bool(objects)
-    return any(not required_nouns.isdisjoint(text.words[start:end]) for start, end in objects)
-
-
-def _find_passive_request(text: TokenSequence) -> list[RequestMention]:
-    """Match "a waterproof coat is essential" and "uniform must be worn"."""
-    cue = None if BELONGINGS.isdisjoint(text.word_set) else _NEED_SUFFIXES.search(text)
-    if cue is None or _is_negated(text, cue) or text.get_word(cue.start - 1) == "not":
-        return []
-    objects = find_belongings(text, cue.start)
-    if not objects or cue.start - objects[-1].end > _NEGATION_DISTANCE:
-        return []
-    title = "Wear" if "worn" in text.word_set else "Bring"
-    return [RequestMention(cue.start, "bring", title, format_objects(text, objects))]
-
-
-def _find_kit(text: TokenSequence) -> list[RequestMention]:
-    """Match things that a message names only to ask for them, whatever its verb."""
-    kit = _KIT.search(text)
-    if kit is None or _NON_REQUEST_CUES.search(text):
-        return []
-    objects = format_objects(text, find_belongings(text, len(text)))
-    return [RequestMention(kit.start, "bring", "Bring", objects)] if objects else []
+def _find_bring_verbs(text: TokenSequence) -> list[tuple[PhraseMatch, str, str]]:
+    """Return each verb with the title of its task and the key of its vocabulary entry."""
+    return [
+        (verb, _BRING_TITLES[key], key)
+        for key, verb in _BRING_VERBS.find_all(text)
+        if not _is_negated(text, verb) and not _SENDER_SUBJECTS.match_before(text, verb.start)
+    ]
 
 
 def _find_list_entry(clause: Clause) -> list[RequestMention]:
@@ -149,9 +132,8 @@ def _find_list_entry(clause: Clause) -> list[RequestMention]:
     if introduction is None or clause.kind == "prose" or "<date>" in text.word_set:
         return []
     verbs = _find_bring_verbs(introduction.text)
-    # A list of clothes is a kit list, whatever introduces it.
-    title, required_nouns = verbs[-1][1:] if verbs else ("Bring", CLOTHING)
+    title, cue = verbs[-1][1:] if verbs else ("Bring", "none")
     objects = read_objects(text, text.words.index("=") + 1 if "=" in text.words else 0, len(text))
-    if "<money>" in text.word_set or not _has_required_noun(text, objects, required_nouns):
+    if "<money>" in text.word_set or (not verbs and BELONGINGS.isdisjoint(text.word_set)):
         return []
-    return [RequestMention(0, "bring", title, format_objects(text, objects))]
+    return [RequestMention(0, "bring", title, f"list_{cue}", phrase) for phrase in objects]

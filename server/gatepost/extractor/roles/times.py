@@ -1,6 +1,6 @@
-"""Gives each time its role. A deadline's time or a superseded time yields no mention."""
+"""Finds the role that its cues suggest for each time."""
 
-from gatepost.extractor.roles.model import Change, DateMention, TimeMention, TimeRole
+from gatepost.extractor.roles.model import Change, TimeMention, TimeRole
 from gatepost.extractor.spans.model import TimeSpan
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_phrases
@@ -15,25 +15,11 @@ _PREVIOUS_PREFIXES = load_phrases("times", "previous_prefixes")
 _OTHER_PREFIXES = load_phrases("times", "other_prefixes")
 
 
-def find_times(text: TokenSequence, dates: list[DateMention], change: Change) -> list[TimeMention]:
+def find_times(text: TokenSequence, change: Change) -> list[TimeMention]:
     return [
         TimeMention(index, _drop_previous_time(text, index, span, change), _get_role(text, index))
         for index, span in text.iterate_spans(TimeSpan)
-        if not _is_irrelevant(text, index, dates)
     ]
-
-
-def _is_irrelevant(text: TokenSequence, index: int, dates: list[DateMention]) -> bool:
-    if _PREVIOUS_PREFIXES.match_before(text, index):
-        return True
-    nearest_date = min(dates, key=lambda mention: abs(mention.index - index), default=None)
-    if nearest_date and nearest_date.role in ("event", "end"):
-        return False
-    if _OFFICE_HOURS_CUES.search(text):
-        return True
-    if nearest_date and nearest_date.role != "previous" and abs(nearest_date.index - index) <= 2:
-        return True
-    return bool(_OTHER_PREFIXES.match_before(text, index)) and text.words.count("<time>") == 1
 
 
 def _drop_previous_time(
@@ -49,6 +35,10 @@ def _drop_previous_time(
 
 
 def _get_role(text: TokenSequence, index: int) -> TimeRole:
+    if _PREVIOUS_PREFIXES.match_before(text, index):
+        return "previous"
+    if _OFFICE_HOURS_CUES.search(text) or _OTHER_PREFIXES.match_before(text, index):
+        return "other"
     if text.get_word(index + 1) in ("start", "kick", "sharp"):
         return "start"
     if text.get_word(index + 1) in ("finish", "pick") and "<time>" not in text.words[index + 1 :]:

@@ -13,6 +13,7 @@ _NON_EVENT_PREFIXES = [
 _MOVE_CUES = load_phrases("changes", "move_cues")
 _STRONG_SEPARATORS = load_phrases("layout", "clause_separators")
 _WEAK_SEPARATORS = (",", "and", "<cell>", "/")
+_DROPPED_WORDS = (*_WEAK_SEPARATORS, ";", "but", "then", "while", "whilst", "with", "by")
 _FUNCTION_WORDS = load_words("function_words")
 
 
@@ -23,13 +24,16 @@ def split_clauses(sentence: TokenSequence) -> list[TokenSequence]:
     boundaries = [
         boundary
         for left, right in pairwise(indexes)
-        if (boundary := _find_boundary(sentence, left, right))
+        if (
+            boundary := _find_boundary(sentence, left, right)
+            or _find_row_start(sentence, left, right, indexes)
+        )
     ]
     if not boundaries:
         return [sentence]
     return [
-        sentence.get_slice(start + 1, end)
-        for start, end in pairwise([-1, *boundaries, len(sentence)])
+        sentence.get_slice(start + (start > 0 and sentence.words[start] in _DROPPED_WORDS), end)
+        for start, end in pairwise([0, *boundaries, len(sentence)])
     ]
 
 
@@ -68,3 +72,18 @@ def _find_boundary(sentence: TokenSequence, left: int, right: int) -> int | None
         if not is_detail and not _FUNCTION_WORDS.issuperset(words[index + 1 : right]):
             return index
     return indexes[-1] if indexes else None
+
+
+def _find_row_start(
+    sentence: TokenSequence, left: int, right: int, indexes: list[int]
+) -> int | None:
+    """Return where the row of the date at `right` starts, in a list that lost its line breaks."""
+    words = sentence.words
+    if right - left < 2 or (words[right - 1] in _FUNCTION_WORDS and len(indexes) < 3):
+        return None
+    ends_with_date = not any(map(str.isalpha, words[indexes[-1] :]))
+    if not ends_with_date and words[indexes[0] - 1] != "<group>":
+        return right
+    return next(
+        (i for i in range(left + 1, right) if words[i] not in ("<time>", "at", "-", ")")), None
+    )

@@ -11,6 +11,7 @@ _MAX_SIGNATURE_LINE_COUNT = 4
 _MIN_SENTENCE_WORD_COUNT = 9
 _DETERMINERS = load_words("determiners")
 _SENTENCE_MARKERS = load_words("sentence_markers")
+_PRONOUNS = frozenset(("i", "we", "you", "it", "us", "thank", "thanks"))
 _SALUTATIONS = load_phrases("layout", "salutations")
 _SIGN_OFFS = load_phrases("layout", "sign_offs")
 _KIT_HEADINGS = load_phrases("layout", "kit_headings")
@@ -26,6 +27,7 @@ def classify_clauses(clauses: list[Clause]) -> None:
         clause.kind = _get_kind(clause, is_whole_line=clause.is_line_start and is_line_end)
     _mark_lists(clauses)
     _mark_closing_text(clauses)
+    _mark_final_names(clauses)
 
 
 def number_sections(clauses: list[Clause]) -> None:
@@ -61,15 +63,28 @@ def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
     has_details = not text.word_set.isdisjoint(("<date>", "<time>", "<money>", "<link>", "<phone>"))
     has_verb = not _SENTENCE_MARKERS.isdisjoint(text.word_set)
     is_short = len(text) <= _MAX_LABEL_LENGTH or text.words[0] == "dear"
-    if is_short and _SALUTATIONS.match_at(text, 0) and not (has_details or has_verb):
+    is_sign_off = is_whole_line and is_short and _SIGN_OFFS.match_at(text, 0) and not has_details
+    if is_sign_off:
+        return "fragment"
+    if (
+        is_short
+        and _SALUTATIONS.match_at(text, 0)
+        and not (has_verb or (has_details and text.words[-1] != ","))
+    ):
         return "salutation"
     has_words = any(map(str.isalpha, text.words)) or text.words == ["<group>"]
     if clause.line.is_heading and has_words and len(text) <= _MAX_HEADING_LENGTH:
         return "heading"
-    if has_verb or _reads_as_sentence(clause):
-        return "prose"
     is_title = is_whole_line and clause.terminator != "." and not clause.line.is_bullet
     is_title = is_title and not clause.message.is_chat
+    # "Wear What You Love Day" has a pronoun and is still a heading.
+    has_only_pronouns = _PRONOUNS.issuperset(_SENTENCE_MARKERS & text.word_set)
+    is_slogan = is_title and is_short and has_only_pronouns and not has_details
+    if (has_verb and not is_slogan) or _reads_as_sentence(clause):
+        return "prose"
+    is_run_in = clause.is_line_start and not is_whole_line and clause.terminator == "."
+    if is_run_in and is_short and has_words and not (has_details or clause.message.is_chat):
+        return "heading" if clause.line_index > 1 and ":" not in text.word_set else "fragment"
     is_field = ":" in text.words[:-1] and _FIELD_LABELS.match_at(text, 0)
     if is_title and has_words and len(text) <= _MAX_HEADING_LENGTH:
         return "fragment" if has_details or is_field else "heading"
@@ -114,7 +129,12 @@ def _mark_closing_text(clauses: list[Clause]) -> None:
     is_in_slip = False
     for index, clause in enumerate(clauses):
         is_in_slip = is_in_slip or (index > 2 and bool(_SLIP_OPENINGS.match_at(clause.text, 0)))
-        if index > 1 and clause.kind != "prose" and _SIGN_OFFS.match_at(clause.text, 0):
+        is_closing_line = clause.kind == "heading" and clause.text.words[-1] == "," and index > 4
+        if (
+            index > 1
+            and clause.kind != "prose"
+            and (is_closing_line or _SIGN_OFFS.match_at(clause.text, 0))
+        ):
             sign_off_line_index = clause.line_index
         elif (
             clause.kind == "prose"
@@ -132,3 +152,14 @@ def _mark_closing_text(clauses: list[Clause]) -> None:
             and not _FIELD_LABELS.match_at(clause.text, 0)
         ):
             clause.kind = "signature"
+
+
+def _mark_final_names(clauses: list[Clause]) -> None:
+    """Headings that end a letter head nothing: they are its sender's name and role."""
+    if not any(clause.kind == "salutation" for clause in clauses):
+        return
+    for clause in clauses[: -_MAX_SIGNATURE_LINE_COUNT - 1 : -1]:
+        if clause.kind == "heading":
+            clause.kind = "signature"
+        elif clause.kind not in ("signature", "footer"):
+            break

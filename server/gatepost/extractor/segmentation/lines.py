@@ -13,9 +13,14 @@ _MAX_WRAP_WIDTH = 125
 _FULL_LINE_RATIO = 0.85
 _DISPLAY_FONT_SIZE = 2.2
 
-_BULLET = re.compile(r"(?:[•·▪◦●○■□►▶➢➤✓✔»]|[-*+](?= |$)|-(?=[^\W\d])|\d\d?[.)](?= [^\W\d]))\s*")
+_BULLET = re.compile(
+    r"(?:[•·▪◦●○■□►▶➢➤✓✔»]|[-*+](?= |$)|o(?= )|-(?=[^\W\d])|\d\d?[.)](?= [^\W\d]))\s*"
+)
 _DATE = rf"(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:st|nd|rd|th)?(?: ?- ?\d\d?\w*)? {MONTH}\b|\d\d?/\d)"
 _DATE_PATTERN = re.compile(rf"\b{_DATE}")
+_BARE_DATE = re.compile(
+    rf"(?:{WEEKDAY},? )?(?:\d\d?(?:st|nd|rd|th)? {MONTH}|{MONTH}(?: \d\d?){{1,5}})"
+)
 _ROW_START = re.compile(rf"[^\w(\"'£$€&-]|[a-z' ]{{2,20}}: |{_DATE}[^.]{{0,24}}(?: -|:) ")
 _SENTENCE_END = re.compile(r"(?<![ .][ap]\.m)(?<!\bmr)(?<!\bmrs)(?<!\bst)[.!?:][\"')*]*$")
 _SENTENCE_BOUNDARY = re.compile(r"[a-z)\d][.!?](?: |$)")
@@ -26,13 +31,15 @@ _SPLIT_SPAN = re.compile(
     | (?<!year)[ ]\d\d?(?:st|nd|rd|th)?\n{MONTH}\b(?![ ]\d\d?\b|$)
     | \b(?:on|by|day,?)[ ]{MONTH}\n\d
     | ^(?:{WEEKDAY},?[ ])?\d\d?(?:st|nd|rd|th)?\n{MONTH}\b
-    | \d\n[ap]\.?m\b
+    | ^{MONTH}\n\d\d?$
+    | \d\n(?:[ap]\.?m|quid|pounds)\b
     | \b(?:years?|grades?)\n\d\d?\b(?![ ]{MONTH}|[./])
     """,
     re.VERBOSE,
 )
 _FIELD_LABEL = re.compile(
-    r"(?:date|time|when|where|venue|location|cost|price|who|event|deadline|due(?: date)?|rsvp):",
+    r"(?:date|time|when|where|venue|location|cost|price|who|event|rsvp):"
+    r"|[^\d\t|.]{0,40}\b(?:deadline|(?:due|closing) date|due|closes?|by):?|starts|ends",
     re.IGNORECASE,
 )
 _WORD = re.compile(r"[a-z]+")
@@ -57,6 +64,8 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
             previous_text and text and _is_continuation(groups[-1], previous_text, text, width)
         ):
             groups[-1].append(line)
+        elif _BARE_DATE.fullmatch(text) and _BARE_DATE.fullmatch(previous_text):
+            groups[-1].append(replace(line, text=f"and {line.text}"))
         elif text:
             groups.append([line])
         previous_text = text
@@ -68,7 +77,8 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
 def _continues_label(previous_line: Line, line: Line) -> bool:
     """Return True for the value below "Cost:", and for the second line of a flyer's title."""
     if _FIELD_LABEL.fullmatch(previous_line.text):
-        return not line.text.endswith(":")
+        has_value = previous_line.text.endswith(":") or _DATE_PATTERN.search(line.text[:20].lower())
+        return bool(has_value) and not line.text.endswith(":")
     return all(
         part.relative_font_size >= _DISPLAY_FONT_SIZE and len(part.text.split()) <= 2
         for part in (previous_line, line)
@@ -115,4 +125,9 @@ def _is_wrapped_text(
     is_prose = len(group) > 1 or not _SENTENCE_MARKERS.isdisjoint(_WORD.findall(previous_text))
     if is_prose:
         return continues_as_prose or not _DATE_PATTERN.search(text)
-    return continues_as_prose and text.split()[0] in load_words("auxiliaries")
+    has_verb = not _SENTENCE_MARKERS.isdisjoint(_WORD.findall(text))
+    is_dated_row = _DATE_PATTERN.match(first_text) or group[0].is_heading
+    return not is_dated_row and (
+        (has_verb and continues_as_prose)
+        or bool(_SENTENCE_BOUNDARY.search(f"{previous_text} {text}"))
+    )

@@ -55,6 +55,13 @@ class Clause:
     # The clause that introduces the list to which this one belongs: "Please pack:".
     list_introduction: "Clause | None" = None
 
+    @property
+    def is_row(self) -> bool:
+        """True when the clause is laid out as an entry in a list of dates."""
+        if not self.is_line_start or "<date>" not in self.text.word_set:
+            return False
+        return self.kind == "fragment" or self.line.is_bullet or self.text.words[0] == "<date>"
+
     def get_excerpt(self) -> str:
         """Return the sentence as it is shown to the parent."""
         text = " ".join(self.sentence.get_text().replace("\t", " · ").replace("*", "").split())

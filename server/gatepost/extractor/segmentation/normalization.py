@@ -19,11 +19,14 @@ _INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\xad\u034f\u200b-\u200f\u202a-\u202e\u2060-\u2069\u20e3"
     r"\ud800-\udfff\ufe00-\ufe0f\ufeff]"
 )
+_LINE_BREAK_TAG = re.compile(r"<br ?/?>", re.IGNORECASE)
+_SEPARATING_TILDE = re.compile(r"~(?<=\S[^\S\r\n]~)(?=[^\S\r\n]\S)")
 _REPEATED_SPACES = re.compile(r" {2,}")
 
 
 def normalize_text(text: str) -> str:
     """Return `text` with "\\n" line endings, single spaces, and ASCII quotes and dashes."""
+    text = _SEPARATING_TILDE.sub("-", _LINE_BREAK_TAG.sub("\n", text))
     text = _INVISIBLE_CHARACTERS.sub("", text.replace("\r\n", "\n")).translate(_REPLACEMENTS)
     # "İ" is the only character whose lowercase form is longer, which would shift token offsets.
     text = unicodedata.normalize("NFKC", text).replace("İ", "I")

@@ -52,7 +52,9 @@ def _measure_table(cell_types: list[str | None], start: int) -> tuple[int, int]:
     for row_length in _ROW_LENGTHS:
         row = cell_types[start : start + row_length]
         key_count = row.count("<date>") or row.count("<time>")
-        if None in row or key_count != 1 or len(row) < row_length:
+        # In a diary of dates above their entries, a row does not start at an entry.
+        is_in_diary = row[0] != "<date>" and "<date>" in cell_types[max(0, start - 2) : start]
+        if None in row or key_count != 1 or len(row) < row_length or is_in_diary:
             continue
         end = start + row_length
         while cell_types[end : end + row_length] == row:

@@ -6,7 +6,7 @@ from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_words
 
 # Bounds the work per sentence, which keeps the total time linear in text without punctuation.
-MAX_SENTENCE_LENGTH = 100
+MAX_SENTENCE_LENGTH = 200
 _MAX_SALUTATION_LENGTH = 9
 _TERMINATORS = frozenset((".", "!", "?", "<emoji>"))
 _ABBREVIATIONS = load_words("abbreviations", "layout")
@@ -59,4 +59,6 @@ def _is_boundary(line_text: str, tokens: Sequence[Token], index: int) -> bool:
     ending = line_text[max(0, token.start_offset - 2) : token.start_offset].lower()
     if is_initial or previous_token.word in _ABBREVIATIONS or ending == ".m":
         return next_word in _SENTENCE_STARTERS
-    return not (previous_token.word == "<date>" and next_word in ("at", "from", ",", "-", "<time>"))
+    return not (
+        previous_token.word == "<date>" and next_word in ("at", "from", ",", "-", ")", "<time>")
+    )

@@ -6,20 +6,26 @@ from typing import NamedTuple
 
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY, parse_weekday
 from gatepost.extractor.spans.model import Cursor, DateSpan, PartialDate, RecurrenceSpan, SpanMatch
-from gatepost.extractor.spans.single_dates import DateMatch, match_named_day, match_single_date
+from gatepost.extractor.spans.single_dates import (
+    ORDINAL_WORD,
+    DateMatch,
+    match_named_day,
+    match_single_date,
+)
 from gatepost.extractor.vocabulary.phrases import load_words
 
 FIRST_WORD = (
-    rf"\d.*|(?:{MONTH}|{WEEKDAY})(?:s|\d.*)?|this|next|last|every|each|to[dmn].*|tmr?w?"
-    r"|a|one|two|in|day"
+    rf"\d.*|(?:{MONTH}|{WEEKDAY})(?:s|\d.*)?|this|next|last|to[dmn].*|tmr?w?"
+    rf"|a|one|two|in|day|end|twenty|thirty|{ORDINAL_WORD}"
 )
+RECURRENCE_FIRST_WORD = rf"{WEEKDAY}s?|every|each|weekly"
 
 _MAX_PART_COUNT = 20
 _CONNECTOR = re.compile(
     r"""
     (?: (?P<range> [ ]?-[ ]? | [ ](?:through[ ]to|to|until|till?|through|thru)[ ]
         | [ ]up[ ](?:to|until)[ ](?:and[ ]including[ ])? )
-      | ,?[ ](?:and|or)[ ] | [ ]?[,&+/][ ]? | (?P<space>[ ]) )
+      | ,?[ ](?:and|or)[ ] | ,[ ]or[ ]on[ ] | [ ]?[,&+/][ ]? | (?P<space>[ ]) )
     (?:the[ ])?
     """,
     re.VERBOSE,
@@ -28,7 +34,7 @@ _PLURAL_WEEKDAY = r"(?:mon|tues|wednes|thurs|fri|satur|sun)days"
 _WEEKDAY_CONNECTOR = r"(?:,?[ ](?:and|&|\+)[ ]|[ ]?[,/&][ ]?)"
 _RECURRENCE = re.compile(
     rf"""
-    (?: (?:every|each)[ ](?:week[ ]on[ ](?:a[ ])?)?{WEEKDAY}s?
+    (?: (?:(?:every|each)[ ](?:week[ ]on[ ])?|weekly[ ]on[ ])(?:a[ ])?{WEEKDAY}s?
       | (?:{WEEKDAY}{_WEEKDAY_CONNECTOR}){{0,4}}
         (?: {_PLURAL_WEEKDAY} | {WEEKDAY}[ ](?:morning|afternoon|evening|night|lunchtime)s )
     ) \b
@@ -37,6 +43,10 @@ _RECURRENCE = re.compile(
     """,
     re.VERBOSE,
 )
+# Rejects in one step the many occurrences of these words that start no date.
+_COMMON_WORD = re.compile(r"(?:a|one|two|in|day|end)\b(?! (?:\w+ )?(?:day|week|fortn|after|of))")
+# "Sundays game" lacks its apostrophe.
+_POSSESSED_NOUN = re.compile(r" (?:game|match|trip|party|session|training|fixture|disco|lesson)\b")
 _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
 _NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 _NUMBER_LABEL = re.compile(r"(?:\b(?:no|issue|term|week|newsletter|session|room|stage)\.? ?|#)$")
@@ -59,12 +69,20 @@ def match_recurrence(cursor: Cursor) -> SpanMatch | None:
     match = _RECURRENCE.match(cursor.text, cursor.offset)
     if match is None or cursor.previous_word in ("this", "next", "last"):
         return None
+    if (
+        _POSSESSED_NOUN.match(cursor.text, match.end())
+        and cursor.previous_word != "on"
+        and match[0].endswith("days")
+    ):
+        return None
     weekdays = sorted({parse_weekday(name) for name in _WEEKDAY_NAME.findall(match[0])})
     return SpanMatch("<weekly>", match.end(), RecurrenceSpan(tuple(weekdays)))
 
 
 def match_dates(cursor: Cursor) -> SpanMatch | None:
     parts = _scan_parts(cursor)
+    if not parts:
+        return None
     valid_count = next(
         (index for index in range(len(parts)) if not _is_date(parts, index, cursor)), len(parts)
     )
@@ -82,6 +100,8 @@ def match_dates(cursor: Cursor) -> SpanMatch | None:
 
 
 def _scan_parts(cursor: Cursor) -> list[_Part]:
+    if _COMMON_WORD.match(cursor.text, cursor.offset):
+        return []
     first_match = match_single_date(cursor)
     parts = [_Part(first_match, ends_range=False)] if first_match else []
     while 0 < len(parts) < _MAX_PART_COUNT:
@@ -104,7 +124,13 @@ def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
     if match.form == "relative":
         is_after_number = index > 0 and parts[index - 1].match.form != "relative"
         return not is_after_number and (len(parts) > 1 or _is_day_name(match, next_word, cursor))
-    if index == 0 and match.form == "bare_number" and _follows_number_label(cursor):
+    is_unspaced_range = cursor.text.startswith("-", match.end_offset)
+    if (
+        index == 0
+        and match.form == "bare_number"
+        and not is_unspaced_range
+        and _follows_number_label(cursor)
+    ):
         return False
     if match.date.month or any(part.match.form == "day_month" for part in parts[index:]):
         return True

@@ -10,6 +10,7 @@ from gatepost.extractor.vocabulary.phrases import load_table, load_words
 from gatepost.extractor.year_groups import (
     CARDINAL_WORDS,
     ORDINAL_WORDS,
+    SCOTTISH_SEQUENCE,
     SEQUENCES,
     normalize_year_group,
 )
@@ -21,18 +22,19 @@ _ORDINAL = ORDINAL_WORDS.replace(" ", "|")
 FIRST_WORD = (
     rf"\d.*|(?:years?|yrs?|y|grades?|gr|primary|p|s|[lu]?ks|fs)(?:\d.*)?|{_ORDINAL}|rec|r|k|f|tk|jk"
     r"|ty|reception|nursery|pre|prek|preschool|preps?|kind.*|foundation|juniors?|seniors?|infants?"
-    r"|transition|key|eyfs|early|lower|upper|stage|freshm[ae]n|sophomores?|middle"
+    r"|transition|key|eyfs|early|lower|upper|stage|freshm[ae]n|sophomores?|leaving"
 )
 
 _ELEMENT = re.compile(
     rf"""
-    (?: (?P<prefix>year|yr|y|grade|gr|primary|p|s) (?:(?<=\w\w)s)? (?:(?<=\w\w)\.?[ -]?|(?<=y)[ ])?
+    (?: (?P<prefix>year|yr|y|grade|gr|primary|p|s) (?:(?<=\w\w)s)?
+        (?:(?<=\w\w)(?:\.|(?:[ ]group)?:)?[ -]?|(?<=y)[ ]|(?<=p)\.)?
         (?P<number>\d\d?|(?<=[ -])(?:{_CARDINAL})) (?![:.]\d\d)
         (?:(?<=\d)(?!st|nd|rd|th|am|pm)[a-z]{{1,2}})?
       | (?P<name>reception|nursery|pre-?[ ]?(?:school|k|primary)|kindergarte?ners|kindergarten
           |kinder|kindy|preps?|foundation(?![ ]stage)|(?:junior|senior)[ ]infants|transition[ ]year
           |junior(?=[ ](?:and|&)[ ]senior[ ]infants)|freshm[ae]n|sophomores?|(?:year|yr)[ ]r
-          |fs[12]|rec|yr|tk|jk|ty|[rkf])
+          |(?:lower|upper)[ ]sixth|fs[12]|rec|yr|tk|jk|ty|[rkf])
       | (?P<ordinal>\d\d?(?:st|nd|rd|th)|{_ORDINAL})
         (?:[ -](?P<suffix>grade|class|year)(?:rs?|s|es)?)?
       | (?P<bare_number>\d\d?|{_CARDINAL}) s?
@@ -46,14 +48,31 @@ _CONNECTOR = re.compile(
 )
 _DAY_OF_MAY = re.compile(r" may\b(?! (?:be|come|wear|bring|not|also|need|have|wish|attend)\b)")
 _OPEN_RANGE = re.compile(r" (?:and (?:above|up|over|older)|upwards)\b|\+(?! ?\w)")
-_CLASS_CODE = re.compile(r"(\d\d?)(?:[/-](\d))?([a-z]{1,3})\b")
+_CLASS_CODE = re.compile(r"(\d\d?)(?:[/-](\d))?([a-z]{1,3})\b(?<!h(?= \d))")
+_CLASS_LIST = re.compile(r"\bclass(?:es)?:? (?:\d[a-z]{1,3}(?:,| and| &) )*$")
+_NAMED_CLASS = re.compile(r"([1-7]) ([a-z]+?)s?\b")
+_CLASS_NAMES = load_words("class_names", "audiences")
 _CLASS_SUFFIX = re.compile(r"'s| (?:are|is|will|have|has|class|assembly|parents|children|and \d)")
 _CLASS_NOUN = re.compile(r" (?:class|child|pupil|student|parent|famil|team|and year|to year)")
 _UNIT_SUFFIXES = load_words("unit_suffixes", "audiences")
 _NON_CLASS_CODES = load_words("non_class_codes", "audiences")
 _LIST_ONLY_NAMES = ("r", "k", "f", "rec", "junior")
 _BUILDING_NAMES = ("reception", "nursery", "preschool", "pre-school")
-_BUILDING_PREFIXES = ("at", "to", "from", "the", "main", "school", "via", "into", "contact", "a")
+_BUILDING_PREFIXES = (
+    "at",
+    "to",
+    "from",
+    "the",
+    "main",
+    "school",
+    "via",
+    "into",
+    "contact",
+    "a",
+    "whole",
+    "animal",
+    "day",
+)
 _COUNTRIES_BY_NAME = {"prep": "AU", "preps": "AU", "foundation": "AU", "ty": "IE"}
 _FULL_NAMES = {"r": "reception", "f": "foundation", "junior": "junior infants"}
 _PHASES = [
@@ -133,6 +152,8 @@ def _is_other_noun(match: re.Match[str], cursor: Cursor) -> bool:
     if name in _BUILDING_NAMES and cursor.previous_word in _BUILDING_PREFIXES:
         return not _CLASS_NOUN.match(cursor.text, match.end())
     country_code = cursor.locale.country_code
+    if name == "kinder":
+        return country_code in ("GB", "IE")
     return name in _LIST_ONLY_NAMES or _COUNTRIES_BY_NAME.get(name, country_code) != country_code
 
 
@@ -143,7 +164,11 @@ def _get_sequence(label: str) -> tuple[str, ...]:
 def _expand_range(first_label: str, last_label: str) -> list[str]:
     sequence = _get_sequence(last_label)
     # "K-6" in Australia starts outside the sequence of its last label, just before Year 1.
-    start = sequence.index(first_label) if first_label in sequence else 2
+    start = (
+        sequence.index(first_label)
+        if first_label in sequence
+        else 2 * (sequence is not SCOTTISH_SEQUENCE)
+    )
     return [first_label, *sequence[start : sequence.index(last_label)], last_label]
 
 
@@ -157,13 +182,22 @@ def _match_phase(cursor: Cursor) -> SpanMatch | None:
 
 
 def _match_class_code(cursor: Cursor) -> SpanMatch | None:
+    named_class = _NAMED_CLASS.match(cursor.text, cursor.offset)
+    if (
+        named_class
+        and named_class[2] in _CLASS_NAMES
+        and cursor.previous_word in ("", "class", "<cell>")
+    ):
+        return _create_match([f"Year {named_class[1]}"], named_class.end())
     match = _CLASS_CODE.match(cursor.text, cursor.offset)
     if match is None or cursor.previous_word in ("room", "flat", "unit", "pitch"):
         return None
     is_measurement = match[3] in _UNIT_SUFFIXES or (
         match[0] in _NON_CLASS_CODES and not _CLASS_SUFFIX.match(cursor.text, match.end())
     )
-    if is_measurement and cursor.previous_word not in ("class", "classes"):
+    if is_measurement and not _CLASS_LIST.search(
+        cursor.text, max(0, cursor.offset - 30), cursor.offset
+    ):
         return None
     prefix = _get_default_prefix(cursor.locale)
     labels = [normalize_year_group(f"{prefix} {number}") for number in match.group(1, 2) if number]

@@ -20,20 +20,21 @@ _MATCHERS: tuple[tuple[re.Pattern[str], Matcher], ...] = (
     (re.compile(r"[+(]|\d+"), contacts.match_phone_number),
     (re.compile(r"[a-x][a-z]?\d\w?"), contacts.match_postcode),
     (re.compile(groups.FIRST_WORD), groups.match_year_groups),
-    (re.compile(dates.FIRST_WORD), dates.match_recurrence),
+    (re.compile(dates.RECURRENCE_FIRST_WORD), dates.match_recurrence),
     (re.compile(dates.FIRST_WORD), dates.match_dates),
     (re.compile(times.FIRST_WORD), times.match_times),
 )
+_EMOJI = re.compile(r"[\u2190-\u2bff\U0001f000-\U0001faff]+")
 _TOKEN = re.compile(
-    r"""
-      (?P<word> [a-z]{1,2}&[a-z]\b | \d{1,9}\.\d{1,9}
-              | [^\W_]{1,60}(?:'t\b)? | (?<=\w)'(?:s|ll|re|ve|d|m)\b )
-    | (?P<emoji> [\u2190-\u2bff\U0001f000-\U0001faff]+ )
+    rf"""
+      (?> [a-z]{{1,2}}&[a-z]\b | \d{{1,9}}\.\d{{1,9}}
+        | [^\W_]{{1,60}}(?:'t\b)? | (?<=\w)'(?:s|ll|re|ve|d|m)\b )
+      (?P<address> (?=[.@_+-]\w|://) )?
+    | {_EMOJI.pattern}
     | [-.,;:!?()/|•·\t£$€&+@="]
     """,
     re.VERBOSE,
 )
-_ADDRESS_CONTINUATION = re.compile(r"[.@_+-]\w|://")
 _SPELLINGS: dict[str, list[str]] = {
     variant: standard.split()
     for standard, variants in load_table("spellings").items()
@@ -51,20 +52,33 @@ def scan_tokens(line: str, locale: Locale) -> list[Token]:
     tokens: list[Token] = []
     offset = 0
     while match := _TOKEN.search(text, offset):
-        start, offset = match.span()
-        previous_word = tokens[-1].word if tokens else ""
-        if span_match := _match_span(match, previous_word, locale):
-            offset = span_match.end_offset
-            tokens.append(Token(span_match.placeholder, start, offset, span_match.span))
-        elif match["emoji"]:
-            tokens.append(Token("<emoji>", start, offset))
-        elif match[0] == "s" and previous_word == "<date>":
-            tokens.append(Token("'s", start, offset))
-        elif match[0] in _SPELLINGS:
-            tokens += [Token(word, start, offset) for word in _SPELLINGS[match[0]]]
-        elif not (match[0] == "-" and _is_inside_word(text, start, previous_word)):
-            tokens.append(Token(match[0], start, offset))
+        word, (start, offset) = match[0], match.span()
+        matchers = _select_matchers(word)
+        if match.lastgroup == "address":
+            matchers = (contacts.match_address, *matchers)
+        if matchers or not _is_plain_word(word):
+            cursor = Cursor(text, start, tokens[-1].word if tokens else "", locale)
+            tokens += _read_tokens(word, matchers, cursor)
+            offset = max(offset, tokens[-1].end_offset) if tokens else offset
+            if cursor.previous_word == "the" and tokens[-1].word == "<date>" and word[0].isdigit():
+                # "On the 3rd of May" reads the same as "on 3 May".
+                tokens[-1].start_offset = tokens.pop(-2).start_offset
+        else:
+            tokens.append(Token(word, start, offset))
     return tokens
+
+
+def _read_tokens(word: str, matchers: tuple[Matcher, ...], cursor: Cursor) -> list[Token]:
+    text, start, previous_word, _ = cursor
+    for matcher in matchers:
+        if span_match := matcher(cursor):
+            return [Token(span_match.placeholder, start, span_match.end_offset, span_match.span)]
+    if word == "-" and _is_inside_word(text, start, previous_word):
+        return []
+    if word == "s" and previous_word == "<date>":
+        return [Token("'s", start, start + 1)]
+    spellings = ["<emoji>"] if _EMOJI.match(word) else _SPELLINGS.get(word, [word])
+    return [Token(spelling, start, start + len(word)) for spelling in spellings]
 
 
 def _is_inside_word(text: str, offset: int, previous_word: str) -> bool:
@@ -72,16 +86,9 @@ def _is_inside_word(text: str, offset: int, previous_word: str) -> bool:
     return len(neighbours) == 2 and neighbours.isalnum() and previous_word.isalnum()
 
 
-def _match_span(word_match: re.Match[str], previous_word: str, locale: Locale) -> SpanMatch | None:
-    matchers = _select_matchers(word_match[0])
-    if word_match["word"] and _ADDRESS_CONTINUATION.match(word_match.string, word_match.end()):
-        matchers = (contacts.match_address, *matchers)
-    if matchers:
-        cursor = Cursor(word_match.string, word_match.start(), previous_word, locale)
-        for matcher in matchers:
-            if span_match := matcher(cursor):
-                return span_match
-    return None
+@lru_cache(maxsize=8192)
+def _is_plain_word(word: str) -> bool:
+    return not (word in _SPELLINGS or word in ("s", "-") or _EMOJI.match(word))
 
 
 @lru_cache(maxsize=8192)

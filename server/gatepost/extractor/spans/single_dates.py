@@ -1,15 +1,23 @@
 """Matches one date in any spelling. `dates.py` combines these into lists and ranges."""
 
+import calendar
 import re
 from dataclasses import replace
 from typing import Literal, NamedTuple
 
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY, parse_month, parse_weekday
 from gatepost.extractor.spans.model import Cursor, PartialDate
-from gatepost.extractor.year_groups import NUMBERS_BY_WORD
+from gatepost.extractor.year_groups import NUMBERS_BY_WORD, ORDINAL_WORDS
 
 DateForm = Literal["day_month", "month_day", "numeric", "ordinal", "bare_number", "relative"]
 
+_ORDINALS = f"{ORDINAL_WORDS} thirteenth fourteenth fifteenth sixteenth"
+_ORDINALS += " seventeenth eighteenth nineteenth twentieth"
+_DAYS_BY_ORDINAL = {word: day for day, word in enumerate(_ORDINALS.split(), 1)} | {"thirtieth": 30}
+_TENS = {None: 0, "twenty": 20, "thirty": 30}
+ORDINAL_WORD = "|".join(_DAYS_BY_ORDINAL)
+
+_COMMON_YEAR = 2027
 _TOMORROW = r"tomm?orr?ow|tomoz|tomo|tmrw?|tmw|2moro|2morrow"
 _TODAY = r"today|tonight|tonite|2day|this[ ](?:morning|afternoon|evening|arvo|eve|pm|lunchtime)"
 _COUNT = r"\d\d?|a|one|two|three|four|five|six"
@@ -25,6 +33,9 @@ _RELATIVE_DAY = re.compile(
     """,
     re.VERBOSE,
 )
+_PERIOD_END = re.compile(
+    rf"end of (?:(?P<week>the|this|next) week|(?P<month>{MONTH}))\b(?! ?\(|,? (?:\d|{WEEKDAY}))"
+)
 _WEEKS_FROM = re.compile(rf"(?:({_COUNT}) )?(week|fortnight)s? (?:on |from |(?=to|this|next))")
 _WEEKDAY = re.compile(
     rf"""
@@ -38,11 +49,15 @@ _WEEKDAY = re.compile(
 _WEEK_OFFSETS = {"last": -1, "this": 0, "next": 1}
 # The text between two spellings of one date: "tomorrow, Friday", "Thursday (the 17th)".
 _APPOSITION = re.compile(
-    r"\.?(?: (?:morning|afternoon|evening|night))?(?:,| -)?[ \t]?(?P<bracket>\()?(?:the )?"
+    r"\.?(?: (?:morning|afternoon|evening|night|next(?=,)|(?:before|after)(?= \()))?"
+    r"(?:,| -)?[ \t]?(?P<bracket>\()?(?:the )?"
 )
 _TRAILING_WEEKDAY = re.compile(rf" ?\((?:a )?({WEEKDAY})\)")
 _DAY_MONTH = re.compile(
     rf"(?P<day>\d\d?){_ORDINAL_SUFFIX}?(?: of)?[ -]?(?P<month>{MONTH})(?=\b|\d|at\b){_YEAR}"
+)
+_ORDINAL_WORD_MONTH = re.compile(
+    rf"(?:(?P<tens>twenty|thirty)[ -])?(?P<day>{ORDINAL_WORD}) of (?P<month>{MONTH})\b"
 )
 _MONTH_DAY = re.compile(
     rf"(?P<month>{MONTH})\.? ?(?:the )?(?P<day>\d\d?){_NOT_A_TIME}{_ORDINAL_SUFFIX}?\b{_YEAR}"
@@ -71,6 +86,8 @@ class DateMatch(NamedTuple):
 
 def match_single_date(cursor: Cursor) -> DateMatch | None:
     """Match up to three spellings of the same day, as in "tomorrow, Friday 18 September"."""
+    if cursor.text.startswith("end of ", cursor.offset):
+        return _match_period_end(cursor)
     result = _match_weeks_from(cursor) or _match_relative_day(cursor)
     for match_next in (_match_weekday, _match_calendar_date):
         if result is None:
@@ -118,6 +135,23 @@ def _match_weeks_from(cursor: Cursor) -> DateMatch | None:
     return base._replace(date=replace(base.date, day_offset=day_offset))
 
 
+def _match_period_end(cursor: Cursor) -> DateMatch | None:
+    """Match "by the end of next week", which is its Friday, and "by the end of April"."""
+    match = _PERIOD_END.match(cursor.text, cursor.offset)
+    if match is None or not cursor.text.endswith(
+        ("by ", "by the ", "before the "), 0, cursor.offset
+    ):
+        return None
+    if match["month"] is None:
+        week_offset = _WEEK_OFFSETS.get(match["week"], 0)
+        return DateMatch(
+            PartialDate(weekday=calendar.FRIDAY, week_offset=week_offset), match.end(), "relative"
+        )
+    month = parse_month(match["month"])
+    _, last_day = calendar.monthrange(_COMMON_YEAR, month)
+    return DateMatch(PartialDate(None, month, last_day), match.end(), "day_month")
+
+
 def _match_relative_day(cursor: Cursor) -> DateMatch | None:
     match = _RELATIVE_DAY.match(cursor.text, cursor.offset)
     if match is None:
@@ -150,6 +184,11 @@ def _match_calendar_date(cursor: Cursor) -> DateMatch | None:
 
 def _match_named_month(cursor: Cursor) -> DateMatch | None:
     text, offset = cursor.text, cursor.offset
+    if match := _ORDINAL_WORD_MONTH.match(text, offset):
+        date = PartialDate(
+            None, parse_month(match["month"]), _TENS[match["tens"]] + _DAYS_BY_ORDINAL[match["day"]]
+        )
+        return DateMatch(date, match.end(), "day_month")
     match = _DAY_MONTH.match(text, offset) or _MONTH_DAY.match(text, offset)
     if match is None:
         return None
@@ -165,6 +204,8 @@ def _match_numeric_date(cursor: Cursor) -> DateMatch | None:
     match = _NUMERIC_DATE.match(cursor.text, cursor.offset)
     if match is None or (not match["year"] and _FRACTION.match(cursor.text, cursor.offset)):
         return None
+    if cursor.text[cursor.offset - 1 : cursor.offset] == "/":
+        return None  # Part of a reference, such as "SAC/27/01".
     # With no year, "10.11" is a time and "10-11" a range, except in "on 10.11".
     is_dotted_date = match["separator"] == "." and cursor.previous_word == "on"
     if not (match["year"] or match["separator"] == "/" or is_dotted_date):

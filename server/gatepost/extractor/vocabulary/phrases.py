@@ -39,6 +39,9 @@ class PhraseSet:
         for elements in sorted((phrase.split() for phrase in phrases), key=len, reverse=True):
             self._add_phrase(elements)
         self._first_words = frozenset(self._sources)
+        self.single_words = frozenset(
+            word for word, sources in self._sources.items() if f"{word} " in sources
+        )
 
     def match_at(self, text: TokenSequence, index: int) -> PhraseMatch | None:
         """Return the phrase that starts at token `index`."""

@@ -1,8 +1,8 @@
 """Gives the entries listed under one date in a diary that date."""
 
+from dataclasses import replace
 from itertools import pairwise
 
-from gatepost.extractor.grouping.outline import is_row
 from gatepost.extractor.roles.model import Statement
 
 _MIN_DIARY_ROW_COUNT = 3
@@ -17,9 +17,10 @@ def propagate_diary_dates(statements: list[Statement]) -> None:
         previous = lines[index - 1] if index else None
         next_line = lines[index + 1] if index + 1 < len(lines) else None
         if _starts_with_date(line):
-            row = None if previous and _names_row(previous, line) else line
+            is_named = previous and not previous.dates and _names_row(previous, line)
+            row = None if is_named or line.clause.terminator == "." else line
         elif row and _is_entry(line, next_line, row, is_first=previous is row):
-            line.dates.insert(0, row.dates[0])
+            line.dates.insert(0, replace(row.dates[0], index=0, is_inherited=True))
             if line.clause.kind == "heading":
                 line.clause.kind = "fragment"
         elif not line.clause.line.is_bullet:
@@ -32,7 +33,7 @@ def _starts_with_date(line: Statement) -> bool:
         bool(line.dates)
         and line.clause.text.words[0] == "<date>"
         and line.clause.kind != "dateline"
-        and is_row(line)
+        and line.clause.is_row
     )
 
 
@@ -55,6 +56,8 @@ def _is_entry(line: Statement, next_line: Statement | None, row: Statement, is_f
         return is_under_bare_date or not row.clause.line.is_bullet
     if is_under_bare_date and is_first:
         return True
+    if line.request_types:
+        return False
     if clause.kind == "prose" or next_line is None or next_line.clause.kind == "prose":
         return False
     if _starts_with_date(next_line):
@@ -65,6 +68,6 @@ def _is_entry(line: Statement, next_line: Statement | None, row: Statement, is_f
 def _remove_date_headings(lines: list[Statement]) -> None:
     """A date that only heads its entries is not an event itself."""
     for line, next_line in pairwise(lines):
-        is_heading = line.dates and next_line.dates and line.dates[0] is next_line.dates[0]
+        is_heading = _starts_with_date(line) and next_line.dates and next_line.dates[0].is_inherited
         if is_heading and line.event_name is None:
             line.dates = []

@@ -1,0 +1,58 @@
+import pytest
+
+from tests.extractor.extraction import extract_text
+
+
+def list_codes(text):
+    return [entry.code for entry in extract_text(text).unresolved]
+
+
+def test_clear_message_reports_nothing():
+    assert list_codes("Year 4 trip to museum Fri 12 Mar, £8, consent form by 10 Mar") == []
+
+
+def test_message_that_is_only_a_link_is_reported():
+    assert list_codes("This week's newsletter: https://example.org/news") == ["link_only"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Please keep 9 May free.",
+        "The cross-country race is on 13 March.\n\nPlease keep 9 May free.",
+    ],
+)
+def test_future_date_without_a_role_is_reported(text):
+    excerpts = [entry.source_excerpt for entry in extract_text(text).unresolved]
+
+    assert excerpts == ["Please keep 9 May free."]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Please send in an empty shoebox.",
+        "Please return the consent form.",
+        "Please pay as soon as you can.",
+    ],
+)
+def test_request_without_an_event_is_an_item_or_reported(text):
+    extraction = extract_text(text)
+
+    assert extraction.items or extraction.unresolved
+
+
+def test_past_event_is_neither_an_item_nor_reported():
+    extraction = extract_text("Thank you for coming to the fair on 13 February. We raised £800.")
+
+    assert (extraction.items, extraction.unresolved) == ([], [])
+
+
+def test_undated_notice_is_news():
+    text = "We have had several cases of head lice in school."
+
+    assert extract_text(text).news == [text]
+
+
+def test_pleasantry_is_not_news():
+    assert extract_text("Thank you all for a lovely first week back.").news == []

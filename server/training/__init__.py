@@ -1,0 +1,1 @@
+"""Fits the extractor's weights to the labelled corpus."""
