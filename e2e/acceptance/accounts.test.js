@@ -7,9 +7,12 @@ import {
   createCoParent,
   createOwner,
   createParent,
+  MAYA,
   openApp,
+  setTime,
   setUpServer,
   waitForMail,
+  waitUntil,
 } from './support';
 
 const server = setUpServer();
@@ -27,11 +30,15 @@ async function createFamilyWithoutChildren() {
   await pressButton('Continue to Today');
 }
 
-/** A family with a source, an item and tasks, whose owner and co-parent each have a phone. */
+/** A family with a source, an item, tasks and briefs, whose owner and co-parent each have a phone. */
 async function createFamilyWithData() {
-  const owner = await createOwner(server, [{ name: 'Maya', yearGroup: 'Year 4' }]);
+  const owner = await createOwner(server, [MAYA]);
   const coParent = await createCoParent(owner);
   await addProcessedSource(owner, 'Year 4 trip to the museum tomorrow, £8.');
+  await setTime(server, '2027-03-01T19:00:00+00:00');
+  for (const { http } of [owner, coParent]) {
+    await waitUntil(async () => (await http.get('/briefs')).data.results.length > 0);
+  }
   return { owner, coParent };
 }
 
@@ -101,7 +108,7 @@ test('acceptance check 11: Delete everything empties the co-parent’s phone', a
 });
 
 test('a mailed invite brings a second parent into the family', async () => {
-  const { owner } = await createFamilyWithData();
+  const owner = await createOwner(server);
   const invitee = await createParent(server, 'Robin');
   await owner.http.post('/family/invites', { email: invitee.email });
   const [code] = (await waitForMail(server, invitee.email)).text.match(/^\w{4}-\w{4}$/m);
