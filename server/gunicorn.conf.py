@@ -6,5 +6,5 @@ bind = "127.0.0.1:8400"
 worker_class = "gthread"
 threads = 4
 control_socket_disable = True
-# With an invalid setting, gunicorn then exits instead of restarting its workers for ever.
+# Makes gunicorn exit on an invalid setting, instead of restarting its workers in a loop.
 preload_app = True

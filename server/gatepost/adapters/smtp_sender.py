@@ -14,7 +14,7 @@ from gatepost.services import PermanentServiceError, TemporaryServiceError
 TIMEOUT_SECONDS = 10
 AUTHENTICATION_REQUIRED = 530
 ENHANCED_STATUS_CODE = re.compile(rb"\d\.\d+\.\d+")
-# RFC 3463: mail system, routing and policy. A quota or a wrong setting causes these, and passes.
+# RFC 3463: mail system, routing and policy. They concern the relay, not the recipient.
 RELAY_FAULT_CLASSES = ("5.3.", "5.4.", "5.7.")
 
 

@@ -37,7 +37,7 @@ class InboundMailHandler:
         hostname: str,
         replies: list[str],
     ) -> list[str]:
-        """A sender that sees AUTH may add `AUTH=<>` to MAIL, which aiosmtpd refuses for good."""
+        """A sender that sees AUTH may add `AUTH=<>` to MAIL, which aiosmtpd answers with 555."""
         session.host_name = hostname
         return [reply for reply in replies if not reply.startswith("250-AUTH")]
 

@@ -52,11 +52,11 @@ def fetch_source_page(
     if unresolved:
         query = query.where(Source.status != "done")
     page = fetch_page(session, query, (Source.received_at, Source.id), limit=limit, cursor=cursor)
-    return Page(_summarise_sources(session, page.results, membership.time_zone), page.next_cursor)
+    return Page(_summarize_sources(session, page.results, membership.time_zone), page.next_cursor)
 
 
 def describe_source(session: Session, source: Source, time_zone: str) -> SourceDetail:
-    [summary] = _summarise_sources(session, [source], time_zone)
+    [summary] = _summarize_sources(session, [source], time_zone)
     files = session.scalars(
         select(SourceFile).where(SourceFile.source_id == source.id).order_by(SourceFile.position)
     ).all()
@@ -68,7 +68,7 @@ def describe_source(session: Session, source: Source, time_zone: str) -> SourceD
     )
 
 
-def _summarise_sources(
+def _summarize_sources(
     session: Session, sources: Sequence[Source], time_zone: str
 ) -> list[SourceSummary]:
     item_titles_by_source_id = _load_item_titles(session, [source.id for source in sources])

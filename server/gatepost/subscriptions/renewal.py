@@ -1,4 +1,4 @@
-"""Keeps stored subscriptions in step with Billing and the clock."""
+"""Keeps stored subscriptions synchronised with Billing and the clock."""
 
 import logging
 from datetime import datetime, timedelta
