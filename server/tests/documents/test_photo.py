@@ -75,6 +75,16 @@ def test_light_heading_on_a_coloured_band_keeps_its_size():
     assert heading.relative_font_size == pytest.approx(2.5, abs=0.3)
 
 
+@pytest.mark.parametrize(("paper_colour", "badge_colour"), [("white", "navy"), ("navy", "yellow")])
+def test_price_in_the_paper_colour_on_a_badge_is_read(paper_colour, badge_colour):
+    image = Image.new("RGB", (1000, 1400), paper_colour)
+    draw_text(image, (200, 200), "\n".join(NOTICE_LINES), colour=badge_colour)
+    ImageDraw.Draw(image).circle((500, 600), 100, badge_colour)
+    draw_text(image, (425, 530), "£2", size=120, colour=paper_colour)
+
+    assert "£2" in flatten_text(read_picture(image))
+
+
 def test_transparent_background_is_treated_as_white():
     image = Image.new("RGBA", (760, 460))
     draw_text(image, (60, 200), "\n".join(NOTICE_LINES))

@@ -10,6 +10,7 @@ from gatepost.documents.layout.rules import keep_long_runs
 
 _MIN_EDGE_CONTRAST = 14
 _MIN_BACKGROUND_AREA_SHARE = 0.04
+_MAX_GLYPH_AREA_SHARE = 0.01
 _MAX_COLOUR_DIFFERENCE = 30.0
 _MIN_HOLE_AREA = 25
 _MIN_PANEL_FILL_RATIO = 0.6
@@ -86,13 +87,17 @@ def _find_background(rgb: MatLike) -> MatLike:
     for index in range(len(contours)):
         child_indexes[int(hierarchy[0, index, 3])].append(index)
     label_mask = np.zeros(label_count, np.uint8)
+    paper_mask = cv2.bitwise_and(smooth_mask, _match_prevailing_colour(rgb))
     for index in child_indexes[-1]:
         outline, holes = contours[index], [contours[child] for child in child_indexes[index]]
         is_large = cv2.contourArea(outline) >= _MIN_BACKGROUND_AREA_SHARE * gradient.size
         if is_large or _is_text_panel(outline, holes):
             x, y = outline.reshape(-1, 2)[0]
             label_mask[labels[y, x]] = 255
-    paper_mask = cv2.bitwise_and(smooth_mask, _match_prevailing_colour(rgb))
+            # Text on a badge or banner often has the paper's colour.
+            max_glyph_area = _MAX_GLYPH_AREA_SHARE * gradient.size
+            glyphs = [hole for hole in holes if cv2.contourArea(hole) < max_glyph_area]
+            cv2.drawContours(paper_mask, glyphs, -1, (0,), cv2.FILLED)
     return cv2.bitwise_or(label_mask.take(labels.astype(int)), paper_mask)
 
 

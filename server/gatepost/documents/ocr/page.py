@@ -65,7 +65,9 @@ def recognise_page(image: Image.Image) -> OcrPage:
         # Send times are too small to read reliably, and a wrong one changes no item.
         lines = remove_timestamps(lines)
     blocks = chat_blocks or arrange_page(words, gray)
-    is_poor = is_poor_page(lines) or any(has_implausible_value(block.text) for block in blocks)
+    is_poor = is_poor_page(lines) or has_implausible_value(
+        "\n".join(block.text for block in blocks)
+    )
     return OcrPage(blocks, is_poor, rotation=(90 * round(angle / 90) + 180 * is_inverted) % 360)
 
 

@@ -13,6 +13,9 @@ _IMPLAUSIBLE_VALUE = re.compile(
       | (?!and)[^\d\s] (?:st|nd|rd|th) \ (?!may){MONTH_PATTERN}  # Ast June
       | {WEEKDAY_PATTERN} ,?\ (?-i:(?=[A-Z])){MONTH_PATTERN} (?!\.?\s(?:the\ )?\d)  # Sunday, May
       | (?:2[4-9]|[3-9]\d|\d{{3}}) \ ?[ap]m\b  # 230 pm
+      | (?-i:[lIgBt][ap]m) \b  # Bam for 8am
+      | [£$€] (?:\d+\.\d?)? (?-i:[a-z]) (?![a-z]{{2}})  # £15.t5
+      | {WEEKDAY_PATTERN} \ (?!in|of|to)[a-z]{{1,2}} \ (?!may){MONTH_PATTERN}  # Friday Hh June
       | 1 (?:[.:]\d\d)? \ ?am\b  # 11am with its digits merged
       | \d\d?/\d\d?/\d{{3}} (?!\d)  # 3/1/202
       | [£$€]\d{{4}} (?![.,]?\d)  # £24.50 without its point
@@ -27,7 +30,9 @@ _WORD_AFTER_DAY = re.compile(
 
 def has_implausible_value(text: str) -> bool:
     has_misread_month = any(map(_is_misread_month, _WORD_AFTER_DAY.findall(text)))
-    return has_misread_month or _IMPLAUSIBLE_VALUE.search(text) is not None
+    # "£" is read as "€" in a blurred photo.
+    has_mixed_currencies = "£" in text and "€" in text
+    return has_misread_month or has_mixed_currencies or _IMPLAUSIBLE_VALUE.search(text) is not None
 
 
 def _is_misread_month(word: str) -> bool:

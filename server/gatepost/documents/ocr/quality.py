@@ -13,6 +13,7 @@ from gatepost.documents.text import (
 
 _HIGH_CONFIDENCE = 0.85
 _LOW_CONFIDENCE = 0.5
+_MIN_DAY_NEIGHBOUR_CONFIDENCE = 0.4
 _MIN_LINE_CONFIDENCE = 0.6
 _MIN_PAGE_CONFIDENCE = 0.75
 _MAX_UNREAD_SHARE = 0.1
@@ -63,7 +64,7 @@ def is_poor_page(lines: Sequence[Line]) -> bool:
     )
 
 
-def _is_doubtful(word: Word) -> bool:
+def is_doubtful(word: Word) -> bool:
     return (word.confidence or 0) < _LOW_CONFIDENCE
 
 
@@ -73,7 +74,7 @@ def _is_noise_word(word: Word) -> bool:
     if re.search(r"\d|^[•&–—-]$", word.text):
         return False
     letter_count = sum(map(str.isalpha, word.text))
-    return not is_confident(word) if letter_count == 0 else letter_count <= 2 and _is_doubtful(word)
+    return not is_confident(word) if letter_count == 0 else letter_count <= 2 and is_doubtful(word)
 
 
 def is_text_line(line: Line) -> bool:
@@ -84,7 +85,7 @@ def is_text_line(line: Line) -> bool:
     ):
         return True
     if has_date_time_or_amount(line.text) and any(
-        (is_well_formed_value(word.text) and len(word.text) > 2) or not _is_doubtful(word)
+        (is_well_formed_value(word.text) and len(word.text) > 2) or not is_doubtful(word)
         for word in words
     ):
         return True
@@ -111,11 +112,11 @@ def _has_discarded_value(line: Line) -> bool:
 def _has_doubtful_value(line: Line) -> bool:
     """Tests for a doubtful number, or a doubtful word where a day's weekday or month would be."""
     numbers = [word for word in line.words if re.search(r"[\d£$€]", word.text)]
-    if has_date_time_or_amount(line.text) and any(map(_is_doubtful, numbers)):
+    if has_date_time_or_amount(line.text) and any(map(is_doubtful, numbers)):
         return True
     return any(
         _ORDINAL.fullmatch(word.text)
-        and _is_doubtful(neighbour)
+        and (neighbour.confidence or 0) < _MIN_DAY_NEIGHBOUR_CONFIDENCE
         and not is_well_formed_value(neighbour.text)
         for word, neighbour in [*pairwise(line.words), *pairwise(reversed(line.words))]
     )

@@ -9,11 +9,11 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from gatepost.documents.layout.geometry import Box, Line, Word, list_words
+from gatepost.documents.layout.geometry import Box, Line, Word, get_median_font_size, list_words
 from gatepost.documents.layout.lines import group_lines
 from gatepost.documents.ocr.corrections import correct_words
 from gatepost.documents.ocr.ink import find_glyph_boxes, threshold_ink
-from gatepost.documents.ocr.quality import is_confident, is_text_line
+from gatepost.documents.ocr.quality import is_confident, is_doubtful, is_text_line
 from gatepost.documents.ocr.tesseract import LINE_SEGMENTATION, recognise_words
 from gatepost.documents.ocr.voting import merge_readings
 
@@ -29,12 +29,12 @@ _TARGET_FONT_SIZE = 36
 _INK_STRETCH = 1.25
 _BORDER_WIDTH = 12
 _MIN_PROSE_CONFIDENCE = 0.7
+_MAX_DOUBTFUL_SIZE_RATIO = 1.8
 
 
 def reread_uncertain_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -> list[Line]:
     """Returns all lines. A glyph that no pass could read is a word with empty text."""
-    # Where the first pass read only noise, its boxes are unreliable too.
-    words = list_words(line for line in group_lines(words) if is_text_line(line))
+    words = _remove_unreliable_words(words)
     lines = group_lines([*words, *_find_unread_glyphs(words, ink)])
     uncertain_lines = _select_uncertain_lines(lines)
     if not uncertain_lines:
@@ -48,6 +48,13 @@ def reread_uncertain_lines(words: Sequence[Word], gray: MatLike, ink: MatLike) -
         word for line in lines for word in merge_readings(readings.get(line, [])) or line.words
     ]
     return group_lines(merged_words)
+
+
+def _remove_unreliable_words(words: Sequence[Word]) -> list[Word]:
+    """Removes noise, and doubtful words whose boxes include a picture or a frame."""
+    max_font_size = _MAX_DOUBTFUL_SIZE_RATIO * get_median_font_size(words)
+    words = [word for word in words if word.font_size <= max_font_size or not is_doubtful(word)]
+    return list_words(line for line in group_lines(words) if is_text_line(line))
 
 
 def _select_uncertain_lines(lines: Sequence[Line]) -> list[Line]:
