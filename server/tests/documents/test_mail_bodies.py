@@ -127,6 +127,10 @@ def test_wrong_or_unknown_charset_is_reported(charset, body):
     assert "character set" in read_mail(content).problems[0].message
 
 
+def test_undecodable_price_in_the_subject_is_reported():
+    assert "character set" in read_mail(b"Subject: Disco \xa38\n\nTonight").problems[0].message
+
+
 @pytest.mark.parametrize("subject", ["Fête".encode(), b"=?iso-8859-1?Q?F=EAte?="])
 def test_subject_is_decoded(subject):
     assert read_mail(b"Subject: " + subject + b"\n\n").subject == "Fête"

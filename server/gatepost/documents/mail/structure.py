@@ -76,6 +76,7 @@ class MailStructure:
         root = self._parser.parse_message(content, depth)
         message = MimeMessage(read_mime_headers(root))
         self.messages.append(message)
+        self._report_undecoded_values(message.headers.subject)
         message.body = self._truncate_text(self._visit_part(root, message), _MAX_BODY_CHARACTERS)
 
     def _visit_part(self, part: MimePart, message: MimeMessage) -> str:
@@ -113,14 +114,17 @@ class MailStructure:
         except LookupError:
             self.problems.append(_CHARSET_PROBLEM)
             return ""
-        if _UNDECODED_VALUE.search(text):
-            self.problems.append(_CHARSET_PROBLEM)
+        self._report_undecoded_values(text)
         if part.get_declared_type() == "text/html":
             return self._read_html(text, message)
         text = normalise_text(self._consume_markup(text))
         if str(part.get_param("format")).lower() == "flowed":
             return unwrap_flowed_text(text, str(part.get_param("delsp")).lower() == "yes")
         return text
+
+    def _report_undecoded_values(self, text: str) -> None:
+        if _UNDECODED_VALUE.search(text):
+            self.problems.append(_CHARSET_PROBLEM)
 
     def _read_html(self, html: str, message: MimeMessage) -> str:
         self._embedded_ids.update(re.findall(r"cid:([^\"'\s>)]+)", html))
