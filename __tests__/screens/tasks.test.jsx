@@ -85,13 +85,13 @@ test('a tick shows before the server answers, with haptic feedback', async () =>
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
 });
 
-test('pressing a task that the co-parent ticked un-ticks it', async () => {
+test.each(['checkbox', 'button'])('pressing the %s of a ticked task un-ticks it', async (role) => {
   const { server } = await renderTasks([
     createListedTask({ done: true, doneBy: 'user-2', doneByName: 'Alex' }),
   ]);
   expect(screen.getByText('Ticked by Alex')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('checkbox'));
+  await fireEvent.press(screen.getByRole(role, { name: /Return consent form/ }));
 
   await waitForUpdate(server, { done: false });
 });

@@ -18,7 +18,9 @@ const TABS = [
 export default function AddScreen() {
   const params = useLocalSearchParams();
   const tab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
-  const { control, error, clearError, isComplete, isSubmitting, submit } = useAddForm(tab.value);
+  const { control, error, clearError, isComplete, isSubmitting, submitForm } = useAddForm(
+    tab.value,
+  );
 
   function selectTab(value) {
     clearError();
@@ -33,7 +35,7 @@ export default function AddScreen() {
           error={error}
           isComplete={isComplete}
           isSubmitting={isSubmitting}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       }
     >

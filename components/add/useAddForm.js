@@ -22,7 +22,7 @@ function isInputComplete(kind, input) {
 }
 
 /**
- * The form of the Add screen. `submit` sends the input of the tab `kind` and opens the new source.
+ * The form of the Add screen. `submitForm` sends the input of the tab `kind` and opens its source.
  *
  * @param {keyof typeof EMPTY_INPUTS} kind
  */
@@ -75,6 +75,6 @@ export function useAddForm(kind) {
     clearError: () => setError(null),
     isComplete: !isPickingPhotos && isInputComplete(kind, inputs[kind]),
     isSubmitting: mutation.isPending,
-    submit: mutation.submitForm,
+    submitForm: mutation.submitForm,
   };
 }

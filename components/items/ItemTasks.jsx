@@ -25,7 +25,7 @@ export function ItemTasks({ tasks }) {
           task={{ ...task, itemTitle: task.title, actionUrl: null }}
           familyChildren={children}
           today={today}
-          onOpen={() => setTaskDone(task, !task.done)}
+          onOpen={() => setTaskDone(task, true)}
         />
       ))}
     </SettingsGroup>

@@ -28,9 +28,14 @@ function getCheckboxLabel(task, familyChildren) {
  * @param {import('../../hooks/useDisplayedTasks').DisplayedTask} props.task
  * @param {import('../../api/today').AgendaChild[]} props.familyChildren
  * @param {string} props.today
- * @param {(taskId: string) => void} props.onOpen
+ * @param {(taskId: string) => void} props.onOpen Not called for a ticked task: a press un-ticks it.
  */
 export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOpen }) {
+  function handlePress() {
+    if (task.done) setTaskDone(task, false);
+    else onOpen(task.id);
+  }
+
   return (
     <Row align="flex-start" gap="none" style={styles.row}>
       <Checkbox
@@ -40,7 +45,7 @@ export const TaskRow = memo(function TaskRow({ task, familyChildren, today, onOp
         onChange={(done) => setTaskDone(task, done)}
       />
       <Column flex gap="none">
-        <Touchable onPress={() => onOpen(task.id)} style={styles.body}>
+        <Touchable onPress={handlePress} style={styles.body}>
           <Column gap="none">
             <PricedTitle
               title={task.title}

@@ -1,3 +1,5 @@
 export * from './http';
 export * from './parents';
 export * from './server';
+export * from './uploads';
+export * from './waitUntil';

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { renderApp } from '../../../__tests__/support';
 import { createHttpClient, httpAdapter } from './http';
-import { waitForMail, waitUntil } from './server';
+import { waitForMail } from './server';
+import { waitUntil } from './waitUntil';
 
 /** @typedef {{server: object, email: string, token: string, http: import('axios').Axios}} Parent */
+
+export const MAYA = { name: 'Maya', yearGroup: 'Year 4' };
 
 /** Signs up through the API. The account has no family. @returns {Promise<Parent>} */
 export async function createParent(server, displayName = 'Sam') {
@@ -38,6 +41,7 @@ export async function addProcessedSource(parent, text) {
   const { id } = (await parent.http.post('/sources', { text })).data;
   return waitUntil(async () => {
     const { data: source } = await parent.http.get(`/sources/${id}`);
+    if (source.status === 'failed') throw new Error(`Source failed: error=${source.error}`);
     return source.status !== 'processing' && source;
   });
 }
