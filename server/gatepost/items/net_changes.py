@@ -3,9 +3,11 @@
 import datetime as dt
 from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Protocol
+from typing import Annotated, Protocol
 from uuid import UUID
 
+from pydantic import Field, PlainSerializer
+from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -31,10 +33,10 @@ class ChangeRecord(Protocol):
 
 @dataclass(frozen=True)
 class NetChange:
-    field: str
+    field: Annotated[str, PlainSerializer(to_camel)]
     old_value: str | None
     new_value: str | None
-    changed_at: dt.datetime
+    changed_at: Annotated[dt.datetime, Field(serialization_alias="at")]
 
 
 def get_chip_start(today: dt.date, time_zone: str) -> dt.datetime:

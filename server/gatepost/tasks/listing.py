@@ -12,7 +12,7 @@ from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item
 from gatepost.tasks.models import Task
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class ListedTask:
     id: UUID
     item_id: UUID

@@ -83,7 +83,10 @@ def load_agenda(
 
 
 def build_agenda(records: FamilyRecords, date: dt.date, since: dt.datetime) -> Agenda:
-    items = sorted(_attach_changes(records), key=_get_item_sort_key)
+    items = sorted(records.items, key=_get_item_sort_key)
+    changes_by_item_id = merge_changes(records.changes)
+    for item in items:
+        item.changes = changes_by_item_id.get(item.id, [])
     next_occurrences = _list_next_occurrences(items, date)
     return Agenda(
         date=date,
@@ -100,14 +103,6 @@ def build_agenda(records: FamilyRecords, date: dt.date, since: dt.datetime) -> A
         weather_suggestion=records.weather_suggestion,
         weather_dismissed_by=records.weather_dismissed_by,
     )
-
-
-def _attach_changes(records: FamilyRecords) -> list[AgendaItem]:
-    changes_by_item_id = merge_changes(records.changes)
-    return [
-        replace(item, changes=changes) if (changes := changes_by_item_id.get(item.id)) else item
-        for item in records.items
-    ]
 
 
 def _list_next_occurrences(items: list[AgendaItem], date: dt.date) -> list[Occurrence]:
@@ -128,8 +123,9 @@ def _find_next_date(item: AgendaItem, date: dt.date, closures: list[AgendaItem])
     # A cancelled series is reported while the change is recent, not every week until it ends.
     if item.weekdays and item.status != "scheduled" and not item.changes:
         return None
-    if occurs_on(item, date, closures):
-        return date
+    first_date = max(date, item.date)
+    if first_date <= last_date and occurs_on(item, first_date, closures):
+        return first_date
     return next(iter(list_occurrence_dates(item, date, last_date, closures)), None)
 
 

@@ -8,14 +8,13 @@ from uuid import UUID
 from gatepost.extractor.schema import ItemStatus
 from gatepost.families.models import ChildColour
 from gatepost.items.net_changes import NetChange
-from gatepost.items.schemas import ItemChangeSchema
 from gatepost.tasks.listing import ListedTask
-from gatepost.today.serialization import NOT_SERIALIZED, MinuteTime, serialize_with_schema
+from gatepost.today.serialization import NOT_SERIALIZED, MinuteTime
 
 MIN_INSTANT = dt.datetime.min.replace(tzinfo=dt.UTC)
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class AgendaChild:
     id: UUID
     name: str
@@ -24,7 +23,7 @@ class AgendaChild:
     school: str | None = None
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class AgendaItem:
     id: UUID
     title: str
@@ -44,9 +43,7 @@ class AgendaItem:
     is_date_uncertain: bool = False
     child_ids: list[UUID] = field(default_factory=list)
     school: str | None = None
-    changes: list[Annotated[NetChange, serialize_with_schema(ItemChangeSchema())]] = field(
-        default_factory=list
-    )
+    changes: list[NetChange] = field(default_factory=list)
     excluded_dates: Annotated[list[dt.date], NOT_SERIALIZED] = field(default_factory=list)
     last_date: Annotated[dt.date | None, NOT_SERIALIZED] = None
     created_at: Annotated[dt.datetime, NOT_SERIALIZED] = MIN_INSTANT
@@ -56,7 +53,7 @@ class AgendaItem:
         return self.is_child_uncertain or self.is_date_uncertain
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class FieldChange:
     item_id: UUID
     field: str
@@ -65,14 +62,14 @@ class FieldChange:
     changed_at: dt.datetime
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class NewsHeadline:
     source_id: UUID
     text: str
     received_at: dt.datetime
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class FamilyRecords:
     children: list[AgendaChild]
     items: list[AgendaItem]

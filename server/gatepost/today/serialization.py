@@ -8,7 +8,6 @@ import functools
 from typing import Annotated
 
 from flask import Response
-from marshmallow import Schema
 from pydantic import ConfigDict, Field, PlainSerializer, TypeAdapter
 from pydantic.alias_generators import to_camel
 
@@ -17,11 +16,6 @@ RESPONSE_CONFIG = ConfigDict(alias_generator=to_camel, serialize_by_alias=True)
 NOT_SERIALIZED = Field(exclude=True)
 
 MinuteTime = Annotated[dt.time, PlainSerializer(lambda time: time.isoformat("minutes"))]
-
-
-def serialize_with_schema(schema: Schema) -> PlainSerializer:
-    """Return an annotation for a rare value that has a marshmallow schema elsewhere."""
-    return PlainSerializer(lambda value: schema.dump(value))
 
 
 def render_json_response(body: object) -> Response:

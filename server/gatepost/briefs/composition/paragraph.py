@@ -59,7 +59,8 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
 
     shortened_topics = []
     for topic in SHORTENING_ORDER:
-        if topic in wordings and exceeds_max_length():
+        has_shorter_wording = topic in wordings and indexes[topic] + 1 < len(wordings[topic])
+        if has_shorter_wording and exceeds_max_length():
             indexes[topic] += 1
             shortened_topics.append(topic)
     # The last step may have freed enough length to undo earlier ones.

@@ -31,6 +31,9 @@ from gatepost.briefs.wording import (
     lowercase_first,
 )
 
+# A day with more items than this is only summarised.
+MAX_DESCRIBED_ITEM_COUNT = 10
+
 
 def list_closure_wordings(outline: Outline) -> list[str]:
     if not outline.closures:
@@ -65,10 +68,6 @@ def list_day_wordings(outline: Outline) -> list[str]:
     if not outline.child_days:
         return []
     day = format_day(outline.agenda.date, outline.today)
-    sentences = [_describe_child_day(outline, child_day) for child_day in outline.child_days]
-    # The day is implied only in a morning text that has mentioned no other date.
-    if outline.agenda.date != outline.today or outline.changed_items or not outline.is_whole_day:
-        sentences[0] = f"{day}, {sentences[0]}"
     titles = [item.title for child_day in outline.child_days for item in child_day.items]
     title_list = f"{day}: {join_first_words(titles, 3)}"
     bring_sentences = [
@@ -78,12 +77,14 @@ def list_day_wordings(outline: Outline) -> list[str]:
     ]
     action_count = sum(len(child_day.bring_actions) for child_day in outline.child_days)
     bring_summary = [f"{format_count(action_count, 'thing')} to bring"] if action_count else []
-    return [
-        _join_sentences(sentences),
+    summaries = [
         _join_sentences([title_list, *bring_sentences]),
         _join_sentences([title_list, *bring_summary]),
         _join_sentences([f"{format_count(len(titles), 'thing')} on {day}", *bring_summary]),
     ]
+    if len(titles) > MAX_DESCRIBED_ITEM_COUNT:
+        return summaries
+    return [_describe_day(outline, day), *summaries]
 
 
 def list_bring_wordings(outline: Outline) -> list[str]:
@@ -177,6 +178,14 @@ def _join_sentences(sentences: Iterable[str]) -> str:
         capitalize_first(sentence) + ("" if sentence.endswith((".", "!", "?")) else ".")
         for sentence in sentences
     )
+
+
+def _describe_day(outline: Outline, day: str) -> str:
+    sentences = [_describe_child_day(outline, child_day) for child_day in outline.child_days]
+    # The day is implied only in a morning text that has mentioned no other date.
+    if outline.agenda.date != outline.today or outline.changed_items or not outline.is_whole_day:
+        sentences[0] = f"{day}, {sentences[0]}"
+    return _join_sentences(sentences)
 
 
 def _describe_child_day(outline: Outline, child_day: ChildDay) -> str:
