@@ -1,1 +1,1 @@
-export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, pill: 999 };
+export const radii = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, pill: 999 };

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { redirectSystemPath } from '../../app/+native-intent';
 import { getDeviceTimeZone } from '../../utils/dates';
 import {
   createAccount,

@@ -11,19 +11,10 @@ import { Sheet } from './Sheet';
  * @param {string} props.title
  * @param {import('react-hook-form').Control} props.control
  * @param {{isPending: boolean, submitForm: () => void}} props.mutation From useApiMutation.
- * @param {string} [props.submitLabel]
  * @param {import('react').ReactNode} [props.footer] Shown below the submit button.
  * @param {() => void} props.onClose
  */
-export function FormSheet({
-  title,
-  control,
-  mutation,
-  submitLabel = 'Save',
-  footer,
-  onClose,
-  children,
-}) {
+export function FormSheet({ title, control, mutation, footer, onClose, children }) {
   const { isDirty } = useFormState({ control });
 
   return (
@@ -31,7 +22,7 @@ export function FormSheet({
       {children}
       <FormError control={control} />
       <Button
-        label={submitLabel}
+        label="Save"
         busy={mutation.isPending}
         busyLabel="Saving…"
         onPress={mutation.submitForm}

@@ -32,9 +32,8 @@ function NextPageStatus({ query }) {
  * @param {ReturnType<typeof import('../../hooks/usePagedQuery').usePagedQuery>} props.query
  * @param {{id: string}[]} [props.rows] Defaults to `query.data`.
  * @param {import('react').ReactNode} props.emptyState
- * @param {import('react').ReactNode} [props.header] Scrolls with the rows; shown in every state.
  */
-export function PagedList({ query, rows = query.data, emptyState, header, ...listProps }) {
+export function PagedList({ query, rows = query.data, emptyState, ...listProps }) {
   const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
 
   if (!rows?.length) {
@@ -43,7 +42,6 @@ export function PagedList({ query, rows = query.data, emptyState, header, ...lis
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, styles.placeholder]}
       >
-        {header}
         <QueryState query={query}>
           {() => (query.hasNextPage ? <NextPageStatus query={query} /> : emptyState)}
         </QueryState>
@@ -61,12 +59,7 @@ export function PagedList({ query, rows = query.data, emptyState, header, ...lis
       data={rows}
       keyExtractor={(row) => row.id}
       ItemSeparatorComponent={RowGap}
-      ListHeaderComponent={
-        <>
-          {header && <View style={styles.header}>{header}</View>}
-          <RefreshErrorBanner query={query} style={styles.header} />
-        </>
-      }
+      ListHeaderComponent={<RefreshErrorBanner query={query} style={styles.banner} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
       // By default a row inserted at the top would stay scrolled out of view.
@@ -81,7 +74,7 @@ export function PagedList({ query, rows = query.data, emptyState, header, ...lis
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   placeholder: { flexGrow: 1, gap: spacing.md },
-  header: { marginBottom: spacing.md },
+  banner: { marginBottom: spacing.md },
   rowGap: { height: spacing.md },
   footer: { marginTop: spacing.lg },
 });

@@ -39,7 +39,6 @@ export function SettingsGroup({ title, children }) {
  * @param {string} [props.subtitle]
  * @param {string} [props.icon]
  * @param {import('../../constants/colors').Tone} [props.tone] "error" also colours the title.
- * @param {import('react').ReactNode} [props.leading] Replaces the icon tile.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.
  * @param {import('react').ReactNode} [props.children] Shown below the subtitle.
  * @param {() => void} [props.onPress]
@@ -49,7 +48,6 @@ export function SettingsRow({
   subtitle,
   icon,
   tone,
-  leading,
   trailing,
   children,
   ...containerProps
@@ -59,7 +57,7 @@ export function SettingsRow({
 
   return (
     <Container style={styles.row} {...containerProps}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={TILE_SIZE} />)}
+      {icon && <IconTile icon={icon} tone={tone} size={TILE_SIZE} />}
       <Column flex gap="none">
         <Text variant="subheading" color={tone === 'error' ? 'error' : 'text'}>
           {title}

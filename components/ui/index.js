@@ -8,7 +8,7 @@ export { Chip, ChipGroup, MultiSelectChips } from './Chip';
 export { CopyButton } from './CopyButton';
 export { DateField, TimeField } from './DateTimeField';
 export { Dialog } from './Dialog';
-export { EmptyState, ErrorState } from './EmptyState';
+export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FilterChips } from './FilterChips';
 export { FormError } from './FormError';
