@@ -1,4 +1,4 @@
-export function createBriefSettings(overrides) {
+function createBriefSettings(overrides) {
   return {
     channel: 'email',
     morningTime: '07:00',

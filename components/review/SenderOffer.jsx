@@ -6,7 +6,9 @@ import { useChildren } from '../../hooks/useChildren';
 import { formatChildNames } from '../items/itemLabels';
 import { Banner } from '../ui';
 
-/** @param {{offer: import('../../api/review').SourceReview['senderOffer'], sourceId: string}} props */
+/**
+ * @param {{offer: import('../../api/review').SourceReview['senderOffer'], sourceId: string}} props
+ */
 export function SenderOffer({ offer: { senderAddress, childIds }, sourceId }) {
   const names = formatChildNames(useChildren().children, childIds);
   const [isClosed, setIsClosed] = useState(false);
