@@ -9,7 +9,7 @@ from werkzeug.exceptions import RequestEntityTooLarge
 def reject_malformed_json() -> None:
     """webargs catches syntax errors, but not excessive nesting or a number of excessive length."""
     try:
-        if request.is_json and request.get_data():
+        if request.method != "GET" and request.is_json and request.get_data():
             request.get_json()
     except RecursionError:
         abort(HTTPStatus.BAD_REQUEST)
