@@ -1,5 +1,6 @@
 """A ZIP archive of a family's data: one JSON file per kind of record, and the original files."""
 
+import functools
 import tempfile
 from collections.abc import Iterable, Iterator, Mapping
 from contextlib import ExitStack
@@ -39,8 +40,11 @@ FAMILY_MODELS = (
 OMITTED_COLUMNS = frozenset(
     {"code_hash", "unsubscribe_key", "idempotency_key", "document", "fingerprint", "revision"}
 )
+ROWS_PER_BATCH = 100
 
 Query = Select[*tuple[Any, ...]]
+
+_to_json_key = functools.cache(to_camel)
 
 
 def create_export_archive(session: Session, family: Family) -> IO[bytes]:
@@ -49,7 +53,8 @@ def create_export_archive(session: Session, family: Family) -> IO[bytes]:
         archive_file = cleanup.enter_context(tempfile.TemporaryFile())
         with ZipFile(archive_file, "w", ZIP_DEFLATED) as archive:
             for name, query in _build_queries(family).items():
-                _write_json(archive, name, session.execute(query).mappings())
+                rows = session.execute(query.execution_options(yield_per=ROWS_PER_BATCH))
+                _write_json(archive, name, rows.mappings())
             _write_json(archive, "source_files", list(_write_files(archive, session, family)))
         archive_file.seek(0)
         cleanup.pop_all()
@@ -77,8 +82,15 @@ def _list_columns(model: type[Base]) -> list[ColumnElement[Any]]:
 
 
 def _write_json(archive: ZipFile, name: str, rows: Iterable[Mapping[Any, object]]) -> None:
-    records = [{to_camel(key): value for key, value in row.items()} for row in rows]
-    archive.writestr(f"{name}.json", to_json(records, indent=2))
+    """Write a JSON array one record at a time, to bound memory."""
+    with archive.open(f"{name}.json", "w") as json_file:
+        json_file.write(b"[")
+        for index, row in enumerate(rows):
+            json_file.write(b",\n" if index else b"\n")
+            json_file.write(
+                to_json({_to_json_key(key): value for key, value in row.items()}, indent=2)
+            )
+        json_file.write(b"\n]\n")
 
 
 def _write_files(archive: ZipFile, session: Session, family: Family) -> Iterator[dict[str, object]]:

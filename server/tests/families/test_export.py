@@ -1,10 +1,14 @@
 import io
 import json
+import tracemalloc
 from zipfile import ZipFile
 
 import pytest
+from sqlalchemy import insert
 
 from gatepost.models import load_metadata
+from gatepost.sources.models import Source
+from tests.factories import NOW
 from tests.families.table_filler import fill_all_tables
 
 # Credentials and working state. Every other table must be in the archive.
@@ -61,3 +65,18 @@ def test_no_credential_is_exported(exported_files):
     exported_text = "".join(exported_files.values()).lower()
 
     assert [word for word in ("hash", "token", "unsubscribe") if word in exported_text] == []
+
+
+def test_export_holds_only_a_batch_of_rows_in_memory(client, session, family):
+    row_count, text = 1000, "a" * 20_000
+    columns = {"family_id": family.id, "kind": "paste", "raw_text": text, "received_at": NOW}
+    session.execute(insert(Source), [columns] * row_count)
+    session.commit()
+
+    tracemalloc.start()
+    response = client.get("/family/export")
+    _, peak_byte_count = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert response.status_code == 200
+    assert peak_byte_count < row_count * len(text) / 2
