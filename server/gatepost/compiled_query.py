@@ -22,8 +22,8 @@ class CompiledQuery:
         }
 
     def fetch_rows(self, connection: Connection, **parameters: object) -> list[tuple[Any, ...]]:
-        values = self._constants | parameters
+        values_by_name = self._constants | parameters
+        values = [values_by_name[name] for name in self._parameter_names]
         driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
         with psycopg.RawCursor(driver_connection) as cursor:
-            cursor.execute(self._sql, [values[name] for name in self._parameter_names])
-            return cursor.fetchall()
+            return cursor.execute(self._sql, values).fetchall()

@@ -33,10 +33,11 @@ def build_brief_mail(config: Config, brief: Brief, recipient: str) -> EmailMessa
         sections.append(MailSection("Suggestion", [line], "neutral"))
     public_url = str(config.public_url).rstrip("/")
     date = format_long_date(brief.for_date)
+    unbroken_date = date.replace(" ", "\N{NO-BREAK SPACE}")
     content = MailContent(
         subject=brief.headline,
         overline=OVERLINE_BY_SLOT[brief.slot],
-        heading=f"Tomorrow, {date}" if brief.slot == "evening" else date,
+        heading=f"Tomorrow, {unbroken_date}" if brief.slot == "evening" else date,
         paragraphs=[brief.text],
         sections=sections,
         footer=f"{FALLBACK_FOOTER} {FOOTER}" if brief.push_status == "failed" else FOOTER,

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatepost.database import Base, FamilyId, PrimaryKey
@@ -87,7 +88,7 @@ class Item(Base):
     is_sent_at_estimated: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[dt.datetime]
 
-    @property
+    @hybrid_property
     def is_child_uncertain(self) -> bool:
         return self.match_confidence < MIN_MATCH_CONFIDENCE
 

@@ -4,11 +4,12 @@ import datetime as dt
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, true
+from sqlalchemy.orm import aliased
 
 from gatepost.accounts.models import User
 from gatepost.extractor.schema import RequestType
-from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item
+from gatepost.items.models import Item
 from gatepost.tasks.models import Task
 
 
@@ -36,25 +37,27 @@ class ListedTask:
         return self.due_date is None or self.due_date <= date
 
 
-IS_CHILD_UNCERTAIN = Item.match_confidence < MIN_MATCH_CONFIDENCE
+# One index lookup per task. For a plain join, PostgreSQL overestimates the current tasks of a
+# family with a long history, and scans the items of every family.
+TASK_ITEM = aliased(Item, select(Item).where(Item.id == Task.item_id).limit(1).lateral())
 DONE_BY_NAME = select(User.display_name).where(User.id == Task.done_by).scalar_subquery()
 
 # One column per field of `ListedTask`.
 TASK_QUERY = select(
     Task.id,
     Task.item_id,
-    Item.title.label("item_title"),
-    Item.date.label("item_date"),
+    TASK_ITEM.title.label("item_title"),
+    TASK_ITEM.date.label("item_date"),
     Task.type,
     Task.title,
     Task.child_ids,
-    IS_CHILD_UNCERTAIN.label("is_child_uncertain"),
+    TASK_ITEM.is_child_uncertain.label("is_child_uncertain"),
     Task.amount_minor,
-    Item.currency,
-    Item.action_url,
+    TASK_ITEM.currency,
+    TASK_ITEM.action_url,
     Task.due_date,
     Task.done,
     Task.done_by,
     DONE_BY_NAME.label("done_by_name"),
     Task.done_at,
-).join_from(Task, Item)
+).join_from(Task, TASK_ITEM, true())

@@ -6,8 +6,7 @@ from uuid import UUID
 from flask import Response, abort
 from flask_smorest import Blueprint
 
-from gatepost.items.models import Item
-from gatepost.tasks.listing import TASK_QUERY, ListedTask
+from gatepost.tasks.listing import TASK_ITEM, TASK_QUERY, ListedTask
 from gatepost.tasks.models import Task
 from gatepost.tasks.schemas import ListedTaskSchema, TaskUpdateSchema
 from gatepost.tasks.updates import set_task_done
@@ -54,7 +53,7 @@ def update_task(update: dict[str, bool], task_id: UUID) -> ListedTask:
     if "done" in update:
         set_task_done(task, get_membership().user_id, get_request_time(), done=update["done"])
     task.dismissed = update.get("dismissed", task.dismissed)
-    query = TASK_QUERY.where(Task.id == task_id, Item.visibility != "deleted")
+    query = TASK_QUERY.where(Task.id == task_id, TASK_ITEM.visibility != "deleted")
     row = get_session().execute(query).mappings().first()
     if row is None:
         abort(HTTPStatus.NOT_FOUND)

@@ -31,7 +31,7 @@ from gatepost.compiled_query import CompiledQuery
 from gatepost.families.models import Child, Family, Member
 from gatepost.items.models import Item, ItemChange
 from gatepost.sources.models import Source
-from gatepost.tasks.listing import IS_CHILD_UNCERTAIN, TASK_QUERY
+from gatepost.tasks.listing import TASK_ITEM, TASK_QUERY
 from gatepost.tasks.models import Task
 from gatepost.today.records import FamilyRecords
 from gatepost.weather.models import (
@@ -67,7 +67,7 @@ def _aggregate_rows(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
     return func.array(select(query.subquery().table_valued()).scalar_subquery())
 
 
-IS_UNCERTAIN = IS_CHILD_UNCERTAIN | Item.is_date_uncertain
+IS_UNCERTAIN = Item.is_child_uncertain | Item.is_date_uncertain
 
 CHILDREN = (
     select(Child.id, Child.name, Child.year_group, Child.colour, Child.school)
@@ -114,7 +114,7 @@ ITEMS = select(
     Item.currency,
     Item.is_outdoor,
     Item.is_closure,
-    IS_CHILD_UNCERTAIN.label("is_child_uncertain"),
+    Item.is_child_uncertain.label("is_child_uncertain"),
     Item.is_date_uncertain,
     Item.child_ids,
     Item.school,
@@ -126,8 +126,8 @@ TASKS = TASK_QUERY.where(
     Task.family_id == FAMILY_ID,
     _is_on_or_after(Task.last_listed_date, FIRST_DATE),
     Task.due_date.is_(None) | (Task.due_date <= LAST_DATE),
-    Item.visibility == "visible",
-    Item.status == "scheduled",
+    TASK_ITEM.visibility == "visible",
+    TASK_ITEM.status == "scheduled",
 )
 NEWS = (
     select(Source.id.label("source_id"), func.unnest(Source.news).label("text"), Source.received_at)
