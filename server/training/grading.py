@@ -13,6 +13,7 @@ from benchmarks.extraction_cases import Record
 from gatepost.extractor.grouping.attachment import Target
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.naming.model import Name, get_stem
+from gatepost.extractor.roles.date_roles import IGNORED_ROLES
 from gatepost.extractor.roles.model import (
     AudienceMention,
     DateMention,
@@ -47,7 +48,7 @@ def grade_date_roles(
         right_roles |= (
             {"notice", mention.cued_role} if right_roles - {"notice", "previous"} else set()
         )
-    return [role in right_roles for role in roles]
+    return [("notice" if role in IGNORED_ROLES else role) in right_roles for role in roles]
 
 
 def _list_labelled_roles(labels: CaseLabels, mention: DateMention) -> set[str]:

@@ -17,6 +17,9 @@ from gatepost.extractor.roles.statements import create_statements
 from gatepost.extractor.scoring import Scorer, load_weights
 from gatepost.extractor.segmentation.segmenter import segment_document
 
+# Loaded on import, so that every forked process inherits the weights.
+_TRAINED_SCORER = Scorer(load_weights())
+
 
 class GrammarExtractor:
     def __init__(self, scorer: Scorer | None = None) -> None:
@@ -25,7 +28,7 @@ class GrammarExtractor:
 
     def extract_items(self, request: ExtractionRequest) -> Mapping[str, object]:
         locale, today = get_locale(request.time_zone), request.received_at.date()
-        scorer = self._scorer or Scorer(load_weights())
+        scorer = self._scorer or _TRAINED_SCORER
         matcher = AudienceMatcher(request, locale)
         statements = create_statements(segment_document(request, locale), matcher)
         layout = classify_layout(statements, scorer)
@@ -35,8 +38,9 @@ class GrammarExtractor:
         builder = ItemBuilder(
             find_document_schools(outline, matcher), layout, scorer, today, locale
         )
+        items = [item for draft in drafts for item in builder.create_items(draft)]
         return {
-            "items": [item for draft in drafts for item in builder.create_items(draft)],
-            "unresolved": find_unresolved(statements, drafts, today),
+            "items": items,
+            "unresolved": find_unresolved(statements, drafts if items else [], today),
             "news": find_news(outline, drafts),
         }

@@ -1,6 +1,7 @@
 """Canonical year group labels for the UK, Ireland, North America, Australia and New Zealand."""
 
 import re
+from functools import lru_cache
 from itertools import pairwise
 
 CARDINAL_WORDS = "one two three four five six seven eight nine ten eleven twelve thirteen"
@@ -68,6 +69,7 @@ _NUMBERED_LABELS = (
 )
 
 
+@lru_cache(maxsize=1024)
 def normalize_year_group(label: str) -> str | None:
     """Return the canonical form of `label` ("Y4" gives "Year 4"), or None for a custom label."""
     words = re.findall(r"[a-z0-9]+", label.lower())

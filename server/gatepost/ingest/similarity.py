@@ -84,8 +84,9 @@ def _shares_subject(mention: Mention, item: Item) -> bool:
         k - EVENT_KIND_KEYWORDS - QUALIFIER_KEYWORDS for k in (keywords, item_keywords)
     )
     is_other_kind = kinds and item_kinds and not kinds & item_kinds
-    is_contained = subjects <= item_subjects or item_subjects <= subjects
-    return bool(subjects & item_subjects) and is_contained and not is_other_kind
+    shared_subjects = subjects & item_subjects
+    is_contained = shared_subjects in (subjects, item_subjects)
+    return len(shared_subjects) >= (1 if is_contained else 2) and not is_other_kind
 
 
 def _shares_alternative_title(mention: Mention, item: Item) -> bool:

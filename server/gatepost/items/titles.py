@@ -10,7 +10,7 @@ STOP_WORDS_TEXT = """
     will with your all annual big child children class day event family new next pupil school
     student whole year yr y grade reception eyfs ks lesson session time date change changed
     reminder update correction balance consent deadline deposit due form pay payment permission
-    slip ticket
+    money slip ticket
 """
 STOP_WORDS = frozenset(STOP_WORDS_TEXT.split())
 

@@ -111,6 +111,8 @@ def test_payment_link_is_kept():
         ("The disco is on 12 March in the main hall.", "Main hall"),
         ("Spring Concert\nDate: 12 March\nVenue: St Anne's Church", "St Anne's Church"),
         ("The quiz on 12 March will be held in the Humanities block.", "Humanities block"),
+        ("A tree is down in the garden, so the fair on 12 March is now in the hall.", "Hall"),
+        ("The disco has moved to 12 March. Venue is the same.", None),
         ("The disco is on 12 March. Pay at the office.", None),
     ],
 )
@@ -130,3 +132,15 @@ def test_location_is_where_the_event_takes_place(text, expected):
 )
 def test_outdoor_event_is_recognised(text, expected):
     assert extract_item(text).is_outdoor is expected
+
+
+def test_weekday_in_the_reason_for_a_move_is_not_the_previous_date():
+    item = extract_item(
+        "The disco has moved to Tuesday 23 March as the DJ is away on the Thursday."
+    )
+
+    assert (item.date, item.previous_date) == (parse_date("03-23"), None)
+
+
+def test_event_is_not_its_own_thing_to_bring():
+    assert extract_item("School photos\nSchool photos for all are on 12 March.").requests == []

@@ -10,6 +10,10 @@ from tests.extractor.extraction import read_statement
         ("Please pay no later than 12 March.", ["deadline"]),
         ("The club runs until 12 March.", ["end"]),
         ("The reserve date is 12 March.", ["fallback"]),
+        ("We are keeping 12 March in reserve.", ["fallback"]),
+        ("If the weather is kind, sports day will be on 12 March.", ["event"]),
+        ("The balance is payable on 12 March.", ["deadline"]),
+        ("Lessons won't start until 12 March.", ["event"]),
         ("Tickets go on sale on 12 March.", ["notice"]),
         ("We visited the farm on 12 February.", ["past"]),
         ("The disco has moved from 12 March to 19 March.", ["previous", "event"]),
@@ -26,6 +30,7 @@ def test_cue_suggests_a_date_role(text, expected):
         ("A deposit of £50 is needed.", "deposit"),
         ("It is £4 per session.", "rate"),
         ("The fair raised £800.", "other"),
+        ("We are still £190 short.", "other"),
         ("They may bring £3 spending money.", "other"),
     ],
 )
@@ -50,6 +55,8 @@ def test_request_is_found_unless_negated_or_conditional(text, expected):
     ("text", "expected"),
     [
         ("The disco is cancelled.", "cancelled"),
+        ("Ref's had a look and the game is off.", "cancelled"),
+        ("The visit won't be able to take place.", "cancelled"),
         ("The disco has been postponed.", "postponed"),
         ("If it rains the fair will be cancelled.", "scheduled"),
     ],

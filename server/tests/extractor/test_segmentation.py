@@ -59,3 +59,9 @@ def test_clauses_of_a_letter_are_classified():
 )
 def test_own_date_of_a_message_is_its_reference(text):
     assert segment_text(text)[-1].message.reference.date() == dt.date(2027, 2, 25)
+
+
+def test_dated_sentence_that_ends_like_a_footer_is_prose():
+    (clause,) = segment_text("The disco is on 12 March, as agreed under our privacy policy.")
+
+    assert clause.kind == "prose"

@@ -25,6 +25,8 @@ def find_dates(text, time_zone=LONDON):
         ("by the end of this week", "03-05"),
         ("by the end of April", "04-30"),
         ("the Friday before (19th)", "03-19"),
+        ("Monday, Week 4, 17 May", "05-17"),
+        ("15th OctoberHalf-term holiday", "10-15"),
     ],
 )
 def test_single_date_is_resolved(text, expected):
@@ -56,6 +58,8 @@ def test_time_zone_selects_the_order_of_a_numeric_date(time_zone, expected):
         "reference SAC/27/01",
         "open 24/7",
         "31 February",
+        "by Friday of Week 5",
+        "rosettes for 1st, 2nd and 3rd",
     ],
 )
 def test_text_is_not_a_date(text):
@@ -90,6 +94,7 @@ def test_text_is_not_a_time(text):
     [
         ("£8", LONDON, MoneySpan(800, "GBP")),
         ("£1,240.50", LONDON, MoneySpan(124050, "GBP")),
+        ("£5 200.00", LONDON, MoneySpan(520000, "GBP")),
         ("50p", LONDON, MoneySpan(50, "GBP")),
         ("a fiver", LONDON, MoneySpan(500, "GBP")),
         ("€12", "Europe/Dublin", MoneySpan(1200, "EUR")),
@@ -117,7 +122,9 @@ def test_year_groups_are_expanded(text, time_zone, expected):
     assert find_spans(text, GroupSpan, time_zone) == [GroupSpan(expected)]
 
 
-@pytest.mark.parametrize("text", ["sign in at reception", "it is kinder to say so", "a 5k run"])
+@pytest.mark.parametrize(
+    "text", ["sign in at reception", "it is kinder to say so", "a 5k run", "page 1of 1"]
+)
 def test_text_is_not_a_year_group(text):
     assert find_spans(text, GroupSpan) == []
 

@@ -92,7 +92,7 @@ class ItemBuilder:
             is_outdoor=is_outdoor_event(draft, title_text, scan_line(location or "", self.locale)),
             is_closure=_is_closure(draft, title_text),
             has_change_wording=bool(changes) or status != "scheduled",
-            previous_date=draft.previous_date or next(iter(collect_dates(draft, "previous")), None),
+            previous_date=draft.previous_date or _find_previous_date(draft),
             date_shift_days=shifts[-1] if shifts and schedule.date is None else None,
             is_additional=bool(_ADDITION_CUES.search(anchor_clause.text)) and not changes,
             is_date_uncertain=bool(draft.date and draft.date.is_uncertain),
@@ -109,6 +109,17 @@ def _is_pending(item: ExtractedItem, today: dt.date, is_note: bool) -> bool:
         if last_date
         else bool(item.requests or item.deadline or (is_note and item.start_time))
     )
+
+
+def _find_previous_date(draft: Draft) -> dt.date | None:
+    """Skip "on the Thursday" and "not Saturday", which do not say which week is meant."""
+    for statement in draft.statements:
+        for mention in statement.dates:
+            prefix = statement.clause.text.get_word(mention.index - 1)
+            is_vague = mention.is_bare_weekday and prefix in ("the", "that", "not", "following")
+            if mention.role == "previous" and mention.cued_role != "end" and not is_vague:
+                return mention.dates[0]
+    return None
 
 
 def _is_closure(draft: Draft, title_text: TokenSequence) -> bool:

@@ -10,8 +10,11 @@ from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, loa
 _MAX_LOCATION_LENGTH = 80
 _LABELS = load_phrases("locations", "labels")
 _DESTINATION_PREFIXES = load_phrases("locations", "destination_prefixes")
-_OTHER_PLACE_PREFIXES = load_phrases("locations", "other_place_prefixes")
+_OTHER_LOCATION_PREFIXES = load_phrases("locations", "other_location_prefixes")
 _ANNOUNCEMENTS = load_phrases("locations", "announcements")
+_CONSEQUENCE_CUES = load_phrases("locations", "consequence_cues")
+_CAUSE_CUES = load_phrases("locations", "cause_cues")
+_NON_LOCATIONS = load_words("non_locations", "locations")
 _OUTDOOR_CUES = load_phrases("locations", "outdoor_cues")
 _INDOOR_CUES = load_phrases("locations", "indoor_cues")
 _VENUE_NOUNS = load_words("venue_nouns", "locations")
@@ -22,10 +25,16 @@ def find_location(draft: Draft) -> str | None:
     if draft.date is None and not draft.anchor.change:
         return None
     changed_statements = [s for s in reversed(draft.statements) if s.change.is_move]
-    for statement in (*changed_statements, draft.anchor, *draft.statements):
-        text = statement.clause.text
-        phrase = _find_labelled_location(text) or _find_announced_location(statement, draft)
-        if phrase := phrase or _find_venue(statement, draft):
+    for statement in dict.fromkeys((*changed_statements, draft.anchor, *draft.statements)):
+        text = _remove_causes(statement.clause.text)
+        states_event = statement is draft.anchor or statement.change.is_move
+        is_announcement = states_event or (changed_statements and draft.is_named_by(statement))
+        phrase = (
+            _find_labelled_location(text)
+            or (is_announcement and _find_announced_location(text))
+            or _find_venue(statement, text, states_event)
+        )
+        if phrase and text.words[phrase.end - 1] not in _NON_LOCATIONS:
             return format_title(format_phrase(text, *phrase), _MAX_LOCATION_LENGTH) or None
     return None
 
@@ -51,25 +60,24 @@ def _find_labelled_location(text: TokenSequence) -> PhraseMatch | None:
     return PhraseMatch(label.end, end) if end > label.end else None
 
 
-def _find_announced_location(statement: Statement, draft: Draft) -> PhraseMatch | None:
-    """Return the place in "will be held in the Humanities block", whatever its noun."""
-    text = statement.clause.text
-    prefix = _ANNOUNCEMENTS.search(text) if statement is draft.anchor or statement.change else None
+def _remove_causes(text: TokenSequence) -> TokenSequence:
+    """The location in "the field is wet, so..." or "...because the hall is shut" is the old one."""
+    if consequence := _CONSEQUENCE_CUES.search(text):
+        return text.get_slice(consequence.end - 1)
+    cause = _CAUSE_CUES.search(text, 3)
+    return text.get_slice(0, cause.start) if cause else text
+
+
+def _find_announced_location(text: TokenSequence) -> PhraseMatch | None:
+    """Return the location in "will be held in the Humanities block", whatever its noun."""
+    prefix = _ANNOUNCEMENTS.search(text)
     phrase = read_noun_phrase(text, prefix.end) if prefix else None
-    is_period = phrase and text.words[phrase.start] in (
-        "morning",
-        "afternoon",
-        "evening",
-        "week",
-        "weekend",
-        "school",
-    )
-    return None if is_period or (phrase and text.words[phrase.end - 1] == "day") else phrase
+    return phrase if phrase and text.words[slice(*phrase)] != ["school"] else None
 
 
-def _find_venue(statement: Statement, draft: Draft) -> PhraseMatch | None:
-    text = statement.clause.text
-    states_event = statement is draft.anchor or statement.change.is_move
+def _find_venue(
+    statement: Statement, text: TokenSequence, states_event: bool
+) -> PhraseMatch | None:
     if not states_event and (
         statement.request_types or not (statement.times or statement.clause.kind != "prose")
     ):
@@ -80,10 +88,10 @@ def _find_venue(statement: Statement, draft: Draft) -> PhraseMatch | None:
         if not (word in ("at", "in", "on") or is_cell_start or is_destination):
             continue
         phrase = read_noun_phrase(text, index)
-        if phrase is None or _OTHER_PLACE_PREFIXES.match_before(text, index):
+        if phrase is None or _OTHER_LOCATION_PREFIXES.match_before(text, index):
             continue
         words = text.words[phrase.start : phrase.end]
-        is_named_place = word == "at" and states_event and _NON_DESTINATIONS.isdisjoint(words[-1:])
-        if words[-1] in _VENUE_NOUNS or is_named_place:
+        is_named_venue = word == "at" and states_event and _NON_DESTINATIONS.isdisjoint(words[-1:])
+        if words[-1] in _VENUE_NOUNS or is_named_venue:
             return PhraseMatch(phrase.start, phrase.end + text.get_word(phrase.end).isdigit())
     return None

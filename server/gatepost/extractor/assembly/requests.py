@@ -4,12 +4,14 @@ from gatepost.extractor.features import describe_context, get_word_class, list_w
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.grouping.relations import compare_audiences, get_position
 from gatepost.extractor.naming.model import get_stem
-from gatepost.extractor.roles.belongings import is_excused, is_refused
+from gatepost.extractor.roles.belongings import BELONGINGS, is_excused, is_refused
 from gatepost.extractor.roles.model import RequestMention, Statement
 from gatepost.extractor.scoring import Option, Scorer
+from gatepost.extractor.vocabulary.phrases import load_words
 
-_MIN_REQUEST_PROBABILITY = 0.45
-_MIN_LISTED_PROBABILITY = 0.25
+_FORM_HINTS = load_words("form_hints", "requests") | load_words("form_nouns", "requests")
+_MIN_REQUEST_PROBABILITY = 0.4
+_MIN_LISTED_PROBABILITY = 0.2
 # The title of a form request whose wording is in no vocabulary table.
 _DEFAULT_FORM_REQUEST = RequestMention(0, "form", "Reply")
 
@@ -19,6 +21,7 @@ def choose_form_request(draft: Draft, scorer: Scorer) -> tuple[Statement, Reques
     options += [
         Option(statement, _describe_form_statement(statement, draft))
         for statement in draft.statements[:MAX_SEARCH_COUNT]
+        if _may_ask_for_form(statement)
     ]
     probabilities = dict(scorer.rank_options("form", draft, options))
     if probabilities[None] >= 0.5:
@@ -39,8 +42,7 @@ def choose_bring_requests(draft: Draft, scorer: Scorer) -> list[tuple[Statement,
         (statement, request)
         for statement in draft.statements
         for request in statement.requests
-        if request.type == "bring"
-        and not is_excused(statement.clause.text, request.object_phrase[1])
+        if request.type == "bring" and _may_be_asked_for(request, statement)
     ]
     probabilities: list[float] = []
     for index, (statement, request) in enumerate(candidates[:MAX_SEARCH_COUNT]):
@@ -56,6 +58,22 @@ def choose_bring_requests(draft: Draft, scorer: Scorer) -> list[tuple[Statement,
         return []
     pairs = zip(candidates, probabilities, strict=False)
     return [candidate for candidate, probability in pairs if probability >= _MIN_LISTED_PROBABILITY]
+
+
+def _may_be_asked_for(request: RequestMention, statement: Statement) -> bool:
+    """Return False for "lunch is provided", and for the event in "school photos are on Friday"."""
+    end = request.object_phrase[1]
+    is_event = any(name.kind == "event" and name.end == end for name in statement.names)
+    return not (is_excused(statement.clause.text, end) or (is_event and request.cue == "noun"))
+
+
+def _may_ask_for_form(statement: Statement) -> bool:
+    return bool(
+        not _FORM_HINTS.isdisjoint(statement.clause.text.word_set)
+        or statement.clause.kind == "slip"
+        or statement.get_date("deadline")
+        or "form" in statement.request_types
+    )
 
 
 def _describe_form_statement(statement: Statement, draft: Draft) -> list[str]:
@@ -76,6 +94,7 @@ def _describe_belonging(request: RequestMention, statement: Statement, draft: Dr
     introduction = statement.clause.list_introduction
     return [
         f"cue={request.cue}/{request.is_conditional}",
+        f"cue={request.cue}/{text.words[end - 1] in BELONGINGS}/{statement.clause.kind}",
         f"cue={request.cue}/{get_word_class(text.words[end - 1])}",
         f"verb={text.get_word(request.index - 1)} {text.words[request.index]}",
         f"position={get_position(statement, draft.anchor)}",

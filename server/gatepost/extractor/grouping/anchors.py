@@ -10,6 +10,8 @@ from gatepost.extractor.roles.model import DateMention, Statement
 from gatepost.extractor.scoring import Scorer
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
+# Missing an event is worse than listing one too many.
+_MIN_NEW_DATE_PROBABILITY = 0.35
 _RESERVATIONS = load_phrases("dates", "reservations")
 
 
@@ -39,7 +41,7 @@ def create_event_drafts(outline: Outline, scorer: Scorer) -> list[Draft]:
         features = _describe_candidate(candidate, date, rival, outline)
         probability = scorer.estimate_probability("anchor", (candidate, drafts), features)
         is_repeat = rival is not None and _refers_to_date(date, rival)
-        if probability >= 0.5:
+        if probability >= (0.5 if is_repeat else _MIN_NEW_DATE_PROBABILITY):
             drafts.append(candidate)
             statement.confidence *= 1 if is_repeat else probability
             if _reserves_date(candidate, rival) or not (candidate.name or statement.requests):
@@ -47,7 +49,7 @@ def create_event_drafts(outline: Outline, scorer: Scorer) -> list[Draft]:
         elif rival and is_repeat:
             _merge_repeat(candidate, date, rival)
         else:
-            statement.confidence *= 1 - probability
+            statement.confidence *= (1 - probability) ** (2 if date.has_day_number else 1)
     return sorted(drafts, key=lambda draft: draft.anchor.position)
 
 

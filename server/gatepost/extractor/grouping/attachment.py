@@ -16,6 +16,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 Target = Draft | Statement | None
 
 _MAX_CANDIDATE_COUNT = 6
+_MIN_SHARING_PROBABILITY = 0.42
 # A yearless deadline further than this after its event is overdue instead.
 _HALF_YEAR = dt.timedelta(days=183)
 _TOPIC_SHIFTS = load_phrases("layout", "topic_shifts")
@@ -94,6 +95,9 @@ def _can_attach(
 def _choose_target(
     statement: Statement, candidates: list[Draft], outline: Outline, scorer: Scorer
 ) -> Target:
+    is_plain_detail = not (statement.dates or statement.change or statement.weekdays)
+    if is_plain_detail and len(candidates) == 1 and not outline.is_newsletter:
+        return candidates[0]  # Assembly rejects a price, time or request that does not belong.
     state = f"{find_bucket(len(candidates), (0, 1))}/{outline.layout}"
     deadline = statement.get_date("deadline")
     line = [statement, *outline.get_earlier_in_line(statement)[:2]]
@@ -128,17 +132,22 @@ def _find_sharers(
         if draft is target or is_apart:
             continue
         position = get_position(statement, target.anchor)
+        line_indexes = [draft.anchor.clause.line_index, target.anchor.clause.line_index]
+        follows_both = statement.clause.line_index > max(line_indexes)
+        are_adjacent = max(line_indexes) - min(line_indexes) <= 2
         comparison = compare_drafts(draft, target)
         features = [
             f"collective={bool(_COLLECTIVE_CUES.search(statement.clause.text))}",
             f"target={position}/{outline.layout}",
             f"target={position}/{comparison[0]}",
             f"named={target.is_named_by(statement)}/{draft.is_named_by(statement)}",
+            f"follows_both={follows_both}/{are_adjacent}/{outline.layout}/{draft.has_own_name}",
             *comparison,
             *describe_relation(statement, draft, outline),
             *statement.features,
         ]
-        if scorer.estimate_probability("sharing", (statement, target, draft), features) > 0.5:
+        probability = scorer.estimate_probability("sharing", (statement, target, draft), features)
+        if probability >= _MIN_SHARING_PROBABILITY:
             sharers.append(draft)
     return sharers
 

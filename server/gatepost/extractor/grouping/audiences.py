@@ -4,7 +4,7 @@ from gatepost.extractor.features import describe_context, list_true_features
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.grouping.outline import Outline, is_same_section
 from gatepost.extractor.grouping.relations import get_position
-from gatepost.extractor.roles.model import AudienceMention, Statement
+from gatepost.extractor.roles.model import NO_AUDIENCE, AudienceMention, Statement
 from gatepost.extractor.scoring import Option, Scorer
 
 _MAX_SOURCE_COUNT = 8
@@ -21,6 +21,8 @@ def resolve_audience(draft: Draft, outline: Outline, scorer: Scorer) -> Audience
         )
         if source.audience_parts and _can_address(source, draft, outline)
     ][:_MAX_SOURCE_COUNT]
+    if not sources:
+        return NO_AUDIENCE
     options = [
         Option(audience, features + _describe_source(source, audience, draft, sources, outline))
         for source in sources
@@ -31,7 +33,7 @@ def resolve_audience(draft: Draft, outline: Outline, scorer: Scorer) -> Audience
         f"kind={name and name.kind}",
         f"head={name and name.head}",
     ]
-    options.append(Option(AudienceMention(), features, "none"))
+    options.append(Option(NO_AUDIENCE, features, "none"))
     is_only_topic = outline.event_count <= 1 and not outline.is_newsletter
     probabilities: dict[frozenset[str], float] = {}
     choices = scorer.rank_options("audience", draft, options)
@@ -80,6 +82,8 @@ def _describe_source(
     position = get_position(source, statement)
     kind = "child" if audience.child_names else "group" if audience.labels else "school"
     date = source.get_date("event")
+    includes_family = not audience.labels.isdisjoint(outline.family_labels)
+    has_rival = any(other.audience.excludes_audience(audience) for other in sources)
     conditions = {
         f"is_heading/{bool(source.names)}/{draft.has_own_name}": source
         is outline.get_heading(statement),
@@ -95,6 +99,8 @@ def _describe_source(
     return [
         f"position={position}/{outline.layout}",
         f"position={position}/{kind}",
+        f"includes_family={includes_family}/{min(outline.event_count, 3)}/{source is statement}",
+        f"includes_family={includes_family}/{outline.layout}/{has_rival}",
         f"position={position}/{min(outline.event_count, 3)}/{source in outline.openings}",
         f"rank={min(sources.index(source), 3)}/{min(len(sources), 4)}/{outline.is_newsletter}",
         f"clause={source.clause.kind}/{kind}/{outline.layout}",

@@ -4,7 +4,7 @@ import datetime as dt
 from dataclasses import dataclass, field
 
 from gatepost.extractor.naming.model import Name
-from gatepost.extractor.roles.model import AudienceMention, DateMention, Statement
+from gatepost.extractor.roles.model import NO_AUDIENCE, AudienceMention, DateMention, Statement
 from gatepost.extractor.scoring import Choice
 
 # Searches among drafts and statements stop after this many, which keeps grouping linear.
@@ -19,7 +19,7 @@ class Draft:
     date: DateMention | None
     name: Name | None = None
     ranked_names: list[Choice[Name]] = field(default_factory=list)
-    audience: AudienceMention = field(default_factory=AudienceMention)
+    audience: AudienceMention = NO_AUDIENCE
     previous_date: dt.date | None = None
     statements: list[Statement] = field(default_factory=list)
 

@@ -12,6 +12,7 @@ from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.scoring import Choice, Option, Scorer
 
 _MAX_GUESS_DISTANCE = 2
+_MAX_LOOKAHEAD_COUNT = 4
 _MAX_RANKED_COUNT = 10
 
 
@@ -49,12 +50,10 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
         for other in outline.get_neighbours(statement)
         if (relation := _get_relation(statement, other, outline))
     ]
+    has_clear_name = _has_clear_name(statement)
     options: list[Option[Name]] = []
     for source, relation in sources:
-        names, text = source.names, source.clause.text
-        is_near = -1 <= statement.position - source.position <= _MAX_GUESS_DISTANCE
-        if is_near or relation in ("section_heading", "document_title") or outline.layout == "note":
-            names = names + find_guessed_names(text, names, source.clause.kind != "prose")
+        names, text = _list_names(statement, source, relation, outline), source.clause.text
         source_features = _describe_source(draft, source, relation, outline) if names else []
         for index, name in enumerate(names):
             mention_count = min(outline.count_mentions(name), 4)
@@ -66,6 +65,7 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
                 f"for_action={draft.is_action}/{name.kind}",
                 f"for_action={draft.is_action}/{name.head}",
                 f"rank={min(index, 2)}",
+                f"has_clear_name={has_clear_name}/{source is statement}/{name.kind}",
                 f"coverage={_compare_with_overlaps(name, names)}",
                 f"row={statement.clause.is_row}/{source is statement}/{name.kind}",
                 f"own_name={_compare_with_own_name(name, statement)}",
@@ -74,6 +74,30 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
             ]
             options.append(Option(name, features))
     return options
+
+
+def _list_names(
+    statement: Statement, source: Statement, relation: str, outline: Outline
+) -> list[Name]:
+    """The nearer `source` is, and the vaguer `statement`, the more of its phrases may be titles."""
+    names, own_name = source.names, statement.event_name
+    is_heading = relation in ("section_heading", "document_title", "list_introduction")
+    is_near = -1 <= statement.position - source.position <= _MAX_GUESS_DISTANCE
+    if not (is_near or is_heading or outline.layout == "note"):
+        if own_name and _has_clear_name(statement) and relation != "letter_before":
+            return list(filter(own_name.matches_name, names))
+        return [
+            name for name in names if not (name.is_background or (name.is_generic and own_name))
+        ]
+    if _has_clear_name(statement) and (source is not statement or not statement.change):
+        return names
+    return names + find_guessed_names(source.clause.text, names, source.clause.kind != "prose")
+
+
+def _has_clear_name(statement: Statement) -> bool:
+    name = statement.event_name
+    is_known = name is not None and name.kind in ("event", "calendar") and not name.is_ambiguous
+    return is_known and statement.has_own_name
 
 
 def _get_relation(statement: Statement, other: Statement, outline: Outline) -> str | None:
@@ -93,7 +117,8 @@ def _get_relation(statement: Statement, other: Statement, outline: Outline) -> s
     if all(dates) and dates[0] != dates[1] and not statement.change:
         return None if outline.is_newsletter or side == "after" else "other_event"
     if not outline.is_newsletter:
-        return f"letter_{side}"
+        is_distant = other.position - statement.position > _MAX_LOOKAHEAD_COUNT
+        return None if is_distant else f"letter_{side}"
     if statement.clause.is_row and (statement.has_own_name or side == "after"):
         return None
     if other in outline.titles:

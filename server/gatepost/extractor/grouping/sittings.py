@@ -49,6 +49,8 @@ def join_consecutive_dates(drafts: list[Draft]) -> list[Draft]:
 def _is_same_event(first: Draft, second: Draft) -> bool:
     if not (first.name and second.name and first.date and second.date):
         return False
+    if first.date.is_range or second.date.is_range:
+        return False
     has_same_title = first.name.title.lower() == second.name.title.lower()
     has_same_change = first.anchor.change == second.anchor.change
     return has_same_title and has_same_change and first.audience == second.audience

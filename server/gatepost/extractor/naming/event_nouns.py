@@ -1,7 +1,5 @@
 """Names built around a noun from the vocabulary: "Spooky Disco", "Museum trip"."""
 
-from dataclasses import replace
-
 from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.naming.model import Name, NameKind, get_modifier_stems, get_stem
 from gatepost.extractor.naming.noun_phrases import (
@@ -57,9 +55,11 @@ def find_event_names(text: TokenSequence) -> list[Name]:
     known_heads = [head for head in _NOUNS.find_all(text) if not _is_progressive_verb(text, head)]
     heads = [
         *known_heads,
-        *(head for head in _AMBIGUOUS_NOUNS.find_all(text) if _is_noun(text, head)),
-        *(head for head in _PERIOD_NOUNS.find_all(text) if _has_event_modifier(text, head)),
+        *[head for head in _AMBIGUOUS_NOUNS.find_all(text) if _is_noun(text, head)],
+        *[head for head in _PERIOD_NOUNS.find_all(text) if _has_event_modifier(text, head)],
     ]
+    if not heads:
+        return []
     names: list[Name] = []
     # The last noun of "swimming gala" is the head, and its phrase covers the earlier one.
     for head in sorted(heads, key=lambda head: (-head.end, head.start)):
@@ -69,13 +69,10 @@ def find_event_names(text: TokenSequence) -> list[Name]:
         elif not is_covered and text.get_word(head.end) not in _COMPOUND_HEADS:
             phrase = PhraseMatch(find_phrase_start(text, head.start), head.end)
             names.append(_create_event_name(text, phrase))
-    return [
-        replace(name, is_ambiguous=True)
-        if name.head != "trip"
-        and not any(name.start <= head.start < name.end for head in known_heads)
-        else name
-        for name in reversed(names)
-    ]
+    for name in names:
+        is_known = any(name.start <= head.start < name.end for head in known_heads)
+        name.is_ambiguous = not is_known and name.head != "trip"
+    return names[::-1]
 
 
 def find_action_names(text: TokenSequence) -> list[Name]:

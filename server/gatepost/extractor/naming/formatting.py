@@ -7,12 +7,16 @@ from gatepost.extractor.vocabulary.phrases import load_words
 
 _ACRONYMS = {acronym.lower(): acronym for acronym in load_words("acronyms")}
 _WORD = re.compile(r"[^\W_]+(?:['&][^\W_]+)?")
+_PLAIN_PHRASE = re.compile(r"[A-Z]?[a-z]+(?: [A-Z]?[a-z]+)*")
 _DECORATION = re.compile(r"[^\w\s&'/+.,:£$€-]|_|(?<!\w)'|(?<![sS])'(?!\w)")
 
 
 def format_phrase(text: TokenSequence, start: int, end: int, is_lowercase: bool = False) -> str:
     """Return the source text of a token range without markup or words in capitals."""
-    phrase = " ".join(_DECORATION.sub(" ", text.get_text(start, end)).split())
+    phrase = text.get_text(start, end)
+    if _PLAIN_PHRASE.fullmatch(phrase) and _ACRONYMS.keys().isdisjoint(phrase.lower().split()):
+        return phrase.lower() if is_lowercase else phrase
+    phrase = " ".join(_DECORATION.sub(" ", phrase).split())
     is_shouted = phrase.isupper()
 
     def format_word(match: re.Match[str]) -> str:

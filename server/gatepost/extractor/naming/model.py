@@ -1,7 +1,7 @@
 """A candidate title, with the words that decide whether two names mean the same thing."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from functools import lru_cache
 from typing import Literal
 
@@ -21,7 +21,8 @@ _SYNONYMS: dict[str, str] = {
 }
 
 
-@dataclass(frozen=True)
+# Not frozen, because that triples the cost of creating one.
+@dataclass(slots=True, unsafe_hash=True)
 class Name:
     title: str
     kind: NameKind
@@ -37,19 +38,18 @@ class Name:
     is_ambiguous: bool = False
     # True when the name only explains the topic, as in "because of the concert".
     is_background: bool = False
+    stems: frozenset[str] = field(init=False, compare=False)
 
-    @property
-    def stems(self) -> frozenset[str]:
-        return self.modifiers | {self.head}
+    def __post_init__(self) -> None:
+        self.stems = self.modifiers | {self.head}
 
     def append_head(self, generic_name: "Name") -> "Name":
         """Return "Recorder Ensemble rehearsals" for the generic name "rehearsals"."""
         noun = generic_name.title.split()[-1].lower()
-        if noun == "event" or generic_name.head in (self.head, *self.modifiers):
+        if noun == "event" or generic_name.head in self.stems:
             return self
-        modifiers = self.modifiers | {self.head}
         return replace(
-            self, title=f"{self.title} {noun}", head=generic_name.head, modifiers=modifiers
+            self, title=f"{self.title} {noun}", head=generic_name.head, modifiers=self.stems
         )
 
     def matches_name(self, other: "Name") -> bool:

@@ -38,12 +38,10 @@ def find_names(clause: Clause) -> list[Name]:
     cells = _get_cells(clause)
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)
-    names = [
-        replace(name, is_background=True)
-        if _BACKGROUND_PREFIXES.match_before(text, name.start) or _is_cause(text, name)
-        else name
-        for name in (*_name_closure(names), *find_action_names(text))
-    ]
+    names = _name_closure(names) + find_action_names(text)
+    for name in names:
+        if _BACKGROUND_PREFIXES.match_before(text, name.start) or _is_cause(text, name):
+            name.is_background = True
     return sorted(names, key=_rank_name)
 
 
@@ -57,6 +55,8 @@ def _rank_name(name: Name) -> tuple[bool, bool, int, bool]:
 
 def _name_closure(names: list[Name]) -> list[Name]:
     """Combine a closure with its reason: "No school – Veterans Day"."""
+    if len(names) < 2:
+        return names
     closure = next((name for name in names if name.title in CLOSURE_TITLES), None)
     reason = next(
         (name for name in names if name.kind == "event" and name.head in _CLOSURE_REASONS), None

@@ -1,5 +1,7 @@
 """Finds the edges of a noun phrase from word classes alone, without using letter case."""
 
+from functools import lru_cache
+
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_words
 
@@ -22,6 +24,7 @@ _VERB_MARKERS = (
 _NON_OWNERS = load_words("non_owners", "events")
 
 
+@lru_cache(maxsize=8192)
 def is_content_word(word: str) -> bool:
     if word in _BOUNDARY_WORDS or not word[:1].isalnum() or word.isdigit():
         return False

@@ -11,6 +11,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 MIN_CONFIDENCE = 0.45
 
 _ROUTINE_CUES = load_phrases("requests", "routine_cues")
+_PRICE_ROLES = ("cost", "total", "deposit", "balance")
 _MAX_UNRESOLVED_COUNT = 10
 _MAX_LINK_ONLY_WORD_COUNT = 40
 
@@ -30,7 +31,7 @@ def find_unresolved(
         (_get_code(statement, statement in audiences), statement)
         for statement in statements
         if statement.confidence < MIN_CONFIDENCE
-        or (not drafts and _is_firm_request(statement))
+        or (not drafts and (_is_firm_request(statement) or _states_price(statement)))
         or _has_unused_date(statement, used_dates, today)
     ]
     if not drafts and (link_statement := _find_only_link(statements)):
@@ -62,6 +63,11 @@ def _is_firm_request(statement: Statement) -> bool:
         if not r.is_conditional
     )
     return is_imperative and not _ROUTINE_CUES.search(text)
+
+
+def _states_price(statement: Statement) -> bool:
+    has_price = any(amount.role in _PRICE_ROLES for amount in statement.amounts)
+    return has_price and not statement.is_past_tense
 
 
 def _get_code(statement: Statement, is_assigned: bool) -> UnresolvedCode:

@@ -93,8 +93,12 @@ class AudienceMatcher:
 
     def find_schools(self, text: TokenSequence) -> tuple[str, ...]:
         """Return the schools with the longest match. A name may omit its later words."""
-        matches = {name: self._find_school(text, name) for name in self._schools}
-        lengths = {name: match.end - match.start for name, match in matches.items() if match}
+        lengths = {}
+        for name in self._schools:
+            if match := self._find_school(text, name):
+                lengths[name] = match.end - match.start
+        if not lengths:
+            return ()
         return tuple(name for name, length in lengths.items() if length == max(lengths.values()))
 
     def mask_school_name(self, text: TokenSequence, school_name: str) -> TokenSequence:
@@ -208,7 +212,8 @@ def _get_token_stem(text: TokenSequence, index: int) -> str:
 
 def _find_stems(text: TokenSequence, stems: list[str]) -> list[PhraseMatch]:
     """Return each occurrence of `stems`, ignoring plural and possessive endings."""
-    if not stems or (stems[0] not in text.joined_words and "<group>" not in text.word_set):
+    searched_text = text.get_text().lower() if "<group>" in text.word_set else ""
+    if not stems or (stems[0] not in text.joined_words and stems[0] not in searched_text):
         return []
     indexes = [index for index, word in enumerate(text.words) if word != "'s"]
     text_stems = [_get_token_stem(text, index) for index in indexes]

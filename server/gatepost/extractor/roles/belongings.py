@@ -4,7 +4,8 @@ from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases, load_words
 
 CLOTHING = load_words("clothing", "belongings")
-BELONGINGS = CLOTHING | load_words("equipment", "belongings")
+_LISTED_BELONGINGS = CLOTHING | load_words("equipment", "belongings")
+BELONGINGS = _LISTED_BELONGINGS | {f"{word}s" for word in _LISTED_BELONGINGS}
 
 _MAX_OBJECT_LENGTH = 9
 _SEPARATORS = (",", "and", "plus")
@@ -28,7 +29,7 @@ def read_objects(text: TokenSequence, start: int, end: int) -> list[PhraseMatch]
         phrase = _read_object(text, index, end)
         words = text.words[phrase.start : phrase.end]
         is_subject = objects and text.get_word(phrase.end) in load_words("auxiliaries")
-        is_participle = len(words) == 1 and words[0].endswith(("ed", "ly"))
+        is_participle = len(words) == 1 and words[0] != "red" and words[0].endswith(("ed", "ly"))
         is_known = not BELONGINGS.isdisjoint(words)
         is_object = words and (words[-1] in BELONGINGS or words[-1] not in _NON_OBJECTS)
         if is_object and (is_direct or is_known) and not (is_subject or is_participle):
@@ -60,6 +61,11 @@ def find_antecedents(text: TokenSequence, end: int) -> list[PhraseMatch]:
     """Return what "it" stands for in "decorate a potato and bring it in"."""
     article_index = next((i for i in range(end) if text.words[i] in ("a", "an")), end)
     return read_objects(text, article_index, end)[:1] or find_belongings(text, end)
+
+
+def find_subjects(text: TokenSequence, end: int) -> list[PhraseMatch]:
+    """Return "togas" and "tunics" from "togas or tunics should be worn"."""
+    return read_objects(text, 0, end) if end <= _MAX_OBJECT_LENGTH else []
 
 
 def is_refused(text: TokenSequence, start: int) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 
-from gatepost.extractor.roles.model import Change
+from gatepost.extractor.roles.model import NO_CHANGE, Change
 from gatepost.extractor.schema import ItemStatus
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseSet, load_phrases
@@ -35,6 +35,8 @@ def find_change(text: TokenSequence) -> Change:
     elif _is_asserted(_CANCELLATION_CUES, text):
         status = "cancelled"
     is_move = _is_asserted(_MOVE_CUES, text)
+    if status == "scheduled" and not is_move:
+        return NO_CHANGE
     return Change(status, is_move, shift_days=_find_shift_days(text) if is_move else None)
 
 

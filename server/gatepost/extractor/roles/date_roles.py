@@ -9,61 +9,92 @@ from gatepost.extractor.roles.model import DateMention, DateRole, Statement
 from gatepost.extractor.roles.tenses import get_tense
 from gatepost.extractor.scoring import Choice, Option, Scorer
 
-SCORED_ROLES: tuple[DateRole, ...] = ("event", "deadline", "end", "previous", "notice")
+# These roles put a date in no field of an item, and are scored as one.
+IGNORED_ROLES: tuple[DateRole, ...] = ("notice", "past", "fallback", "excluded")
 
 _DAY_BUCKETS = (-1, 0, 1, 7, 21, 90, 150, 220)
 _MAX_PEER_COUNT = 6
 _NOTICE_DISCOUNT = 0.6
 
 
+class _DocumentDates:
+    """What the other dates of a document say about one of them."""
+
+    def __init__(self, statements: list[Statement], layout: Layout) -> None:
+        self._layout = layout
+        self.has_change = any(statement.change for statement in statements)
+        self.mentions_by_date: dict[dt.date, list[DateMention]] = defaultdict(list)
+        for statement in statements:
+            for mention in statement.dates:
+                self.mentions_by_date[mention.dates[0]].append(mention)
+        self._event_dates = sorted(
+            date
+            for date, mentions in self.mentions_by_date.items()
+            if any(mention.cued_role == "event" and mention.has_day_number for mention in mentions)
+        )
+
+    def list_peers(self, mention: DateMention) -> list[DateMention]:
+        """Return the other mentions of the same day."""
+        mentions = self.mentions_by_date[mention.dates[0]][:_MAX_PEER_COUNT]
+        return [other for other in mentions if other is not mention]
+
+    def describe_mention(self, mention: DateMention) -> list[str]:
+        cue, form, layout = mention.cued_role, mention.form, self._layout
+        return [
+            *{f"peer={peer.cued_role}/{peer.has_day_number}" for peer in self.list_peers(mention)},
+            f"order={_get_order(mention, self._event_dates)}/{cue}/{form}",
+            f"date_count={find_bucket(len(self.mentions_by_date), (1, 2, 4))}/{cue}",
+            f"event_count={min(len(self._event_dates), 3)}/{layout}/{cue}",
+            f"layout={layout}/{form}",
+            f"document_change={self.has_change}/{cue}",
+        ]
+
+
 def assign_date_roles(statements: list[Statement], layout: Layout, scorer: Scorer) -> None:
-    cues_by_date: dict[dt.date, list[DateMention]] = defaultdict(list)
+    document = _DocumentDates(statements, layout)
     for statement in statements:
         for mention in statement.dates:
-            cues_by_date[mention.dates[0]].append(mention)
-    event_dates = sorted(
-        date
-        for date, mentions in cues_by_date.items()
-        if any(mention.cued_role == "event" and mention.has_day_number for mention in mentions)
-    )
-    event_count = f"{layout}/{min(len(event_dates), 3)}"
-    has_change = any(statement.change for statement in statements)
-    for statement in statements:
-        for mention in statement.dates:
-            if mention.is_week and statement.clause.kind != "prose" and not statement.names:
-                mention.role = "notice"  # It only heads the days of that week.
+            if role := _find_certain_role(mention, statement, document):
+                mention.role = role
                 continue
-            if mention.is_inherited or statement.clause.kind == "dateline":
-                continue
-            peers = [
-                m for m in cues_by_date[mention.dates[0]][:_MAX_PEER_COUNT] if m is not mention
-            ]
             features = [
                 *_describe_mention(mention, statement),
                 *_describe_neighbours(statement, statements),
-                *{f"peer={peer.cued_role}/{peer.has_day_number}" for peer in peers},
-                f"order={_get_order(mention, event_dates)}/{mention.cued_role}/{mention.form}",
-                f"date_count={find_bucket(len(cues_by_date), (1, 2, 4))}/{mention.cued_role}",
-                f"layout={layout}/{mention.form}",
-                f"event_count={event_count}/{mention.cued_role}/{bool(statement.times)}",
-                f"layout={layout}/{mention.cued_role}/{statement.has_own_name}",
-                f"document_change={has_change}/{mention.cued_role}",
+                *document.describe_mention(mention),
             ]
-            options = [Option(role, features, role) for role in SCORED_ROLES]
+            options = [Option(role, features, role) for role in _list_roles(mention, document)]
+            ignored_role = mention.cued_role if mention.cued_role in IGNORED_ROLES else "notice"
+            options.append(Option(ignored_role))
             choices = scorer.rank_options("date_role", (statement, mention), options)
-            role, probability = max(choices, key=_weigh_choice)
-            is_cued_precisely = role == "notice" and mention.cued_role not in SCORED_ROLES
-            mention.role = mention.cued_role if is_cued_precisely else role
-            if statement.change.shift_days and not mention.is_new and len(cues_by_date) == 1:
-                mention.role = "previous"
-            mention.probability = probability
-            if not any(peer.has_day_number for peer in peers):
-                statement.confidence *= probability
+            mention.role, mention.probability = max(choices, key=_weigh_choice)
+            if not any(peer.has_day_number for peer in document.list_peers(mention)):
+                # Doubt about ignoring a calendar date counts twice: no item would show the error.
+                is_ignored = mention.role in IGNORED_ROLES and mention.has_day_number
+                statement.confidence *= mention.probability ** (2 if is_ignored else 1)
+
+
+def _find_certain_role(
+    mention: DateMention, statement: Statement, document: _DocumentDates
+) -> DateRole | None:
+    if mention.is_inherited or statement.clause.kind == "dateline":
+        return mention.cued_role
+    if mention.is_week and statement.clause.kind != "prose" and not statement.names:
+        return "notice"  # It only heads the days of that week.
+    if statement.change.shift_days and not mention.is_new and len(document.mentions_by_date) == 1:
+        return "previous" if not mention.has_day_number else None
+    return None
+
+
+def _list_roles(mention: DateMention, document: _DocumentDates) -> list[DateRole]:
+    roles: list[DateRole] = ["event", "deadline"]
+    if mention.cued_role == "end" or len(document.mentions_by_date) > 1:
+        roles.append("end")
+    return [*roles, "previous"] if document.has_change else roles
 
 
 def _weigh_choice(choice: Choice[DateRole]) -> float:
     """Missing an event is worse than listing one too many, so ignoring a date takes more proof."""
-    return choice.probability * (_NOTICE_DISCOUNT if choice.value == "notice" else 1)
+    return choice.probability * (_NOTICE_DISCOUNT if choice.value in IGNORED_ROLES else 1)
 
 
 def _get_order(mention: DateMention, event_dates: list[dt.date]) -> str:
@@ -85,6 +116,7 @@ def _describe_mention(mention: DateMention, statement: Statement) -> list[str]:
         f"cue={cue}",
         f"cue={cue}/{mention.form}",
         f"cue={cue}/{clause.kind}",
+        f"details={cue}/{bool(statement.times)}/{statement.has_own_name}",
         f"row={clause.is_row}/{cue}/{statement.event_name is not None}",
         f"tense={tense}/{day_count}",
         f"tense={tense}/{mention.form}",

@@ -16,6 +16,7 @@ _MAX_UNSTATED_DAYS_AHEAD = 220
 _PAST_VERB = re.compile(r"[a-z]{2}[^e ]ed (?:the|a|an|his|her|their|our|us) ")
 _PREFIX_ROLES: tuple[DateRole, ...] = ("excluded", "previous", "deadline", "notice", "end")
 _PREFIXES = {role: load_phrases("dates", f"{role}_prefixes") for role in _PREFIX_ROLES}
+_START_PREFIXES = load_phrases("dates", "start_prefixes")
 _MASTHEAD_SUFFIXES = load_phrases("dates", "masthead_suffixes")
 _DEADLINE_SUFFIXES = load_phrases("dates", "deadline_suffixes")
 _ARRIVAL_CUES = load_phrases("dates", "arrival_cues")
@@ -25,6 +26,8 @@ _NEW_PREFIXES = load_phrases("dates", "new_prefixes")
 _UNCERTAINTY_CUES = load_phrases("dates", "uncertainty_cues")
 _ROUTINE_CUES = load_phrases("dates", "routine_cues")
 _FALLBACK_CUES = load_phrases("dates", "fallback_cues")
+_FALLBACK_SUFFIXES = load_phrases("dates", "fallback_suffixes")
+_GOOD_WEATHER_CUES = load_phrases("dates", "good_weather_cues")
 _WEEK_PREFIXES = load_phrases("dates", "week_prefixes")
 _PAST_CUES = load_phrases("dates", "past_cues")
 _FUTURE_CUES = load_phrases("dates", "future_cues")
@@ -44,6 +47,8 @@ class DateContext:
 def find_dates(clause: Clause, change: Change, context: DateContext) -> list[DateMention]:
     """Return the date mentions of `clause`, and update `context` for the next clause."""
     _read_context(clause, context)
+    if "<date>" not in clause.text.word_set:
+        return []
     mentions: list[DateMention] = []
     for index, span in clause.text.iterate_spans(DateSpan):
         dates = _resolve_in_context(span, clause, context)
@@ -67,10 +72,11 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
     return mentions
 
 
-def is_past_tense(text: TokenSequence, end: int | None = None) -> bool:
-    """Return whether a past verb precedes token `end`, with no present or future verb in `text`."""
-    has_past_verb = _PAST_CUES.search(text, 0, end) or _PAST_VERB.search(" ".join(text.words[:end]))
-    return bool(has_past_verb) and not _FUTURE_CUES.search(text)
+def is_past_tense(text: TokenSequence) -> bool:
+    """Return whether `text` has a past verb, and no present or future verb."""
+    return not _FUTURE_CUES.search(text) and bool(
+        _PAST_CUES.search(text) or _PAST_VERB.search(text.joined_words)
+    )
 
 
 def _read_context(clause: Clause, context: DateContext) -> None:
@@ -102,9 +108,7 @@ def _get_role(
     is_masthead = not span.parts[0].day and _MASTHEAD_SUFFIXES.match_at(text, index + 1)
     if clause.kind == "dateline" or is_office_hours or is_masthead:
         return "notice"
-    if _FALLBACK_CUES.search(text, 0, index) or (
-        text is not clause.sentence and _FALLBACK_CUES.search(text)
-    ):
+    if _is_fallback(clause, index):
         return "fallback"
     role = _get_cued_role(text, index)
     if role == "previous" and not change:
@@ -116,9 +120,19 @@ def _get_role(
     return role
 
 
+def _is_fallback(clause: Clause, index: int) -> bool:
+    text = clause.text
+    cue = _FALLBACK_CUES.search(text, 0, index if text is clause.sentence else None)
+    if cue and not _GOOD_WEATHER_CUES.search(text):
+        return True
+    return _FALLBACK_SUFFIXES.match_at(text, index + 1) is not None
+
+
 def _get_cued_role(text: TokenSequence, index: int) -> DateRole:
     if _DEADLINE_SUFFIXES.match_at(text, index + 1):
         return "deadline"
+    if _START_PREFIXES.match_before(text, index):
+        return "event"
     for role, prefixes in _PREFIXES.items():
         if prefix := prefixes.match_before(text, index):
             return "event" if role == "deadline" and _is_event_time(text, prefix) else role

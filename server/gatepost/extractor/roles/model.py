@@ -117,7 +117,7 @@ class AudienceMention:
     unknown_group_labels: tuple[str, ...] = ()
     is_whole_school: bool = False
 
-    @property
+    @cached_property
     def labels(self) -> frozenset[str]:
         return frozenset(
             self.year_groups + self.child_names + self.group_labels + self.unknown_group_labels
@@ -131,6 +131,9 @@ class AudienceMention:
         if bool(self.child_names) != bool(other.child_names):
             return False
         return bool(self.labels and other.labels) and self.labels.isdisjoint(other.labels)
+
+
+NO_AUDIENCE = AudienceMention()
 
 
 class AudiencePart(NamedTuple):
@@ -153,6 +156,9 @@ class Change:
         return self.status != "scheduled" or self.is_move or self.is_reinstatement
 
 
+NO_CHANGE = Change()
+
+
 @dataclass(eq=False)
 class Statement:
     clause: Clause
@@ -165,10 +171,10 @@ class Statement:
     amounts: list[AmountMention] = field(default_factory=list)
     requests: list[RequestMention] = field(default_factory=list)
     weekdays: tuple[int, ...] = ()
-    audience: AudienceMention = field(default_factory=AudienceMention)
+    audience: AudienceMention = NO_AUDIENCE
     audience_parts: list[AudiencePart] = field(default_factory=list)
     school_names: tuple[str, ...] = ()
-    change: Change = field(default_factory=Change)
+    change: Change = NO_CHANGE
     is_question: bool = False
     is_past_tense: bool = False
     # Replaces a value stated earlier in the same chat: "sorry, it's £5".
@@ -178,8 +184,13 @@ class Statement:
 
     def get_date(self, role: DateRole) -> DateMention | None:
         """Return the most precise mention that has `role`."""
-        mentions = [mention for mention in self.dates if mention.role == role]
-        return max(mentions, key=_rank_precision) if mentions else None
+        best = None
+        for mention in self.dates:
+            if mention.role == role and (
+                best is None or _rank_precision(mention) > _rank_precision(best)
+            ):
+                best = mention
+        return best
 
     @cached_property
     def event_name(self) -> Name | None:
@@ -202,9 +213,9 @@ class Statement:
     @property
     def has_details(self) -> bool:
         """True when the clause may supply a field or a task of an item."""
-        has_date = any(mention.role not in ("past", "notice") for mention in self.dates)
-        details = (self.requests, self.amounts, self.times, self.weekdays, self.change)
-        return has_date or any(details)
+        if self.requests or self.amounts or self.times or self.weekdays or self.change:
+            return True
+        return any(mention.role not in ("past", "notice") for mention in self.dates)
 
     @cached_property
     def request_types(self) -> frozenset[RequestType]:

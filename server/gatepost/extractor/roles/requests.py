@@ -8,6 +8,7 @@ from gatepost.extractor.roles.belongings import (
     BELONGINGS,
     find_antecedents,
     find_belongings,
+    find_subjects,
     read_objects,
 )
 from gatepost.extractor.roles.model import RequestMention
@@ -93,7 +94,7 @@ def _find_payments(text: TokenSequence) -> list[RequestMention]:
 def _find_bring_requests(clause: Clause) -> list[RequestMention]:
     """Return one request per thing, including each known belonging that no verb asks for."""
     text = clause.text
-    requests = _find_verb_objects(text) or _find_list_entry(clause)
+    requests = _find_verb_objects(text) or _find_list_entry(clause) or _find_needed_subjects(text)
     if BELONGINGS.isdisjoint(text.word_set):
         return requests
     cue = "passive" if _NEED_SUFFIXES.search(text) else "kit" if _KIT.search(text) else "noun"
@@ -124,6 +125,13 @@ def _find_bring_verbs(text: TokenSequence) -> list[tuple[PhraseMatch, str, str]]
         for key, verb in _BRING_VERBS.find_all(text)
         if not _is_negated(text, verb) and not _SENDER_SUBJECTS.match_before(text, verb.start)
     ]
+
+
+def _find_needed_subjects(text: TokenSequence) -> list[RequestMention]:
+    suffix = _NEED_SUFFIXES.search(text)
+    subjects = find_subjects(text, suffix.start) if suffix else []
+    title = "Wear" if "worn" in text.word_set else "Bring"
+    return [RequestMention(phrase.start, "bring", title, "subject", phrase) for phrase in subjects]
 
 
 def _find_list_entry(clause: Clause) -> list[RequestMention]:

@@ -47,8 +47,9 @@ def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) 
 
 def _read_content(statement: Statement, date_context: DateContext) -> None:
     clause, text = statement.clause, statement.clause.text
-    child_names = {name.lower() for name in statement.audience.child_names}
-    statement.names = [name for name in find_names(clause) if name.title.lower() not in child_names]
+    statement.names = find_names(clause)
+    for child_name in statement.audience.child_names:
+        statement.names = [n for n in statement.names if n.title.lower() != child_name.lower()]
     statement.is_question = _is_question(clause)
     if not statement.is_question:
         statement.change = find_change(text)
@@ -76,8 +77,9 @@ def _is_question(clause: Clause) -> bool:
 
 def _negates_event(statement: Statement) -> bool:
     """Return True for "no swimming on Friday"."""
-    name = statement.event_name
-    if name is None or name.kind != "event" or statement.is_question:
+    text, name = statement.clause.text, statement.event_name
+    if "no" not in text.word_set or statement.is_question or not statement.get_date("event"):
         return False
-    words = [word for word in statement.clause.text.words[: name.start] if word != "<group>"]
-    return words[-1:] == ["no"] and statement.get_date("event") is not None
+    if name is None or name.kind != "event":
+        return False
+    return [word for word in text.words[: name.start] if word != "<group>"][-1:] == ["no"]

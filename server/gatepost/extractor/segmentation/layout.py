@@ -57,8 +57,7 @@ def get_label(clause: Clause) -> TokenSequence | None:
 
 def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
     text = clause.text
-    is_letterhead = "<phone>" in text.word_set and {"<postcode>", "<email>"} & text.word_set
-    if _FOOTERS.search(text) or (is_letterhead and "<date>" not in text.word_set):
+    if _is_footer(text):
         return "footer"
     has_details = not text.word_set.isdisjoint(("<date>", "<time>", "<money>", "<link>", "<phone>"))
     has_verb = not _SENTENCE_MARKERS.isdisjoint(text.word_set)
@@ -89,6 +88,14 @@ def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
     if is_title and has_words and len(text) <= _MAX_HEADING_LENGTH:
         return "fragment" if has_details or is_field else "heading"
     return "fragment"
+
+
+def _is_footer(text: TokenSequence) -> bool:
+    """A footer is never read, so a clause with a date must open like one."""
+    if "<date>" in text.word_set:
+        return _FOOTERS.search(text, 0, _MAX_LABEL_LENGTH) is not None
+    is_letterhead = "<phone>" in text.word_set and {"<postcode>", "<email>"} & text.word_set
+    return bool(is_letterhead or _FOOTERS.search(text))
 
 
 def _reads_as_sentence(clause: Clause) -> bool:

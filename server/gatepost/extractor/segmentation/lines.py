@@ -69,9 +69,9 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
         elif text:
             groups.append([line])
         previous_text = text
-    return [
-        replace(group[0], text=" ".join(line.text for line in group).strip()) for group in groups
-    ]
+    for group in groups:
+        group[0].text = " ".join([line.text for line in group]).strip()
+    return [group[0] for group in groups]
 
 
 def _continues_label(previous_line: Line, line: Line) -> bool:

@@ -18,34 +18,28 @@ def split_sentences(line_text: str, tokens: Sequence[Token]) -> Iterator[tuple[T
     """Yield each sentence without its final punctuation, and that punctuation mark."""
     sentence: list[Token] = []
     for index, token in enumerate(tokens):
-        terminator = None
-        if not sentence and token.word in (":", ",", ")", '"'):
-            continue
+        if sentence and _starts_without_punctuation(token, sentence):
+            yield TokenSequence(line_text, sentence), ""
+            sentence = []
         if token.word not in _TERMINATORS:
-            sentence.append(token)
-            terminator = "" if _ends_without_punctuation(sentence, tokens, index) else None
-        elif line_text.startswith("..", token.start_offset) or line_text.endswith(
-            "..", 0, token.end_offset
-        ):
+            if sentence or token.word not in (":", ",", ")", '"'):
+                sentence.append(token)
+        elif ".." in line_text[max(0, token.start_offset - 1) : token.end_offset + 1]:
             # An ellipsis or a row of leader dots separates like a dash.
             if sentence and sentence[-1].word != "-":
                 sentence.append(Token("-", token.start_offset, token.end_offset))
         elif sentence and _is_boundary(line_text, tokens, index):
-            terminator = token.word
-        if terminator is not None:
-            yield TokenSequence(line_text, sentence), terminator
+            yield TokenSequence(line_text, sentence), token.word
             sentence = []
     if sentence:
         yield TokenSequence(line_text, sentence), ""
 
 
-def _ends_without_punctuation(sentence: list[Token], tokens: Sequence[Token], index: int) -> bool:
+def _starts_without_punctuation(token: Token, previous_sentence: list[Token]) -> bool:
     """Separate "Dear Parents," from the text around it when the line breaks were lost."""
-    if len(sentence) >= MAX_SENTENCE_LENGTH:
-        return True
-    if tokens[index].word == "," and sentence[0].word in ("dear", "hi", "hello", "hiya", "hey"):
-        return len(sentence) <= _MAX_SALUTATION_LENGTH
-    return index + 1 < len(tokens) and tokens[index + 1].word == "dear"
+    if previous_sentence[-1].word == "," and len(previous_sentence) <= _MAX_SALUTATION_LENGTH:
+        return previous_sentence[0].word in ("dear", "hi", "hello", "hiya", "hey")
+    return token.word == "dear" or len(previous_sentence) >= MAX_SENTENCE_LENGTH
 
 
 def _is_boundary(line_text: str, tokens: Sequence[Token], index: int) -> bool:

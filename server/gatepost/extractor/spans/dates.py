@@ -51,6 +51,7 @@ _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
 _NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 _NUMBER_LABEL = re.compile(r"(?:\b(?:no|issue|term|week|newsletter|session|room|stage)\.? ?|#)$")
 _YOUTH_GROUP = re.compile(r"(?: [a-z]+){1,3} (?:beavers?|cubs?|scouts?|rainbows|brownies|guides)\b")
+_TERM_WEEK = re.compile(r"(?: of| in|,)? (?:week|wk) \d")
 _TIME_RANGE_END = re.compile(r" ?(?:-|to|till?|until) ?\d")
 _ORDINAL_PREFIXES = load_words("ordinal_prefixes", "dates")
 _HOMOGRAPH_PREFIXES = load_words("homograph_prefixes", "dates")
@@ -136,7 +137,12 @@ def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
         return True
     if match.form == "bare_number":
         return next_word not in _UNIT_NOUNS and _is_day_number(parts, index, cursor)
+    if index > 0 and next_word == "and" and parts[0].match.form == "month_day":
+        return True
     is_row_start = not (cursor.previous_word or _YOUTH_GROUP.match(cursor.text, match.end_offset))
+    is_ranking = [part.match.date for part in parts[:2]] == [PartialDate(day=1), PartialDate(day=2)]
+    if is_ranking and cursor.previous_word not in ("the", "on"):
+        return False
     has_context = index > 0 or cursor.previous_word in _ORDINAL_PREFIXES or is_row_start
     is_grade = next_word in ("grade", "graders", "birthday")
     return not is_grade and (
@@ -150,8 +156,10 @@ def _follows_number_label(cursor: Cursor) -> bool:
 
 
 def _is_day_name(match: DateMatch, next_word: str, cursor: Cursor) -> bool:
-    """Return False for "sun hat", "sat down" and "Good Friday"."""
+    """Return False for "sun hat", "sat down", "Good Friday" and "Friday of week 5"."""
     text = cursor.text[cursor.offset : match.end_offset]
+    if _TERM_WEEK.match(cursor.text, match.end_offset):
+        return False
     if text in ("sat", "sun"):
         return not (cursor.previous_word in _HOMOGRAPH_PREFIXES or next_word in _HOMOGRAPH_SUFFIXES)
     return match.date.weekday is None or cursor.previous_word not in _NAMED_WEEKDAY_PREFIXES

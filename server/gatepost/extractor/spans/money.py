@@ -27,7 +27,7 @@ _PRICE_WORDS = ("cost", "costs", "price", "pay", "fee")
 FIRST_WORD = "|".join([r"[£$€]|\d.*|a|(?:gbp|eur|usd|cad|aud|nzd)\d*", *_AMOUNTS_BY_WORD])
 FIRST_WORD += "|" + "|".join(_AMOUNTS_BY_SLANG)
 
-_NUMBER = r"(?:\d{1,3}(?:,\d{3}){1,2}|\d{1,7})(?:\.\d\d?|,\d\d)?(?!\d)"
+_NUMBER = r"(?:\d{1,3}(?:,\d{3}){1,2}|\d\d?[ ]\d{3}(?=\.\d\d)|\d{1,7})(?:\.\d\d?|,\d\d)?(?!\d)"
 _PATTERNS = tuple(
     re.compile(source, re.VERBOSE)
     for source in (
@@ -62,7 +62,7 @@ def match_money(cursor: Cursor) -> SpanMatch | None:
 def _parse_number(text: str) -> Decimal:
     if text.isalpha():
         return Decimal(_AMOUNTS_BY_WORD.get(text) or _AMOUNTS_BY_SLANG.get(text, 1))
-    return Decimal(re.sub(r",(?=\d{3})", "", text).replace(",", "."))
+    return Decimal(re.sub(r"[, ](?=\d{3})", "", text).replace(",", "."))
 
 
 def _get_currency(unit: str, cursor: Cursor) -> str:

@@ -53,18 +53,18 @@ def scan_tokens(line: str, locale: Locale) -> list[Token]:
     offset = 0
     while match := _TOKEN.search(text, offset):
         word, (start, offset) = match[0], match.span()
+        if _is_plain_word(word) and not match.lastindex:
+            tokens.append(Token(word, start, offset))
+            continue
         matchers = _select_matchers(word)
         if match.lastgroup == "address":
             matchers = (contacts.match_address, *matchers)
-        if matchers or not _is_plain_word(word):
-            cursor = Cursor(text, start, tokens[-1].word if tokens else "", locale)
-            tokens += _read_tokens(word, matchers, cursor)
-            offset = max(offset, tokens[-1].end_offset) if tokens else offset
-            if cursor.previous_word == "the" and tokens[-1].word == "<date>" and word[0].isdigit():
-                # "On the 3rd of May" reads the same as "on 3 May".
-                tokens[-1].start_offset = tokens.pop(-2).start_offset
-        else:
-            tokens.append(Token(word, start, offset))
+        cursor = Cursor(text, start, tokens[-1].word if tokens else "", locale)
+        tokens += _read_tokens(word, matchers, cursor)
+        offset = max(offset, tokens[-1].end_offset) if tokens else offset
+        if cursor.previous_word == "the" and tokens[-1].word == "<date>" and word[0].isdigit():
+            # "On the 3rd of May" reads the same as "on 3 May".
+            tokens[-1].start_offset = tokens.pop(-2).start_offset
     return tokens
 
 
@@ -88,7 +88,8 @@ def _is_inside_word(text: str, offset: int, previous_word: str) -> bool:
 
 @lru_cache(maxsize=8192)
 def _is_plain_word(word: str) -> bool:
-    return not (word in _SPELLINGS or word in ("s", "-") or _EMOJI.match(word))
+    is_rewritten = word in _SPELLINGS or word in ("s", "-") or _EMOJI.match(word)
+    return not is_rewritten and not _select_matchers(word)
 
 
 @lru_cache(maxsize=8192)

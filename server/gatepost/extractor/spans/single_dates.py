@@ -50,11 +50,13 @@ _WEEK_OFFSETS = {"last": -1, "this": 0, "next": 1}
 # The text between two spellings of one date: "tomorrow, Friday", "Thursday (the 17th)".
 _APPOSITION = re.compile(
     r"\.?(?: (?:morning|afternoon|evening|night|next(?=,)|(?:before|after)(?= \()))?"
-    r"(?:,| -)?[ \t]?(?P<bracket>\()?(?:the )?"
+    r"(?:(?: of|,)? (?:week|wk) \d\d?\b)?(?:,| -)?[ \t]?(?P<bracket>\()?(?:the )?"
 )
 _TRAILING_WEEKDAY = re.compile(rf" ?\((?:a )?({WEEKDAY})\)")
 _DAY_MONTH = re.compile(
-    rf"(?P<day>\d\d?){_ORDINAL_SUFFIX}?(?: of)?[ -]?(?P<month>{MONTH})(?=\b|\d|at\b){_YEAR}"
+    rf"(?P<day>\d\d?){_ORDINAL_SUFFIX}?(?: of)?[ -]?(?P<month>{MONTH})"
+    # Text pasted from a page can lose the space after the month: "FebruaryHalf term".
+    rf"(?:(?=\b|\d|at\b)|(?<=uary|pril|mber|ober)){_YEAR}"
 )
 _ORDINAL_WORD_MONTH = re.compile(
     rf"(?:(?P<tens>twenty|thirty)[ -])?(?P<day>{ORDINAL_WORD}) of (?P<month>{MONTH})\b"

@@ -33,31 +33,34 @@ class PhraseSet:
     """Phrases indexed by first word, so that matching time does not grow with the vocabulary."""
 
     def __init__(self, phrases: Iterable[str]) -> None:
+        # For each first word, the regular expressions for the rest of its phrases.
         self._sources: dict[str, list[str]] = defaultdict(list)
-        self._patterns: dict[str, re.Pattern[str]] = {}
         # Longer phrases come first, because a regular expression takes its first alternative.
         for elements in sorted((phrase.split() for phrase in phrases), key=len, reverse=True):
             self._add_phrase(elements)
+        self._patterns = {
+            word: _compile_pattern("|".join(sources)) for word, sources in self._sources.items()
+        }
         self._first_words = frozenset(self._sources)
         self.single_words = frozenset(
-            word for word, sources in self._sources.items() if f"{word} " in sources
+            word for word, sources in self._sources.items() if "" in sources
         )
 
     def match_at(self, text: TokenSequence, index: int) -> PhraseMatch | None:
         """Return the phrase that starts at token `index`."""
-        word = text.get_word(index)
-        if word not in self._first_words:
-            return None
-        match = self._get_pattern(word).match(text.joined_words, text.word_offsets[index])
-        return PhraseMatch(index, index + match[0].count(" ")) if match else None
+        pattern = self._patterns.get(text.get_word(index))
+        match = pattern and pattern.match(text.joined_words, text.word_offsets[index + 1])
+        return PhraseMatch(index, index + 1 + match[0].count(" ")) if match else None
 
     def match_before(self, text: TokenSequence, index: int) -> PhraseMatch | None:
         """Return the longest phrase that ends immediately before token `index`."""
-        offsets = text.word_offsets
-        for start in range(max(0, index - MAX_PHRASE_LENGTH), index):
-            word = text.words[start]
-            if word in self._first_words and self._get_pattern(word).fullmatch(
-                text.joined_words, offsets[start], offsets[index]
+        if self._first_words.isdisjoint(text.word_set):
+            return None
+        patterns, offsets = self._patterns, text.word_offsets
+        first_index = max(0, index - MAX_PHRASE_LENGTH)
+        for start, word in enumerate(text.words[first_index : max(0, index)], first_index):
+            if word in patterns and patterns[word].fullmatch(
+                text.joined_words, offsets[start + 1], offsets[index]
             ):
                 return PhraseMatch(start, index)
         return None
@@ -68,35 +71,42 @@ class PhraseSet:
         """Return the first phrase that starts at a token from `start` up to `end`."""
         if self._first_words.isdisjoint(text.word_set):
             return None
+        patterns, offsets = self._patterns, text.word_offsets
         start = max(0, start)
         for index, word in enumerate(text.words[start:end], start):
-            if word in self._first_words and (match := self.match_at(text, index)):
-                return match
+            if word in patterns and (
+                match := patterns[word].match(text.joined_words, offsets[index + 1])
+            ):
+                return PhraseMatch(index, index + 1 + match[0].count(" "))
         return None
 
     def find_all(self, text: TokenSequence) -> list[PhraseMatch]:
         """Return every non-overlapping phrase."""
         matches: list[PhraseMatch] = []
+        if self._first_words.isdisjoint(text.word_set):
+            return matches
         while match := self.search(text, matches[-1].end if matches else 0):
             matches.append(match)
         return matches
 
-    def _add_phrase(self, elements: list[str], anchor: str = "") -> None:
+    def _add_phrase(self, elements: list[str], is_anchored: bool = False) -> None:
         first_element, *other_elements = elements
         if first_element == "^":
-            self._add_phrase(other_elements, anchor="^")
+            self._add_phrase(other_elements, is_anchored=True)
             return
         if _is_optional(first_element):
-            self._add_phrase(other_elements, anchor)
+            self._add_phrase(other_elements, is_anchored)
         suffix = "".join(map(_translate_element, other_elements))
         for alternative in _get_alternatives(first_element):
-            source = f"{anchor}{re.escape(alternative)} {suffix}"
-            self._sources[alternative.split()[0]].append(source)
+            first_word, _, other_words = f"{alternative} ".partition(" ")
+            anchor = f"(?<=^{re.escape(first_word)} )" if is_anchored else ""
+            self._sources[first_word].append(anchor + re.escape(other_words) + suffix)
 
-    def _get_pattern(self, first_word: str) -> re.Pattern[str]:
-        if first_word not in self._patterns:
-            self._patterns[first_word] = re.compile("|".join(self._sources[first_word]))
-        return self._patterns[first_word]
+
+# The cache of `re` is too small for the many first words that share a pattern.
+@cache
+def _compile_pattern(source: str) -> re.Pattern[str]:
+    return re.compile(source)
 
 
 def _is_optional(element: str) -> bool:
@@ -155,7 +165,8 @@ class LabelledPhrases:
 
     def find_all(self, text: TokenSequence) -> list[tuple[str, PhraseMatch]]:
         """Return every non-overlapping phrase, with the first label that lists it."""
-        return [self._get_label(text, match.start) for match in self._all_phrases.find_all(text)]
+        matches = self._all_phrases.find_all(text)
+        return [self._get_label(text, match.start) for match in matches] if matches else []
 
     def _get_label(self, text: TokenSequence, index: int) -> tuple[str, PhraseMatch]:
         return next(
