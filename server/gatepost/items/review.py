@@ -23,7 +23,7 @@ from gatepost.web.errors import InvalidInputError
 
 
 def resolve_review_reason(session: Session, source: Source, reason_id: UUID) -> None:
-    """Do nothing if the reason is gone, since the other parent may have settled it."""
+    """Do nothing if the reason is missing, since another member may have resolved it."""
     if _remove_reason(source, reason_id):
         update_source_status(session, source)
 

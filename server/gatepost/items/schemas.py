@@ -119,7 +119,7 @@ class ItemRequestInputSchema(ApiSchema):
 
 
 class ItemUpdateSchema(ApiSchema):
-    """Sending `childIds` settles "Check child", and sending `date` settles "Check date"."""
+    """Sending `childIds` resolves "Check child", and sending `date` resolves "Check date"."""
 
     title = SingleLineText(max_length=MAX_TITLE_LENGTH)
     status = fields.String(validate=ITEM_STATUSES)
@@ -151,4 +151,4 @@ class ItemUpdateSchema(ApiSchema):
 
 class ItemCreationSchema(ItemUpdateSchema):
     title = SingleLineText(max_length=MAX_TITLE_LENGTH, required=True)
-    review_reason_id = fields.UUID(metadata={"description": "The reason that the item settles."})
+    review_reason_id = fields.UUID(metadata={"description": "The reason that the item resolves."})

@@ -93,7 +93,7 @@ def _plan_bring_tasks(item: Item, request: ItemRequest, today: dt.date) -> list[
 def _inherit_state(
     session: Session, item: Item, planned: PlannedTask, task: Task, tasks_by_id: dict[UUID, Task]
 ) -> None:
-    """Keep a tick when "Check child" is raised or settled. One tick passes to only one task."""
+    """Keep a tick when "Check child" is raised or resolved. One tick passes to only one task."""
     if planned.discriminator:
         discriminators: list[UUID | None] = [None]
     else:
@@ -124,7 +124,7 @@ def _update_task(task: Task, planned: PlannedTask) -> None:
 
 
 def _must_reopen(task: Task, planned: PlannedTask) -> bool:
-    """More is owed than was ticked, or a bag that was packed is needed on a later day."""
+    """Return whether `amount_minor` has risen, or a bring task has a later `due_date`."""
     if planned.request.type == "bring":
         return bool(task.due_date and planned.due_date and planned.due_date > task.due_date)
     return bool(task.amount_minor and (planned.request.amount_minor or 0) > task.amount_minor)

@@ -2,6 +2,7 @@
 
 import datetime as dt
 from dataclasses import dataclass
+from uuid import UUID
 
 from gatepost.briefs.composer import compose_today_paragraph
 from gatepost.local_time import convert_to_instant
@@ -41,6 +42,7 @@ def build_today_response(
     # Ticks and news stay through the next day, so that the morning shows those of the evening.
     yesterday_start = convert_to_instant(agenda.date - dt.timedelta(days=1), None, time_zone)
     certain_changed_items = [item for item in agenda.changed_items if not item.is_uncertain]
+    next_date_by_id = {entry.item.id: entry.date for entry in agenda.occurrences + agenda.coming_up}
     return TodayResponse(
         date=agenda.date,
         day_ends_at=get_day_end(agenda.date, time_zone),
@@ -48,8 +50,8 @@ def build_today_response(
         tasks=_list_due_tasks(agenda, yesterday_start),
         summary=compose_today_paragraph(agenda),
         items=[occurrence.item for occurrence in agenda.occurrences],
-        to_check=_select_other_days(agenda, agenda.uncertain_items),
-        changed=_select_other_days(agenda, certain_changed_items),
+        to_check=_select_other_days(agenda.uncertain_items, next_date_by_id, agenda.date),
+        changed=_select_other_days(certain_changed_items, next_date_by_id, agenda.date),
         coming_up=[entry for entry in agenda.coming_up if not entry.item.is_uncertain],
         news=[headline for headline in agenda.news if headline.received_at >= yesterday_start],
         unresolved_source_count=agenda.unresolved_source_count,
@@ -68,13 +70,12 @@ def _list_due_tasks(agenda: Agenda, done_since: dt.datetime) -> list[ListedTask]
     ]
 
 
-def _select_other_days(agenda: Agenda, items: list[AgendaItem]) -> list[DatedItem]:
-    """Return those of `items` that do not occur on `agenda.date`, each with its next date."""
-    next_date_by_id = {
-        occurrence.item.id: occurrence.date for occurrence in agenda.occurrences + agenda.coming_up
-    }
+def _select_other_days(
+    items: list[AgendaItem], next_date_by_id: dict[UUID, dt.date], today: dt.date
+) -> list[DatedItem]:
+    """Return those of `items` that do not occur on `today`, each with its next date."""
     return [
         DatedItem(next_date_by_id.get(item.id, item.date or item.deadline), item)
         for item in items
-        if next_date_by_id.get(item.id) != agenda.date
+        if next_date_by_id.get(item.id) != today
     ]

@@ -15,7 +15,7 @@ from pydantic.alias_generators import to_camel
 RESPONSE_CONFIG = ConfigDict(alias_generator=to_camel, serialize_by_alias=True)
 NOT_SERIALIZED = Field(exclude=True)
 
-MinuteTime = Annotated[dt.time, PlainSerializer(lambda time: time.isoformat("minutes"))]
+MinuteTime = Annotated[dt.time, PlainSerializer(lambda time: time.isoformat("minutes"), str)]
 
 
 def render_json_response(body: object) -> Response:

@@ -31,8 +31,8 @@ from gatepost.briefs.wording import (
     lowercase_first,
 )
 
-# A day with more items than this is only summarised.
-MAX_DESCRIBED_ITEM_COUNT = 10
+# More items or task groups than this are only summarised.
+MAX_DESCRIBED_COUNT = 10
 
 
 def list_closure_wordings(outline: Outline) -> list[str]:
@@ -82,7 +82,7 @@ def list_day_wordings(outline: Outline) -> list[str]:
         _join_sentences([title_list, *bring_summary]),
         _join_sentences([f"{format_count(len(titles), 'thing')} on {day}", *bring_summary]),
     ]
-    if len(titles) > MAX_DESCRIBED_ITEM_COUNT:
+    if len(titles) > MAX_DESCRIBED_COUNT:
         return summaries
     return [_describe_day(outline, day), *summaries]
 
@@ -108,20 +108,22 @@ def list_due_wordings(outline: Outline) -> list[str]:
     groups_by_label: dict[str, list[TaskGroup]] = defaultdict(list)
     for group in groups:
         groups_by_label[describe_due_date(outline, group)].append(group)
-    sentences = [
-        f"{label}: {'; '.join(_describe_task_group(outline, group) for group in label_groups)}"
-        for label, label_groups in groups_by_label.items()
-    ]
+
+    def describe_label(label: str) -> str:
+        tasks = "; ".join(_describe_task_group(outline, group) for group in groups_by_label[label])
+        return f"{label}: {tasks}"
+
     first_label, first_groups = next(iter(groups_by_label.items()))
     first_count = _count_actions(first_groups)
     other_count = _count_actions(groups) - first_count
     first_summary = f"{format_count(first_count, 'task')} {lowercase_first(first_label)}"
     remainder = [f"{format_number(other_count)} more to do"] if other_count else []
-    return [
-        _join_sentences(sentences),
-        _join_sentences([sentences[0], *remainder]),
-        f"{join_words([first_summary, *remainder])}.",
-    ]
+    wordings = []
+    if len(groups) <= MAX_DESCRIBED_COUNT:
+        wordings.append(_join_sentences(map(describe_label, groups_by_label)))
+    if len(first_groups) <= MAX_DESCRIBED_COUNT:
+        wordings.append(_join_sentences([describe_label(first_label), *remainder]))
+    return [*wordings, f"{join_words([first_summary, *remainder])}."]
 
 
 def list_review_wordings(outline: Outline) -> list[str]:
@@ -133,7 +135,7 @@ def list_review_wordings(outline: Outline) -> list[str]:
     for item in items:
         name = append_time(format_title_with_dates(item, outline.today), item)
         names_by_uncertainty[describe_uncertainty(item)].append(name)
-    sentences = [f"{doubt}: {join_words(names)}" for doubt, names in names_by_uncertainty.items()]
+    sentences = [f"{label}: {join_words(names)}" for label, names in names_by_uncertainty.items()]
     titles = [embed_title(item.title) for item in items]
     item_counts = [format_count(len(items), "item")] if items else []
     source_counts = [format_count(source_count, "message")] if source_count else []

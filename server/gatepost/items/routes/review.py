@@ -28,7 +28,7 @@ def list_source_items(source_id: UUID) -> dict[str, object]:
 @blueprint.delete("/sources/<uuid:source_id>/review-reasons/<uuid:reason_id>")
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def delete_review_reason(source_id: UUID, reason_id: UUID) -> None:
-    """Settle a doubt that needs no item."""
+    """Resolve a review reason that needs no item."""
     resolve_review_reason(get_session(), get_family_record(Source, source_id), reason_id)
 
 
