@@ -14,4 +14,7 @@ def create_specification() -> dict[str, Any]:
 
 
 if __name__ == "__main__":
-    print(json.dumps(create_specification(), indent=2, sort_keys=True, ensure_ascii=False))
+    text = json.dumps(create_specification(), indent=2, sort_keys=True, ensure_ascii=False)
+    # Python 3.13 renames status 422, and the file must not depend on the Python version.
+    text = text.replace("UNPROCESSABLE_CONTENT", "UNPROCESSABLE_ENTITY")
+    print(text.replace("Unprocessable Content", "Unprocessable Entity"))
