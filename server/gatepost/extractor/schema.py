@@ -14,7 +14,12 @@ Weekday = Literal["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 RequestType = Literal["form", "payment", "bring"]
 ItemStatus = Literal["scheduled", "cancelled", "postponed"]
 UnresolvedCode = Literal[
-    "unassigned_date", "unassigned_request", "unassigned_amount", "uncertain_item", "link_only"
+    "unassigned_date",
+    "unassigned_request",
+    "unassigned_amount",
+    "uncertain_item",
+    "link_only",
+    "possible_change",
 ]
 
 

@@ -12,6 +12,7 @@ from gatepost.ingest.similarity import (
     compare_titles,
     has_compatible_audience,
     is_known_date,
+    is_shortened_title,
 )
 from gatepost.items.models import Item
 from gatepost.items.requests import load_requests
@@ -41,12 +42,21 @@ def match_item(
         return ItemMatch(duplicate)
     if mention.is_update:
         return _match_update(mention, items, sibling_ids)
-    items = [item for item in items if item.id not in sibling_ids and _is_open(mention, item)]
-    matches = [item for item in items if _is_unannounced_move(mention, item)]
+    items = [item for item in items if item.id not in sibling_ids]
+    movable_items = [item for item in items if _may_have_moved(mention, item)]
+    matches = [item for item in movable_items if _has_same_fingerprint(mention, item)]
     if len(matches) > 1:
         return ItemMatch(candidates=matches[:MAX_CANDIDATE_COUNT])
-    matches = matches or [item for item in items if _is_supplement(mention, item)]
-    return ItemMatch(matches[0]) if len(matches) == 1 else ItemMatch()
+    open_items = (item for item in items if _is_open(mention, item))
+    matches = matches or [item for item in open_items if _is_supplement(mention, item)]
+    if len(matches) == 1:
+        return ItemMatch(matches[0])
+    candidates = [
+        item
+        for item in movable_items
+        if item.visibility == "visible" and is_shortened_title(mention, item)
+    ]
+    return ItemMatch(candidates=candidates[:MAX_CANDIDATE_COUNT])
 
 
 def find_duplicate(
@@ -106,12 +116,15 @@ def _is_same_occurrence(mention: Mention, item: Item, is_sibling: bool) -> bool:
     return similarity >= (Similarity.RELATED if is_corroborated else Similarity.SIMILAR)
 
 
-def _is_unannounced_move(mention: Mention, item: Item) -> bool:
-    """The same fingerprint on another date, with nothing to mark a second occurrence."""
+def _may_have_moved(mention: Mention, item: Item) -> bool:
+    """The mention has another date, with nothing to mark a second occurrence."""
     extracted = mention.extracted
-    if extracted.date is None or item.date is None or not _has_same_fingerprint(mention, item):
+    if extracted.date is None or item.date is None:
         return False
-    is_held = item.date <= mention.received_date and not item.weekdays
+    if item.weekdays:
+        is_held = not _is_open(mention, item)
+    else:
+        is_held = item.date <= mention.received_date and item.status != "cancelled"
     is_second_occurrence = (
         is_held
         or extracted.is_additional

@@ -27,6 +27,8 @@ class ItemWriter:
         self.changed_items: list[Item] = []
         self.linked_items: dict[UUID, Item] = {}
         self.review_reasons: list[ReviewReason] = []
+        # Upcoming, visible items that no mention was about.
+        self.unmentioned_items: list[Item] = []
 
     def apply_mentions(self, mentions: Sequence[Mention]) -> None:
         recent_items = self._load_recent_items()
@@ -40,6 +42,14 @@ class ItemWriter:
                 self._defer_mention(mention, match.candidates)
             else:
                 self.create_item(mention)
+        self.unmentioned_items = [
+            item
+            for item in recent_items
+            if item.id not in self.linked_items
+            and (item.visibility, item.status) == ("visible", "scheduled")
+            and item.last_date
+            and item.last_date >= self.context.received_date
+        ]
 
     def create_item(self, mention: Mention) -> None:
         item = build_item(self.context.family, mention.extracted.title, self.context.now)

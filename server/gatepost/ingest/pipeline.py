@@ -7,15 +7,17 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from gatepost.documents.model import Document
-from gatepost.extractor.interface import (
-    ExtractionRequest,
-)
+from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.schema import ExtractedItem, Extraction
 from gatepost.families.children import list_children
 from gatepost.families.models import Family
 from gatepost.ingest.item_writer import ItemWriter
 from gatepost.ingest.mentions import load_source_context
-from gatepost.ingest.review_reasons import MAX_ITEM_COUNT, list_review_reasons
+from gatepost.ingest.review_reasons import (
+    MAX_ITEM_COUNT,
+    list_possible_change_reasons,
+    list_review_reasons,
+)
 from gatepost.items.models import Item, PendingChange
 from gatepost.items.review_status import update_linked_sources, update_source_status
 from gatepost.local_time import convert_to_local
@@ -67,6 +69,7 @@ def apply_extraction(
         [context.create_mention(_add_sent_at(item, document)) for item in extracted_items]
     )
     reasons = list_review_reasons(context, document, extraction, writer.linked_items.values())
+    reasons += list_possible_change_reasons(extraction, writer.unmentioned_items)
     source.review_reasons = reasons + writer.review_reasons
     headlines = extraction.news + _describe_undated_cancellations(writer.created_items)
     source.news = _remove_repeated_news(session, source, headlines)

@@ -5,6 +5,7 @@ from collections.abc import Collection
 from gatepost.documents.model import Document
 from gatepost.extractor.schema import Extraction, UnresolvedCode
 from gatepost.ingest.mentions import Mention, SourceContext
+from gatepost.ingest.similarity import find_named_item
 from gatepost.items.changes import TRACKED_FIELDS, Snapshot
 from gatepost.items.models import Item
 from gatepost.items.occurrences import occurs_on
@@ -34,7 +35,8 @@ def list_review_reasons(
     reasons += [
         _create_reason(text.code, UNRESOLVED_MESSAGES[text.code], text.source_excerpt)
         for text in extraction.unresolved
-        if not context.match_audience(text.audience).is_other_year_group
+        if text.code != "possible_change"
+        and not context.match_audience(text.audience).is_other_year_group
     ]
     if len(extraction.items) > MAX_ITEM_COUNT:
         reasons.append(_create_reason("limit_exceeded", ITEM_LIMIT_MESSAGE))
@@ -43,6 +45,20 @@ def list_review_reasons(
     if is_for_others and context.source.kind != "email":
         reasons.append(_create_reason(OTHER_YEAR_GROUPS_CODE, OTHER_YEAR_GROUPS_MESSAGE))
     return list({tuple(reason.values()): reason for reason in reasons}.values())
+
+
+def list_possible_change_reasons(
+    extraction: Extraction, unmentioned_items: Collection[Item]
+) -> list[ReviewReason]:
+    """Report "sadly we can't hold the regatta" when no mention reached the item "Regatta"."""
+    reasons = []
+    for text in extraction.unresolved:
+        if text.code != "possible_change":
+            continue
+        if item := find_named_item(text.source_excerpt, unmentioned_items):
+            message = f"This may change “{item.title}”, but we couldn’t tell how."
+            reasons.append(_create_reason("unread_change", message, text.source_excerpt))
+    return reasons
 
 
 def list_update_reasons(item: Item, mention: Mention, previous: Snapshot) -> list[ReviewReason]:

@@ -2,6 +2,7 @@
 
 import datetime as dt
 import re
+from collections.abc import Iterable
 from enum import IntEnum
 
 from gatepost.extractor.schema import Audience
@@ -48,6 +49,25 @@ def compare_titles(mention: Mention, item: Item) -> Similarity:
     if is_paraphrase or (is_follow_up and _shares_alternative_title(mention, item)):
         return max(similarity, Similarity.SIMILAR)
     return similarity
+
+
+def find_named_item(text: str, items: Iterable[Item]) -> Item | None:
+    """Return an item at least half of whose title's keywords occur in `text`."""
+    keywords = extract_keywords(text)
+    for item in items:
+        item_keywords = extract_keywords(get_main_title(item.title)) - QUALIFIER_KEYWORDS
+        if item_keywords and 2 * len(item_keywords & keywords) >= len(item_keywords):
+            return item
+    return None
+
+
+def is_shortened_title(mention: Mention, item: Item) -> bool:
+    """Return True for "Auction" and "PTO Spring Auction", and False for "Trip" and "Zoo trip"."""
+    keywords = extract_keywords(get_main_title(mention.extracted.title))
+    item_keywords = extract_keywords(get_main_title(item.title))
+    is_distinctive = bool(keywords - EVENT_KIND_KEYWORDS - QUALIFIER_KEYWORDS)
+    is_same_kind = EVENT_KIND_KEYWORDS.isdisjoint(item_keywords - keywords)
+    return keywords < item_keywords and is_distinctive and is_same_kind
 
 
 def has_compatible_audience(mention: Mention, item: Item) -> bool:

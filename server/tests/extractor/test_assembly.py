@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 
-from tests.extractor.extraction import extract_item, parse_date
+from tests.extractor.extraction import extract_item, extract_text, parse_date
 
 
 @pytest.mark.parametrize(
@@ -144,3 +144,9 @@ def test_weekday_in_the_reason_for_a_move_is_not_the_previous_date():
 
 def test_event_is_not_its_own_thing_to_bring():
     assert extract_item("School photos\nSchool photos for all are on 12 March.").requests == []
+
+
+def test_calendar_in_order_continues_into_the_next_year():
+    text = "Term starts - 6 January 2028\nHalf term - 14 February\nEaster holidays - 10 April"
+
+    assert extract_text(text).items[-1].date.isoformat() == "2028-04-10"

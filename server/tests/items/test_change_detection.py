@@ -173,3 +173,20 @@ def test_moved_range_keeps_its_length(pipeline):
     pipeline.ingest_items(create_update("Residential", date="2027-06-21"))
 
     assert str(pipeline.get_item().end_date) == "2027-06-23"
+
+
+def test_shortened_title_on_another_day_waits_for_a_parent(pipeline):
+    pipeline.ingest_items({"title": "PTA Spring Auction", "date": "2027-03-13"})
+
+    source = pipeline.ingest_items({"title": "Auction", "date": "2027-04-17"})
+
+    assert (source.status, list_dates(pipeline)) == ("needs_review", ["2027-03-13"])
+
+
+def test_cancelled_item_returns_with_a_new_date_after_its_day(pipeline):
+    pipeline.ingest_items(DISCO)
+    pipeline.ingest_items(create_update("Disco", status="cancelled"))
+
+    pipeline.ingest_items(DISCO | {"date": "2027-03-25"}, received_at=NOW + timedelta(days=19))
+
+    assert (pipeline.get_item().status, list_dates(pipeline)) == ("scheduled", ["2027-03-25"])

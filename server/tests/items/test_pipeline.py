@@ -65,6 +65,20 @@ def test_change_with_no_readable_detail_needs_review(pipeline):
     assert list_reason_codes(pipeline.ingest_items(create_update("Trip"))) == ["unread_change"]
 
 
+@pytest.mark.parametrize(
+    ("excerpt", "expected"),
+    [("Sadly the museum can't have us", ["unread_change"]), ("Sadly the hamster has died", [])],
+)
+def test_possible_change_needs_review_only_if_it_names_an_item(pipeline, excerpt, expected):
+    pipeline.ingest_items(TRIP)
+
+    source = pipeline.ingest_items(
+        unresolved=[{"code": "possible_change", "source_excerpt": excerpt}]
+    )
+
+    assert list_reason_codes(source) == expected
+
+
 def test_listing_a_cancelled_item_again_needs_review(pipeline):
     pipeline.ingest_items(DISCO | {"status": "cancelled"})
 

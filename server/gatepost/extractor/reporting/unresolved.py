@@ -1,6 +1,7 @@
 """Finds text that may matter to the parent and that no item accounts for."""
 
 import datetime as dt
+from collections.abc import Container
 
 from gatepost.extractor.assembly.audiences import create_audience
 from gatepost.extractor.grouping.model import Draft
@@ -11,6 +12,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 MIN_CONFIDENCE = 0.45
 
 _ROUTINE_CUES = load_phrases("requests", "routine_cues")
+_SETBACK_CUES = load_phrases("changes", "setback_cues")
 _PRICE_ROLES = ("cost", "total", "deposit", "balance")
 _MAX_UNRESOLVED_COUNT = 10
 _MAX_LINK_ONLY_WORD_COUNT = 40
@@ -36,6 +38,7 @@ def find_unresolved(
     ]
     if not drafts and (link_statement := _find_only_link(statements)):
         findings.append(("link_only", link_statement))
+    findings += [("possible_change", s) for s in statements if _may_announce_change(s, audiences)]
     return [
         UnresolvedText(
             code=code,
@@ -63,6 +66,13 @@ def _is_firm_request(statement: Statement) -> bool:
         if not r.is_conditional
     )
     return is_imperative and not _ROUTINE_CUES.search(text)
+
+
+def _may_announce_change(statement: Statement, used_statements: Container[Statement]) -> bool:
+    """Ingest reports such a statement only if it names an item that the family already has."""
+    if statement.change:
+        return statement not in used_statements
+    return _SETBACK_CUES.search(statement.clause.text) is not None
 
 
 def _states_price(statement: Statement) -> bool:

@@ -42,7 +42,11 @@ def find_change(text: TokenSequence) -> Change:
 
 def _is_asserted(cues: PhraseSet, text: TokenSequence) -> bool:
     cue = cues.search(text)
-    return cue is not None and not _HYPOTHETICAL_CUES.search(text, 0, cue.end)
+    if cue is None:
+        return False
+    # In "it may snow, so the match is off", only the reason is hypothetical.
+    reason_ends = [i for i in range(1, cue.start) if text.words[i - 1 : i + 1] == [",", "so"]]
+    return not _HYPOTHETICAL_CUES.search(text, max(reason_ends, default=0), cue.end)
 
 
 def _find_shift_days(text: TokenSequence) -> int | None:

@@ -7,12 +7,13 @@ from dataclasses import dataclass
 from gatepost.extractor.roles.model import Change, DateMention, DateRole
 from gatepost.extractor.roles.requests import is_conditional
 from gatepost.extractor.segmentation.model import Clause
-from gatepost.extractor.spans.date_resolution import resolve_span
+from gatepost.extractor.spans.date_resolution import add_years, resolve_span
 from gatepost.extractor.spans.model import DateSpan, PartialDate
 from gatepost.extractor.tokens import TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_phrases
 
 _MAX_UNSTATED_DAYS_AHEAD = 220
+_MAX_CALENDAR_GAP = dt.timedelta(weeks=10)
 _PAST_VERB = re.compile(r"[a-z]{2}[^e ]ed (?:the|a|an|his|her|their|our|us) ")
 _PREFIX_ROLES: tuple[DateRole, ...] = ("excluded", "previous", "deadline", "notice", "end")
 _PREFIXES = {role: load_phrases("dates", f"{role}_prefixes") for role in _PREFIX_ROLES}
@@ -96,7 +97,19 @@ def _resolve_in_context(span: DateSpan, clause: Clause, context: DateContext) ->
     if context.week_start and first == PartialDate(weekday=first.weekday):
         reference = max(reference, dt.datetime.combine(context.week_start, dt.time()))
     is_this_month = "of this month" in clause.text.joined_words
-    return resolve_span(span, reference, None if is_this_month else context.last_date)
+    dates = resolve_span(span, reference, None if is_this_month else context.last_date)
+    if dates and clause.kind == "fragment" and first.month and not span.parts[-1].year:
+        next_year_dates = [add_years(date, 1) for date in dates]
+        if _continues_calendar(next_year_dates[0], first.weekday, context):
+            return next_year_dates
+    return dates
+
+
+def _continues_calendar(date: dt.date, weekday: int | None, context: DateContext) -> bool:
+    """Next year's term dates are listed in order, and reach more than a year ahead."""
+    if context.last_date is None or weekday not in (None, date.weekday()):
+        return False
+    return dt.timedelta() <= date - context.last_date <= _MAX_CALENDAR_GAP
 
 
 def _get_role(

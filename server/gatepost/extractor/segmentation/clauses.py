@@ -8,7 +8,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
 
 _NON_EVENT_PREFIXES = [
     load_phrases("dates", key)
-    for key in ("deadline_prefixes", "previous_prefixes", "excluded_prefixes")
+    for key in ("deadline_prefixes", "previous_prefixes", "excluded_prefixes", "range_end_prefixes")
 ]
 _MOVE_CUES = load_phrases("changes", "move_cues")
 _STRONG_SEPARATORS = load_phrases("layout", "clause_separators")

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from itertools import pairwise
 
 from gatepost.extractor.segmentation.model import Line
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
@@ -11,6 +12,7 @@ _MIN_WRAP_WIDTH = 36
 _MAX_WRAP_WIDTH = 125
 # In a proportional font, a full line can have this fraction of the longest line's characters.
 _FULL_LINE_RATIO = 0.85
+_MAX_REMAINDER_WORD_COUNT = 2
 _DISPLAY_FONT_SIZE = 2.2
 
 _BULLET = re.compile(
@@ -53,12 +55,20 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     """Return one line per paragraph, list row or heading. Letter case is not used as evidence."""
     # A link cannot be wrapped, so a line without spaces does not show the width.
     width = max((len(line.text) for line in lines if " " in line.text), default=0)
+    is_hard_wrapped = any(
+        _fills_width(line.text, next_line.text, width)
+        and line.text.lower().rpartition(" ")[2] in _OPEN_ENDINGS
+        for line, next_line in pairwise(lines)
+    )
     groups: list[list[Line]] = []
     previous_text = ""
     for line in lines:
         text = line.text.lower() if line.text.strip() else ""
         bullet = _BULLET.match(text)
-        if bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
+        is_overflow = is_hard_wrapped and _fills_width(previous_text, text, width)
+        if is_overflow and _continues_full_line(groups[-1], previous_text, text):
+            groups[-1].append(line)
+        elif bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
             groups.append([replace(line, text=line.text[bullet.end() :], is_bullet=True)])
         elif (groups and text and _continues_label(groups[-1][-1], line)) or (
             previous_text and text and _is_continuation(groups[-1], previous_text, text, width)
@@ -72,6 +82,25 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     for group in groups:
         group[0].text = " ".join([line.text for line in group]).strip()
     return [group[0] for group in groups]
+
+
+def _fills_width(text: str, next_text: str, width: int) -> bool:
+    """Return whether the first word of `next_text` would not have fitted after `text`."""
+    length = len(text) + 1 + len(next_text.partition(" ")[0])
+    return bool(text and next_text) and _MIN_WRAP_WIDTH <= width < min(length, _MAX_WRAP_WIDTH)
+
+
+def _continues_full_line(group: list[Line], previous_text: str, text: str) -> bool:
+    """In hard-wrapped text, a full line continues unless a sentence ends or a row starts."""
+    if _BULLET.match(text):
+        return (text[0] == "-" or text[0].isdigit()) and not (
+            group[0].is_bullet or _SENTENCE_END.search(previous_text)
+        )
+    are_dated_rows = _DATE_PATTERN.match(group[0].text.lower()) and _DATE_PATTERN.match(text)
+    is_row = are_dated_rows or "\t" in text or _ROW_START.match(text)
+    is_prose = not _SENTENCE_MARKERS.isdisjoint(_WORD.findall(f"{previous_text} {text}"))
+    is_remainder = is_prose or len(text.split()) <= _MAX_REMAINDER_WORD_COUNT
+    return is_remainder and not (is_row or _SENTENCE_END.search(previous_text))
 
 
 def _continues_label(previous_line: Line, line: Line) -> bool:

@@ -25,7 +25,7 @@ _CLOCK = re.compile(
         (?: (?P<separator>[:.]?) (?P<minute>[0-5]\d) (?::[0-5]\d)? )?
         (?: [ ]?(?P<unit>o'?[ ]?clock|ish|(?<=\d{{4}})hrs|(?<=[:.]\d\d)h(?:rs)?) )?
         (?: [ ]?(?P<meridiem>[ap])(?:\.?m|(?<=:\d\d[ap])) )?
-    ) (?![\w%]|[.,/]\d(?!\d?[.:]\d)|[ ]{MONTH}\b(?<!may)(?![ ]\d))
+    ) (?![\w%]|[.,/]\d(?!\d?[.:]\d)|[ ]{MONTH}\b(?<!may)(?![ ]\d\d?(?![:.]?\d)))
     """,
     re.VERBOSE,
 )

@@ -116,7 +116,7 @@ def _is_optional(element: str) -> bool:
 def _get_alternatives(element: str) -> list[str]:
     alternatives: list[str] = []
     for name in (element[:-1] if _is_optional(element) else element).split("|"):
-        is_list = name.startswith("@")
+        is_list = name.startswith("@") and name != "@"
         alternatives += sorted(load_words(name[1:])) if is_list else [name.replace("_", " ")]
     return sorted(alternatives, key=len, reverse=True)
 
