@@ -16,7 +16,8 @@ Vector = NDArray[np.float64]
 # A feature that occurs in fewer examples gets no weight, so no weight exists for one message.
 MIN_EXAMPLE_COUNT = 3
 MIN_POINTS = 3
-L2_PENALTY = 1.2
+# Chosen on held-out rounds.
+L2_PENALTY = 3.5
 MAX_ITERATION_COUNT = 100
 
 

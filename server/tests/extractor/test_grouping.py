@@ -82,3 +82,17 @@ def test_week_heading_places_the_weekdays_below_it():
     dates = [item.date for item in extract_text(text).items]
 
     assert dates == [parse_date("03-16"), parse_date("03-19")]
+
+
+def test_repeated_page_header_counts_once_as_a_title():
+    text = "Disco on Thursday 18 March at 6pm.\n\n"
+
+    titles = [extract_item(text + "School lunch menu\n\n" * count).title for count in (1, 16)]
+
+    assert titles == ["Disco", "Disco"]
+
+
+def test_events_listed_under_a_cancellation_are_cancelled():
+    text = "These events are cancelled:\n9 March - Spring Concert\n17 March - Quiz Night"
+
+    assert [item.status for item in extract_text(text).items] == ["cancelled", "cancelled"]

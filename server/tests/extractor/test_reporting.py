@@ -2,6 +2,17 @@ import pytest
 
 from tests.extractor.extraction import extract_text
 
+SHORT_NEWSLETTER = """Dear families,
+
+School photos
+School photos for the whole school are on 12 March.
+
+INSET day
+School is closed to all pupils on 19 March for an INSET day.
+
+New library
+Our new library is now open at lunchtimes."""
+
 
 def list_codes(text):
     return [entry.code for entry in extract_text(text).unresolved]
@@ -60,3 +71,17 @@ def test_pleasantry_is_not_news():
 
 def test_setback_in_unknown_words_is_a_possible_change():
     assert list_codes("Sadly the wind has put paid to the regatta.") == ["possible_change"]
+
+
+def test_event_dated_today_is_not_reported():
+    assert list_codes("Book fair Monday 1 March in the hall") == []
+
+
+def test_undated_section_of_a_short_newsletter_is_news():
+    expected = ["New library: Our new library is now open at lunchtimes."]
+
+    assert extract_text(SHORT_NEWSLETTER).news == expected
+
+
+def test_news_heading_is_not_a_location():
+    assert [item.location for item in extract_text(SHORT_NEWSLETTER).items] == [None, None]

@@ -20,6 +20,7 @@ def find_dates(text, time_zone=LONDON):
         ("next Tuesday", "03-09"),
         ("a week on Friday", "03-12"),
         ("on the 19th", "03-19"),
+        ("pay by the 26th and sign the form", "03-26"),
         ("on the sixteenth of April", "04-16"),
         ("on the twenty-first of May", "05-21"),
         ("by the end of this week", "03-05"),
@@ -71,6 +72,7 @@ def test_text_is_not_a_date(text):
     [
         ("9.30am", dt.time(9, 30), None),
         ("at 5", dt.time(17), None),
+        ("home for 6", dt.time(18), None),
         ("14:15", dt.time(14, 15), None),
         ("at noon", dt.time(12), None),
         ("6-7:30pm", dt.time(18), dt.time(19, 30)),
@@ -123,7 +125,8 @@ def test_year_groups_are_expanded(text, time_zone, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["sign in at reception", "it is kinder to say so", "a 5k run", "page 1of 1"]
+    "text",
+    ["sign in at reception", "it is kinder to say so", "a 5k run", "page 1of 1", "8U semifinal"],
 )
 def test_text_is_not_a_year_group(text):
     assert find_spans(text, GroupSpan) == []

@@ -1,6 +1,6 @@
 """Finds where an item takes place, and whether that is outdoors."""
 
-from gatepost.extractor.grouping.model import Draft
+from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 from gatepost.extractor.naming.formatting import format_phrase, format_title
 from gatepost.extractor.naming.noun_phrases import read_noun_phrase
 from gatepost.extractor.roles.model import Statement
@@ -26,6 +26,8 @@ def find_location(draft: Draft) -> str | None:
         return None
     changed_statements = [s for s in reversed(draft.statements) if s.change.is_move]
     for statement in dict.fromkeys((*changed_statements, draft.anchor, *draft.statements)):
+        if _heads_other_topic(statement, draft):
+            continue
         text = _remove_causes(statement.clause.text)
         states_event = statement is draft.anchor or statement.change.is_move
         is_announcement = states_event or (changed_statements and draft.is_named_by(statement))
@@ -58,6 +60,18 @@ def _find_labelled_location(text: TokenSequence) -> PhraseMatch | None:
     while text.get_word(end).isalnum() or text.get_word(end) in ("'s", ","):
         end += 1
     return PhraseMatch(label.end, end) if end > label.end else None
+
+
+def _heads_other_topic(statement: Statement, draft: Draft) -> bool:
+    """Tell the heading "New library" above a paragraph from a flyer's line "School library"."""
+    return (
+        statement.clause.kind == "heading"
+        and statement.position > draft.anchor.position
+        and any(
+            other.position == statement.position + 1 and other.clause.terminator == "."
+            for other in draft.statements[:MAX_SEARCH_COUNT]
+        )
+    )
 
 
 def _remove_causes(text: TokenSequence) -> TokenSequence:

@@ -95,6 +95,9 @@ def _can_attach(
 def _choose_target(
     statement: Statement, candidates: list[Draft], outline: Outline, scorer: Scorer
 ) -> Target:
+    series = [draft for draft in candidates if draft.anchor.weekdays]
+    if len(series) == 1 and statement.get_date("excluded"):
+        return series[0]
     is_plain_detail = not (statement.dates or statement.change or statement.weekdays)
     if is_plain_detail and len(candidates) == 1 and not outline.is_newsletter:
         return candidates[0]  # Assembly rejects a price, time or request that does not belong.

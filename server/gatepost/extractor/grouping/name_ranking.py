@@ -44,15 +44,9 @@ def _pool_probabilities(choices: list[Choice[Name]]) -> list[Choice[Name]]:
 
 def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
     statement = draft.anchor
-    sources = [(statement, "own_clause")]
-    sources += [
-        (other, relation)
-        for other in outline.get_neighbours(statement)
-        if (relation := _get_relation(statement, other, outline))
-    ]
     has_clear_name = _has_clear_name(statement)
     options: list[Option[Name]] = []
-    for source, relation in sources:
+    for source, relation in _list_sources(statement, outline):
         names, text = _list_names(statement, source, relation, outline), source.clause.text
         source_features = _describe_source(draft, source, relation, outline) if names else []
         for index, name in enumerate(names):
@@ -76,22 +70,40 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
     return options
 
 
+def _list_sources(statement: Statement, outline: Outline) -> list[tuple[Statement, str]]:
+    """A clause that repeats, as a page header does, counts once."""
+    sources = {statement.clause.text.joined_words: (statement, "own_clause")}
+    for other in outline.get_neighbours(statement):
+        if relation := _get_relation(statement, other, outline):
+            sources.setdefault(other.clause.text.joined_words, (other, relation))
+    return list(sources.values())
+
+
 def _list_names(
     statement: Statement, source: Statement, relation: str, outline: Outline
 ) -> list[Name]:
     """The nearer `source` is, and the vaguer `statement`, the more of its phrases may be titles."""
     names, own_name = source.names, statement.event_name
+    has_clear_name = _has_clear_name(statement)
+    if own_name and has_clear_name and (relation == "other_event" or _is_apart(statement, source)):
+        return list(filter(own_name.matches_name, names))
     is_heading = relation in ("section_heading", "document_title", "list_introduction")
     is_near = -1 <= statement.position - source.position <= _MAX_GUESS_DISTANCE
     if not (is_near or is_heading or outline.layout == "note"):
-        if own_name and _has_clear_name(statement) and relation != "letter_before":
-            return list(filter(own_name.matches_name, names))
         return [
             name for name in names if not (name.is_background or (name.is_generic and own_name))
         ]
-    if _has_clear_name(statement) and (source is not statement or not statement.change):
+    if has_clear_name and (source is not statement or not statement.change):
         return names
     return names + find_guessed_names(source.clause.text, names, source.clause.kind != "prose")
+
+
+def _is_apart(statement: Statement, source: Statement) -> bool:
+    """Return whether `source` is on a later line, or announces another day."""
+    date, source_date = statement.get_date("event"), source.get_date("event")
+    if date and source_date and date.dates != source_date.dates and not statement.change:
+        return True
+    return source.clause.line_index > statement.clause.line_index
 
 
 def _has_clear_name(statement: Statement) -> bool:

@@ -26,7 +26,7 @@ class Outline:
             self._lines[clause.line_index].append(statement)
             if clause.section_index not in self._headings and get_label(clause):
                 self._headings[clause.section_index] = statement
-        self._stem_counts = Counter(chain.from_iterable(s.stems for s in statements))
+        self._stem_counts = Counter(chain.from_iterable({s.stems for s in statements}))
         event_dates = [(s, date.dates[0]) for s in statements if (date := s.get_date("event"))]
         self.event_count = len({date for _, date in event_dates})
         self.dates_by_line = {s.clause.line_index: date for s, date in reversed(event_dates)}

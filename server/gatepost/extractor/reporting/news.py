@@ -16,15 +16,28 @@ _PLEASANTRIES = load_phrases("layout", "pleasantries")
 
 def find_news(outline: Outline, drafts: list[Draft]) -> list[str]:
     """Return the lead sentence of each newsletter section, or of a whole notice, with no item."""
-    if drafts and not outline.is_newsletter:
+    has_topics = outline.is_newsletter or _has_headed_topics(outline, drafts)
+    if drafts and not has_topics:
         return []
-    used_sections = {s.clause.section_index for draft in drafts for s in draft.statements}
+    used_sections = {
+        statement.clause.section_index
+        for draft in drafts
+        for statement in draft.statements
+        if statement.has_details
+    }
     leads: dict[int, Statement] = {}
     for statement in outline.statements:
         if statement.clause.section_index not in used_sections and _is_informative(statement):
             leads.setdefault(statement.clause.section_index, statement)
-    headline_count = _MAX_HEADLINE_COUNT if outline.is_newsletter else 1
+    headline_count = _MAX_HEADLINE_COUNT if has_topics else 1
     return [_create_headline(lead, outline) for lead in list(leads.values())[:headline_count]]
+
+
+def _has_headed_topics(outline: Outline, drafts: list[Draft]) -> bool:
+    """Recognise a short newsletter: several items, each under a heading that names it."""
+    headings = [outline.get_heading(draft.anchor) for draft in drafts]
+    pairs = zip(drafts, headings, strict=True)
+    return len(set(headings)) > 1 and all(h and draft.is_named_by(h) for draft, h in pairs)
 
 
 def _is_informative(statement: Statement) -> bool:

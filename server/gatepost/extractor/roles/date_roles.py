@@ -22,6 +22,8 @@ class _DocumentDates:
 
     def __init__(self, statements: list[Statement], layout: Layout) -> None:
         self._layout = layout
+        self.is_single_clause = len(statements) == 1
+        self.has_series = any(statement.weekdays for statement in statements)
         self.has_change = any(statement.change for statement in statements)
         self.mentions_by_date: dict[dt.date, list[DateMention]] = defaultdict(list)
         for statement in statements:
@@ -78,8 +80,13 @@ def _find_certain_role(
 ) -> DateRole | None:
     if mention.is_inherited or statement.clause.kind == "dateline":
         return mention.cued_role
+    if mention.cued_role == "excluded" and document.has_series:
+        return "excluded"
     if mention.is_week and statement.clause.kind != "prose" and not statement.names:
         return "notice"  # It only heads the days of that week.
+    is_today = mention.dates == [statement.clause.message.reference.date()]
+    if is_today and mention.form == "full" and document.is_single_clause and statement.has_own_name:
+        return mention.cued_role  # In a longer text, it may be the letter's own date.
     if statement.change.shift_days and not mention.is_new and len(document.mentions_by_date) == 1:
         return "previous" if not mention.has_day_number else None
     return None

@@ -54,7 +54,7 @@ def _read_content(statement: Statement, date_context: DateContext) -> None:
     if not statement.is_question:
         statement.change = find_change(text)
     statement.dates = find_dates(clause, statement.change, date_context)
-    if _negates_event(statement):
+    if _negates_event(statement) or _is_listed_as_cancelled(statement):
         statement.change = replace(statement.change, status="cancelled")
     statement.is_past_tense = is_past_tense(text)
     statement.requests = find_requests(clause)
@@ -77,9 +77,22 @@ def _is_question(clause: Clause) -> bool:
 
 def _negates_event(statement: Statement) -> bool:
     """Return True for "no swimming on Friday"."""
-    text, name = statement.clause.text, statement.event_name
-    if "no" not in text.word_set or statement.is_question or not statement.get_date("event"):
+    text = statement.clause.text
+    if "no" not in text.word_set or statement.is_question:
         return False
-    if name is None or name.kind != "event":
+    for name in statement.names:
+        words = [word for word in text.words[: name.start] if word != "<group>"]
+        is_dated = statement.get_date("event") and (
+            name is statement.event_name or text.get_word(name.end) == "<date>"
+        )
+        if name.kind == "event" and words[-1:] == ["no"] and is_dated:
+            return True
+    return False
+
+
+def _is_listed_as_cancelled(statement: Statement) -> bool:
+    """Return True for an entry under "These events are cancelled:"."""
+    introduction = statement.clause.list_introduction
+    if introduction is None or statement.event_name is None:
         return False
-    return [word for word in text.words[: name.start] if word != "<group>"][-1:] == ["no"]
+    return introduction.text.words[-2:] == ["cancelled", ":"]

@@ -123,7 +123,7 @@ def _is_date_only(text: str) -> bool:
 def _is_continuation(group: list[Line], previous_text: str, text: str, width: int) -> bool:
     if not group[-1].text or _SPLIT_SPAN.search(f"{previous_text[-20:]}\n{text[:20]}"):
         return True
-    if "\t" in previous_text or "\t" in text:
+    if "\t" in previous_text or "\t" in text or previous_text.count("|") > 1:
         return False
     previous_words, first_word = previous_text.split(), text.split()[0]
     if previous_words[0].strip(",") in _GREETINGS and len(previous_words) < 8 and len(group) == 1:

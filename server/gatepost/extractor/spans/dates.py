@@ -21,6 +21,7 @@ FIRST_WORD = (
 RECURRENCE_FIRST_WORD = rf"{WEEKDAY}s?|every|each|weekly"
 
 _MAX_PART_COUNT = 20
+_RANKS = (PartialDate(day=1), PartialDate(day=2), PartialDate(day=3))
 _CONNECTOR = re.compile(
     r"""
     (?: (?P<range> [ ]?-[ ]? | [ ](?:through[ ]to|to|until|till?|through|thru)[ ]
@@ -48,7 +49,6 @@ _COMMON_WORD = re.compile(r"(?:a|one|two|in|day|end)\b(?! (?:\w+ )?(?:day|week|f
 # "Sundays game" lacks its apostrophe.
 _POSSESSED_NOUN = re.compile(r" (?:game|match|trip|party|session|training|fixture|disco|lesson)\b")
 _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
-_NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 _NUMBER_LABEL = re.compile(r"(?:\b(?:no|issue|term|week|newsletter|session|room|stage)\.? ?|#)$")
 _YOUTH_GROUP = re.compile(r"(?: [a-z]+){1,3} (?:beavers?|cubs?|scouts?|rainbows|brownies|guides)\b")
 _TERM_WEEK = re.compile(r"(?: of| in|,)? (?:week|wk) \d")
@@ -120,8 +120,7 @@ def _scan_parts(cursor: Cursor) -> list[_Part]:
 
 def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
     match = parts[index].match
-    next_word_match = _NEXT_WORD.match(cursor.text, match.end_offset)
-    next_word = next_word_match[1] if next_word_match else ""
+    next_word = cursor.get_word_after(match.end_offset)
     if match.form == "relative":
         is_after_number = index > 0 and parts[index - 1].match.form != "relative"
         return not is_after_number and (len(parts) > 1 or _is_day_name(match, next_word, cursor))
@@ -137,10 +136,11 @@ def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
         return True
     if match.form == "bare_number":
         return next_word not in _UNIT_NOUNS and _is_day_number(parts, index, cursor)
-    if index > 0 and next_word == "and" and parts[0].match.form == "month_day":
-        return True
+    if next_word == "and" and index + 1 < len(parts):
+        # "The 4th and 5th" are dates only if "5th" is one.
+        next_word = cursor.get_word_after(parts[index + 1].match.end_offset)
     is_row_start = not (cursor.previous_word or _YOUTH_GROUP.match(cursor.text, match.end_offset))
-    is_ranking = [part.match.date for part in parts[:2]] == [PartialDate(day=1), PartialDate(day=2)]
+    is_ranking = len(parts) > 1 and all(part.match.date in _RANKS for part in parts)
     if is_ranking and cursor.previous_word not in ("the", "on"):
         return False
     has_context = index > 0 or cursor.previous_word in _ORDINAL_PREFIXES or is_row_start

@@ -1,10 +1,13 @@
 """Typed spans hold what the text states. Later stages infer what it omits."""
 
 import datetime as dt
+import re
 from dataclasses import dataclass
 from typing import NamedTuple
 
 from gatepost.extractor.locales import Locale
+
+_NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 
 
 class Cursor(NamedTuple):
@@ -14,6 +17,10 @@ class Cursor(NamedTuple):
     offset: int
     previous_word: str
     locale: Locale
+
+    def get_word_after(self, offset: int) -> str:
+        match = _NEXT_WORD.match(self.text, offset)
+        return match[1] if match else ""
 
 
 class SpanMatch(NamedTuple):

@@ -33,8 +33,8 @@ _RANGE_CONNECTOR = re.compile(
     r"\.? ?(?:-|to|until|'?till?|through) ?(?:about |approx\.? |around )?"
 )
 _BETWEEN_CONNECTOR = re.compile(r"\.? (?:and|&) ")
-_NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 _ROW_PREFIXES = ("", "<date>", "<cell>", ":", "return", "depart")
+_ARRIVAL_PREFIXES = ("home for ", "back for ", "ready for ", "there for ")
 _HOUR_PREFIXES = load_words("hour_prefixes", "times")
 _QUANTITY_PREFIXES = load_words("quantity_prefixes", "times")
 _HOUR_SUFFIXES = load_words("hour_suffixes", "times")
@@ -58,16 +58,11 @@ def match_times(cursor: Cursor) -> SpanMatch | None:
     if connector is None and cursor.previous_word == "between":
         connector = _BETWEEN_CONNECTOR.match(cursor.text, start.end_offset)
     end = _match_clock(cursor.text, connector.end()) if connector else None
-    if end and end.is_bare and _get_next_word(cursor.text, end) in _UNIT_NOUNS:
+    if end and end.is_bare and cursor.get_word_after(end.end_offset) in _UNIT_NOUNS:
         end = None
     if start.is_bare and (end is None or end.is_bare) and not _is_time_context(cursor, start, end):
         return None
     return SpanMatch("<time>", (end or start).end_offset, _create_span(start, end))
-
-
-def _get_next_word(text: str, clock: _Clock) -> str:
-    match = _NEXT_WORD.match(text, clock.end_offset)
-    return match[1] if match else ""
 
 
 def _is_time_context(cursor: Cursor, start: _Clock, end: _Clock | None) -> bool:
@@ -75,12 +70,13 @@ def _is_time_context(cursor: Cursor, start: _Clock, end: _Clock | None) -> bool:
         is_compact = cursor.text[cursor.offset : cursor.offset + 3].isdigit()
         is_twelve_hour = not (start.has_meridiem or end.has_meridiem)
         return cursor.previous_word not in _QUANTITY_PREFIXES and (is_twelve_hour or is_compact)
-    next_word = _get_next_word(cursor.text, start)
+    next_word = cursor.get_word_after(start.end_offset)
     if start.end_offset - cursor.offset == len("1415") and cursor.previous_word in _ROW_PREFIXES:
         return cursor.text[cursor.offset].isdigit() and next_word not in _UNIT_NOUNS
+    is_arrival = cursor.text.endswith(_ARRIVAL_PREFIXES, 0, cursor.offset)
     is_above_twelve = start.has_meridiem and start.end_offset - cursor.offset <= 2
     return (
-        cursor.previous_word in _HOUR_PREFIXES
+        (cursor.previous_word in _HOUR_PREFIXES or is_arrival)
         and (not next_word or next_word in _HOUR_SUFFIXES)
         and not is_above_twelve
         and not cursor.text.startswith("-", start.end_offset)
