@@ -96,3 +96,14 @@ def test_events_listed_under_a_cancellation_are_cancelled():
     text = "These events are cancelled:\n9 March - Spring Concert\n17 March - Quiz Night"
 
     assert [item.status for item in extract_text(text).items] == ["cancelled", "cancelled"]
+
+
+def test_second_event_after_a_move_is_kept():
+    text = (
+        "Our visit will now take place on Tuesday 23rd March.\n\n"
+        "One more thing: swimming starts on Thursday, so please remember a costume and towel."
+    )
+
+    dates = [item.date for item in extract_text(text).items]
+
+    assert dates == [parse_date("03-23"), parse_date("03-04")]

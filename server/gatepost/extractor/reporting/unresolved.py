@@ -9,7 +9,7 @@ from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.schema import UnresolvedCode, UnresolvedText
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
-MIN_CONFIDENCE = 0.45
+MIN_CONFIDENCE = 0.42
 
 _ROUTINE_CUES = load_phrases("requests", "routine_cues")
 _SETBACK_CUES = load_phrases("changes", "setback_cues")

@@ -84,12 +84,24 @@ def _find_certain_role(
         return "excluded"
     if mention.is_week and statement.clause.kind != "prose" and not statement.names:
         return "notice"  # It only heads the days of that week.
+    if _dates_event_with_request(mention, statement):
+        return "event"
     is_today = mention.dates == [statement.clause.message.reference.date()]
     if is_today and mention.form == "full" and document.is_single_clause and statement.has_own_name:
         return mention.cued_role  # In a longer text, it may be the letter's own date.
     if statement.change.shift_days and not mention.is_new and len(document.mentions_by_date) == 1:
         return "previous" if not mention.has_day_number else None
     return None
+
+
+def _dates_event_with_request(mention: DateMention, statement: Statement) -> bool:
+    """Return True for "swimming starts on Monday, so please remember a towel"."""
+    name = statement.event_name
+    if name is None or mention.cued_role != "event" or statement.is_question:
+        return False
+    linking_words = " ".join(statement.clause.text.words[name.end : mention.index])
+    is_scheduled = linking_words in ("is", "is on", "starts", "starts on", "begins", "begins on")
+    return is_scheduled and name.kind == "event" and "bring" in statement.request_types
 
 
 def _list_roles(mention: DateMention, document: _DocumentDates) -> list[DateRole]:
