@@ -166,7 +166,8 @@ def _match_update(
 ) -> ItemMatch:
     recent_items = [item for item in items if _can_change(mention, item)]
     ranks = {item: rank for item in recent_items if (rank := _rank_update(mention, item))}
-    best_items = [item for item, rank in ranks.items() if rank == max(ranks.values())]
+    best_rank = max(ranks.values(), default=None)
+    best_items = [item for item, rank in ranks.items() if rank == best_rank]
     if len(best_items) == 1:
         return ItemMatch(best_items[0])
     possible_items = best_items or [

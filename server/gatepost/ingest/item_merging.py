@@ -2,7 +2,7 @@
 
 import datetime as dt
 
-from gatepost.extractor.schema import ExtractedItem
+from gatepost.extractor.schema import PLACEHOLDER_TITLE, ExtractedItem
 from gatepost.ingest.child_matching import ChildMatch, assign_match
 from gatepost.ingest.mentions import Mention
 from gatepost.ingest.request_merging import (
@@ -11,7 +11,6 @@ from gatepost.ingest.request_merging import (
     states_item_deadline,
     states_total_cost,
 )
-from gatepost.ingest.similarity import PLACEHOLDER_TITLE
 from gatepost.ingest.stated_values import accept_value, is_older_mention, record_value
 from gatepost.items.models import Item
 from gatepost.items.occurrences import WEEKDAYS

@@ -5,7 +5,7 @@ import re
 from collections.abc import Iterable
 from enum import IntEnum
 
-from gatepost.extractor.schema import Audience
+from gatepost.extractor.schema import PLACEHOLDER_TITLE, Audience
 from gatepost.ingest.child_matching import list_groups
 from gatepost.ingest.mentions import Mention
 from gatepost.items.models import Item
@@ -18,8 +18,6 @@ from gatepost.items.titles import (
     normalize_title,
 )
 
-# The extractor's title for a message that names no event.
-PLACEHOLDER_TITLE = "Event"
 PARTY_HOST = re.compile(r"(\w+)['’]s\b.*\b(?:party|birthday)\b")
 
 

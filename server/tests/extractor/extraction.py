@@ -7,6 +7,7 @@ from gatepost.extractor.grammar import GrammarExtractor
 from gatepost.extractor.interface import ExtractionRequest, run_extractor
 from gatepost.extractor.locales import get_locale
 from gatepost.extractor.roles.audiences import AudienceMatcher
+from gatepost.extractor.roles.schools import SchoolMatcher
 from gatepost.extractor.roles.statements import create_statements
 from gatepost.extractor.segmentation.normalization import normalize_text
 from gatepost.extractor.segmentation.segmenter import segment_document
@@ -38,8 +39,10 @@ def segment_text(text):
 
 
 def read_statement(text):
-    matcher = AudienceMatcher(create_request(text), get_locale(LONDON))
-    (statement,) = create_statements(segment_text(text), matcher)
+    request, locale = create_request(text), get_locale(LONDON)
+    (statement,) = create_statements(
+        segment_text(text), AudienceMatcher(request, locale), SchoolMatcher(request, locale)
+    )
     return statement
 
 

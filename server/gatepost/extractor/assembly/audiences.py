@@ -1,12 +1,12 @@
 """Completes the audience of an item with the schools that its message names."""
 
 from gatepost.extractor.grouping.outline import Outline
-from gatepost.extractor.roles.audiences import AudienceMatcher
 from gatepost.extractor.roles.model import AudienceMention
+from gatepost.extractor.roles.schools import SchoolMatcher
 from gatepost.extractor.schema import Audience
 
 
-def find_document_schools(outline: Outline, matcher: AudienceMatcher) -> tuple[str, ...]:
+def find_document_schools(outline: Outline, matcher: SchoolMatcher) -> tuple[str, ...]:
     """Return the school of the sender or, failing that, of the title, signature or text."""
     statements = outline.statements
     signatures = [s for s in statements if s.clause.kind == "signature"] + statements[-1:]

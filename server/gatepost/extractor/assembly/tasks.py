@@ -10,9 +10,9 @@ from gatepost.extractor.roles.model import AmountRole, RequestMention, Statement
 from gatepost.extractor.schema import MAX_REQUEST_TITLE_LENGTH, ExtractedRequest, RequestType
 from gatepost.extractor.scoring import Scorer
 from gatepost.extractor.spans.model import MoneySpan
+from gatepost.money import format_money
 
 _MAX_OBJECT_COUNT = 7
-_CURRENCY_SYMBOLS = {"GBP": "£", "EUR": "€"}
 
 
 def create_tasks(
@@ -25,10 +25,10 @@ def create_tasks(
     ]
 
 
-def format_amount(amount_minor: int, currency: str) -> str:
+def _format_amount(amount_minor: int, currency: str) -> str:
     if currency == "GBP" and amount_minor < 100:
         return f"{amount_minor}p"
-    return f"{_CURRENCY_SYMBOLS.get(currency, '$')}{amount_minor / 100:,.2f}".removesuffix(".00")
+    return format_money(amount_minor, currency)
 
 
 def _collect_requests(
@@ -87,7 +87,7 @@ def _create_payment_tasks(
         return [_create_task("payment", "Make payment", due_date)] if due_date else []
     if part_tasks := _create_deposit_tasks(draft, cost, due_dates):
         return part_tasks
-    title = f"Pay {format_amount(cost.amount_minor, cost.currency)}"
+    title = f"Pay {_format_amount(cost.amount_minor, cost.currency)}"
     return [_create_task("payment", title, due_date, cost.amount_minor)]
 
 
@@ -108,7 +108,7 @@ def _create_deposit_tasks(
         balance_date = dates[-1] if len(dates) > 1 else event_date
         parts["balance"] = (cost.amount_minor - parts["deposit"][0], balance_date)
     return [
-        _create_task("payment", f"Pay {format_amount(minor, cost.currency)} {role}", date, minor)
+        _create_task("payment", f"Pay {_format_amount(minor, cost.currency)} {role}", date, minor)
         for role, (minor, date) in parts.items()
     ]
 

@@ -4,10 +4,8 @@ from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.naming.formatting import format_phrase, format_title
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.naming.noun_phrases import is_content_word
-from gatepost.extractor.schema import MAX_TITLE_LENGTH, ExtractedRequest
+from gatepost.extractor.schema import MAX_TITLE_LENGTH, PLACEHOLDER_TITLE, ExtractedRequest
 from gatepost.extractor.vocabulary.phrases import load_phrases
-
-FALLBACK_TITLE = "Event"
 
 _MAX_ALTERNATIVE_COUNT = 5
 _MIN_ALTERNATIVE_PROBABILITY = 0.05
@@ -18,7 +16,7 @@ _BIRTHDAY_SUFFIXES = load_phrases("events", "birthday_suffixes")
 def choose_title(draft: Draft, tasks: list[ExtractedRequest]) -> str:
     name = draft.name
     if name is None:
-        return format_title(tasks[0].title, MAX_TITLE_LENGTH) if tasks else FALLBACK_TITLE
+        return format_title(tasks[0].title, MAX_TITLE_LENGTH) if tasks else PLACEHOLDER_TITLE
     title = name.title
     is_party = name.head in ("party", "sleepover") and "'" not in title
     if is_party and (host := _find_host(draft)):
@@ -27,7 +25,7 @@ def choose_title(draft: Draft, tasks: list[ExtractedRequest]) -> str:
         title = f"{title} – {subtitle}"
     elif name.kind == "action" and name.is_generic and tasks:
         title = tasks[0].title
-    return format_title(title, MAX_TITLE_LENGTH) or FALLBACK_TITLE
+    return format_title(title, MAX_TITLE_LENGTH) or PLACEHOLDER_TITLE
 
 
 def list_alternative_titles(draft: Draft) -> list[str]:

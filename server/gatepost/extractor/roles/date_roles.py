@@ -90,7 +90,7 @@ def _find_certain_role(
     if is_today and mention.form == "full" and document.is_single_clause and statement.has_own_name:
         return mention.cued_role  # In a longer text, it may be the letter's own date.
     if statement.change.shift_days and not mention.is_new and len(document.mentions_by_date) == 1:
-        return "previous" if not mention.has_day_number else None
+        return None if mention.has_day_number else "previous"
     return None
 
 

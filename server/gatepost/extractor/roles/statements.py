@@ -11,6 +11,7 @@ from gatepost.extractor.roles.diaries import propagate_diary_dates
 from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.roles.past_dates import resolve_past_dates
 from gatepost.extractor.roles.requests import find_requests
+from gatepost.extractor.roles.schools import SchoolMatcher
 from gatepost.extractor.roles.times import find_times
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.spans.model import RecurrenceSpan
@@ -21,7 +22,9 @@ _QUESTION_OPENINGS = load_phrases("requests", "question_openings")
 _PROPOSALS = load_phrases("requests", "proposals")
 
 
-def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) -> list[Statement]:
+def create_statements(
+    clauses: list[Clause], audience_matcher: AudienceMatcher, school_matcher: SchoolMatcher
+) -> list[Statement]:
     date_context = DateContext()
     corrected_messages = {
         clause.message
@@ -32,9 +35,9 @@ def create_statements(clauses: list[Clause], audience_matcher: AudienceMatcher) 
     for position, clause in enumerate(clauses):
         statement = Statement(clause, position)
         statement.is_correction = position > 0 and clause.message in corrected_messages
-        statement.school_names = audience_matcher.find_schools(clause.text)
+        statement.school_names = school_matcher.find_schools(clause.text)
         if statement.school_names:
-            clause.text = audience_matcher.mask_school_name(clause.text, statement.school_names[0])
+            clause.text = school_matcher.mask_school_name(clause.text, statement.school_names[0])
         if clause.kind != "footer" and (parts := audience_matcher.find_parts(clause)):
             statement.audience_parts, statement.audience = parts, combine_parts(parts)
         if clause.kind not in ("footer", "signature", "salutation"):
