@@ -61,15 +61,17 @@ def _create_matrix(examples: Sequence[Example], keys: list[tuple[str, str]]) -> 
 
 
 def _minimize_loss(matrix: csr_array, examples: Sequence[Example]) -> Vector:
-    is_right = np.array([option.value for example in examples for option in example.options])
+    is_correct = np.array([option.value for example in examples for option in example.options])
     example_indexes = np.repeat(range(len(examples)), [len(e.options) for e in examples])
 
     def compute_loss_and_gradient(logits: Vector) -> tuple[float, Vector]:
         odds = np.exp(np.clip(matrix @ logits, -100, 100))
         totals = np.bincount(example_indexes, odds)
-        right_totals = np.bincount(example_indexes, odds * is_right)
-        loss = np.log(totals / right_totals).sum() + L2_PENALTY / 2 * logits @ logits
-        residuals = odds / totals[example_indexes] - odds * is_right / right_totals[example_indexes]
+        correct_totals = np.bincount(example_indexes, odds * is_correct)
+        loss = np.log(totals / correct_totals).sum() + L2_PENALTY / 2 * logits @ logits
+        residuals = (
+            odds / totals[example_indexes] - odds * is_correct / correct_totals[example_indexes]
+        )
         return float(loss), matrix.T @ residuals + L2_PENALTY * logits
 
     result = minimize(

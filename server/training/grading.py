@@ -40,15 +40,15 @@ def grade_date_roles(
     labels: CaseLabels, subject: tuple[Statement, DateMention], roles: list[DateRole]
 ) -> Grades:
     statement, mention = subject
-    right_roles = _list_labelled_roles(labels, mention) or _list_unlabelled_roles(
+    expected_roles = _list_labelled_roles(labels, mention) or _list_unlabelled_roles(
         labels, statement, mention
     )
-    if not mention.has_day_number and mention.cued_role not in right_roles:
+    if not mention.has_day_number and mention.cued_role not in expected_roles:
         # A weekday may coincide with the date of an unrelated item.
-        right_roles |= (
-            {"notice", mention.cued_role} if right_roles - {"notice", "previous"} else set()
+        expected_roles |= (
+            {"notice", mention.cued_role} if expected_roles - {"notice", "previous"} else set()
         )
-    return [("notice" if role in IGNORED_ROLES else role) in right_roles for role in roles]
+    return [("notice" if role in IGNORED_ROLES else role) in expected_roles for role in roles]
 
 
 def _list_labelled_roles(labels: CaseLabels, mention: DateMention) -> set[str]:
@@ -59,7 +59,7 @@ def _list_labelled_roles(labels: CaseLabels, mention: DateMention) -> set[str]:
             "deadline": has_value(item, "deadline", mention.dates[-1]),
             "end": len(mention.dates) == 1 and has_value(item, "end_date", mention.dates[0]),
         }
-        item_roles = {role for role, is_right in conditions.items() if is_right}
+        item_roles = {role for role, is_expected in conditions.items() if is_expected}
         if item_roles and item.get("optional"):
             item_roles.add("notice")
         elif not item_roles and falls_within_item(mention, item) and not item.get("weekdays"):
@@ -187,19 +187,19 @@ def grade_attachments(labels: CaseLabels, statement: Statement, targets: list[Ta
         return []
     items = labels.find_statement_items(statement)
     items_by_draft = {t: labels.find_draft_items(t) for t in targets if isinstance(t, Draft)}
-    right_drafts = [d for d, found in items_by_draft.items() if any(i in items for i in found)]
-    if right_drafts:
-        return [target in right_drafts for target in targets]
+    expected_drafts = [d for d, found in items_by_draft.items() if any(i in items for i in found)]
+    if expected_drafts:
+        return [target in expected_drafts for target in targets]
     required_items = [item for item in items if not item.get("optional")]
     if required_items:
         is_undated = any(has_value(i, "date", None) or i.get("weekdays") for i in required_items)
         return [t is statement and bool(is_undated or labels.has_other_sources) for t in targets]
     if items or labels.needs_review or (labels.has_other_sources and statement.has_action):
         return []
-    return [_is_harmless(labels, statement, target, items_by_draft) for target in targets]
+    return [_is_acceptable_target(labels, statement, target, items_by_draft) for target in targets]
 
 
-def _is_harmless(
+def _is_acceptable_target(
     labels: CaseLabels,
     statement: Statement,
     target: Target,

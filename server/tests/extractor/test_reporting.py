@@ -69,7 +69,7 @@ def test_pleasantry_is_not_news():
     assert extract_text("Thank you all for a lovely first week back.").news == []
 
 
-def test_setback_in_unknown_words_is_a_possible_change():
+def test_cancellation_in_unknown_words_is_a_possible_change():
     assert list_codes("Sadly the wind has put paid to the regatta.") == ["possible_change"]
 
 

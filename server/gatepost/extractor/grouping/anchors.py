@@ -26,28 +26,28 @@ def create_event_drafts(outline: Outline, scorer: Scorer) -> list[Draft]:
     # Full dates come first, so that "on Friday" can refer to a date that is stated later.
     for statement, date in sorted(dated, key=lambda pair: not pair[1].has_day_number):
         candidate = create_draft(statement, date, outline, scorer)
-        rival = min(
+        nearest = min(
             drafts[-MAX_SEARCH_COUNT:],
-            key=lambda draft: _rank_rival(candidate, date, draft),
+            key=lambda draft: _rank_draft(candidate, date, draft),
             default=None,
         )
-        if rival and _corrects_date(candidate, date, rival):
-            _merge_correction(candidate, rival)
+        if nearest and _corrects_date(candidate, date, nearest):
+            _merge_correction(candidate, nearest)
             continue
-        if rival and rival.date and _corrects_date(rival, rival.date, candidate):
+        if nearest and nearest.date and _corrects_date(nearest, nearest.date, candidate):
             date.role = "previous"
-            rival.statements.append(statement)
+            nearest.statements.append(statement)
             continue
-        features = _describe_candidate(candidate, date, rival, outline)
+        features = _describe_candidate(candidate, date, nearest, outline)
         probability = scorer.estimate_probability("anchor", (candidate, drafts), features)
-        is_repeat = rival is not None and _refers_to_date(date, rival)
+        is_repeat = nearest is not None and _refers_to_date(date, nearest)
         if probability >= (0.5 if is_repeat else _MIN_NEW_DATE_PROBABILITY):
             drafts.append(candidate)
             statement.confidence *= 1 if is_repeat else probability
-            if _reserves_date(candidate, rival) or not (candidate.name or statement.requests):
+            if _reserves_date(candidate, nearest) or not (candidate.name or statement.requests):
                 statement.confidence = 0
-        elif rival and is_repeat:
-            _merge_repeat(candidate, date, rival)
+        elif nearest and is_repeat:
+            _merge_repeat(candidate, date, nearest)
         else:
             statement.confidence *= (1 - probability) ** (2 if date.has_day_number else 1)
     return sorted(drafts, key=lambda draft: draft.anchor.position)
@@ -62,14 +62,14 @@ def create_draft(
     return draft
 
 
-def _reserves_date(candidate: Draft, rival: Draft | None) -> bool:
+def _reserves_date(candidate: Draft, nearest: Draft | None) -> bool:
     """Return True for "please keep 9 May free" when nothing says what for."""
     statement, name = candidate.anchor, candidate.name
-    has_name = name and name.kind != "guessed" and not (rival and rival.matches_name(name))
+    has_name = name and name.kind != "guessed" and not (nearest and nearest.matches_name(name))
     return not (has_name or statement.names) and bool(_RESERVATIONS.search(statement.clause.text))
 
 
-def _rank_rival(candidate: Draft, date: DateMention, draft: Draft) -> tuple[int, ...]:
+def _rank_draft(candidate: Draft, date: DateMention, draft: Draft) -> tuple[int, ...]:
     """Return a sort key, lowest for the draft that `candidate` most likely repeats."""
     return (
         not _refers_to_date(date, draft),
@@ -90,10 +90,12 @@ def _refers_to_date(date: DateMention, draft: Draft) -> bool:
 
 
 def _describe_candidate(
-    candidate: Draft, date: DateMention, rival: Draft | None, outline: Outline
+    candidate: Draft, date: DateMention, nearest: Draft | None, outline: Outline
 ) -> list[str]:
     statement, name = candidate.anchor, candidate.name
-    state = "first" if rival is None else "repeat" if _refers_to_date(date, rival) else "further"
+    state = (
+        "first" if nearest is None else "repeat" if _refers_to_date(date, nearest) else "further"
+    )
     features = [
         f"form={date.form}/{outline.layout}",
         f"row={statement.clause.is_row}/{outline.layout}",
@@ -101,9 +103,11 @@ def _describe_candidate(
         f"name={name and name.kind}/{name and name.is_generic}/{candidate.has_own_name}",
         *statement.features,
     ]
-    if rival:
-        features += compare_drafts(candidate, rival) + describe_relation(statement, rival, outline)
-        features.append(f"span={compare_dates(date.dates[0], rival)}/{outline.layout}")
+    if nearest:
+        features += compare_drafts(candidate, nearest) + describe_relation(
+            statement, nearest, outline
+        )
+        features.append(f"span={compare_dates(date.dates[0], nearest)}/{outline.layout}")
     text = statement.clause.text
     return [
         *[f"{state}:{feature}" for feature in features],

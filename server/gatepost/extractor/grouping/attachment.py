@@ -40,8 +40,8 @@ def attach_statements(event_drafts: list[Draft], outline: Outline, scorer: Score
                 drafts.insert(index, new_draft)
                 targets[statement] = [new_draft]
         if target:
-            sharers = _find_sharers(statement, target, candidates, outline, scorer)
-            targets[statement] = [target, *sharers]
+            other_targets = _find_other_targets(statement, target, candidates, outline, scorer)
+            targets[statement] = [target, *other_targets]
             for draft in targets[statement]:
                 draft.statements.append(statement)
     for statement in outline.statements if drafts else []:
@@ -125,11 +125,11 @@ def _choose_target(
     return choices[0].value
 
 
-def _find_sharers(
+def _find_other_targets(
     statement: Statement, target: Draft, candidates: list[Draft], outline: Outline, scorer: Scorer
 ) -> list[Draft]:
     """Return the other drafts to which `statement` applies, as one price does to two discos."""
-    sharers = []
+    other_targets = []
     for draft in candidates:
         is_apart = outline.is_newsletter and not is_same_section(draft.anchor, target.anchor)
         if draft is target or is_apart:
@@ -151,8 +151,8 @@ def _find_sharers(
         ]
         probability = scorer.estimate_probability("sharing", (statement, target, draft), features)
         if probability >= _MIN_SHARING_PROBABILITY:
-            sharers.append(draft)
-    return sharers
+            other_targets.append(draft)
+    return other_targets
 
 
 def _get_neighbour_targets(

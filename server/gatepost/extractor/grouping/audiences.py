@@ -83,7 +83,7 @@ def _describe_source(
     kind = "child" if audience.child_names else "group" if audience.labels else "school"
     date = source.get_date("event")
     includes_family = not audience.labels.isdisjoint(outline.family_labels)
-    has_rival = any(other.audience.excludes_audience(audience) for other in sources)
+    has_disjoint_source = any(other.audience.excludes_audience(audience) for other in sources)
     conditions = {
         f"is_heading/{bool(source.names)}/{draft.has_own_name}": source
         is outline.get_heading(statement),
@@ -100,7 +100,7 @@ def _describe_source(
         f"position={position}/{outline.layout}",
         f"position={position}/{kind}",
         f"includes_family={includes_family}/{min(outline.event_count, 3)}/{source is statement}",
-        f"includes_family={includes_family}/{outline.layout}/{has_rival}",
+        f"includes_family={includes_family}/{outline.layout}/{has_disjoint_source}",
         f"position={position}/{min(outline.event_count, 3)}/{source in outline.openings}",
         f"rank={min(sources.index(source), 3)}/{min(len(sources), 4)}/{outline.is_newsletter}",
         f"clause={source.clause.kind}/{kind}/{outline.layout}",

@@ -17,11 +17,11 @@ def format_phrase(text: TokenSequence, start: int, end: int, is_lowercase: bool 
     if _PLAIN_PHRASE.fullmatch(phrase) and _ACRONYMS.keys().isdisjoint(phrase.lower().split()):
         return phrase.lower() if is_lowercase else phrase
     phrase = " ".join(_DECORATION.sub(" ", phrase).split())
-    is_shouted = phrase.isupper()
+    is_uppercase = phrase.isupper()
 
     def format_word(match: re.Match[str]) -> str:
         word = match[0]
-        needs_lowercase = is_lowercase or is_shouted or (word.isupper() and len(word) > 3)
+        needs_lowercase = is_lowercase or is_uppercase or (word.isupper() and len(word) > 3)
         return _ACRONYMS.get(word.lower(), word.lower() if needs_lowercase else word)
 
     return _WORD.sub(format_word, phrase)

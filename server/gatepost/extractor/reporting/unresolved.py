@@ -12,7 +12,7 @@ from gatepost.extractor.vocabulary.phrases import load_phrases
 MIN_CONFIDENCE = 0.42
 
 _ROUTINE_CUES = load_phrases("requests", "routine_cues")
-_SETBACK_CUES = load_phrases("changes", "setback_cues")
+_POSSIBLE_CHANGE_CUES = load_phrases("changes", "possible_change_cues")
 _PRICE_ROLES = ("cost", "total", "deposit", "balance")
 _MAX_UNRESOLVED_COUNT = 10
 _MAX_LINK_ONLY_WORD_COUNT = 40
@@ -72,7 +72,7 @@ def _may_announce_change(statement: Statement, used_statements: Container[Statem
     """Ingest reports such a statement only if it names an item that the family already has."""
     if statement.change:
         return statement not in used_statements
-    return _SETBACK_CUES.search(statement.clause.text) is not None
+    return _POSSIBLE_CHANGE_CUES.search(statement.clause.text) is not None
 
 
 def _states_price(statement: Statement) -> bool:

@@ -78,8 +78,8 @@ def _get_kind(clause: Clause, is_whole_line: bool) -> ClauseKind:
     is_title = is_title and not clause.message.is_chat
     # "Wear What You Love Day" has a pronoun and is still a heading.
     has_only_pronouns = _PRONOUNS.issuperset(_SENTENCE_MARKERS & text.word_set)
-    is_slogan = is_title and is_short and has_only_pronouns and not has_details
-    if (has_verb and not is_slogan) or _reads_as_sentence(clause):
+    is_pronoun_title = is_title and is_short and has_only_pronouns and not has_details
+    if (has_verb and not is_pronoun_title) or _reads_as_sentence(clause):
         return "prose"
     is_run_in = clause.is_line_start and not is_whole_line and clause.terminator == "."
     if is_run_in and is_short and has_words and not (has_details or clause.message.is_chat):
