@@ -12,6 +12,16 @@ export const TIME_FORMAT = 'HH:mm';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+const NUMERIC_FORMAT_OPTIONS = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
+
+/** Constructing a formatter is slow on Hermes, and list rows read the date on every render. */
 const formatterByTimeZone = {};
 
 /** "Fri 12 Mar", or `date` in another dayjs `format`. */
@@ -58,18 +68,13 @@ export function getDeviceTimeZone() {
   return dayjs.tz.guess();
 }
 
-/** Constructing a formatter is slow on Hermes, and list rows read the date on every render. */
-function getZoneFormatter(timeZone) {
-  formatterByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  return formatterByTimeZone[timeZone];
+/** Uses the device's zone if its time zone data is older than the server's and lacks `timeZone`. */
+function createZoneFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FORMAT_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', NUMERIC_FORMAT_OPTIONS);
+  }
 }
 
 /**
@@ -81,7 +86,8 @@ function getZoneFormatter(timeZone) {
  * @returns {{date: string, time: string}}
  */
 export function getLocalDateTime(timeZone, instant = Date.now()) {
-  const [month, day, year, hour, minute] = getZoneFormatter(timeZone)
+  formatterByTimeZone[timeZone] ??= createZoneFormatter(timeZone);
+  const [month, day, year, hour, minute] = formatterByTimeZone[timeZone]
     .format(new Date(instant))
     .match(/\d+/g);
   // With hour12: false, some engines format the hour after midnight as 24.

@@ -2,7 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../api/queryClient';
 import { tasksQuery } from '../../api/tasks';
-import { createResponse, findHeading, pressButton, renderApp, setAppState } from '../support';
+import {
+  createAccount,
+  createFamily,
+  createResponse,
+  findHeading,
+  pressButton,
+  renderApp,
+  setAppState,
+} from '../support';
 import { setDeviceTime } from '../support/deviceTime';
 import { LEO, MAYA } from '../support/sampleChildren';
 import {
@@ -145,6 +153,16 @@ test('a device clock that is days ahead does not hide a fresh response', async (
   await renderToday({ dayEndsAt: '2027-03-02T00:00:00Z' });
 
   expect(screen.getByText('Monday 1 March')).toBeOnTheScreen();
+});
+
+test('Today opens in a time zone that the phone does not know', async () => {
+  const family = createFamily({ timeZone: 'Europe/Unknown' });
+
+  await renderApp('/', {
+    handlers: { 'GET /me': createAccount({ family }), 'GET /today': createToday() },
+  });
+
+  expect(await screen.findByText('Monday 1 March')).toBeOnTheScreen();
 });
 
 describe('offline, with a copy cached on 1 March', () => {
