@@ -43,6 +43,8 @@ export function useApiMutation(mutationFn, { form, successMessage, onSuccess, on
   function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
+    // Validation keeps a server error on a field array, which would block every later submission.
+    form.clearErrors();
     // The mutation's onError has already handled a rejection.
     const submit = form.handleSubmit((values) => mutation.mutateAsync(values).catch(() => {}));
     submit().finally(() => {

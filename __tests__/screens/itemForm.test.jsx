@@ -90,6 +90,35 @@ test.each([
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Zoo trip');
 });
 
+test.each([
+  ['requests', 'Add at most 30 tasks.'],
+  ['excludedDates', 'Skip fewer days.'],
+])('shows the server’s error for %s', async (fieldName, message) => {
+  const response = createErrorResponse(422, 'invalid_input', 'Invalid', { [fieldName]: message });
+  await renderForm(EDIT_ITEM_PATH, { weekdays: ['sun'] }, { [UPDATE_ROUTE]: response });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('saves once a refused list of tasks is shortened', async () => {
+  const fields = { requests: 'Add at most 30 tasks.' };
+  const server = await renderForm(
+    EDIT_ITEM_PATH,
+    { requests: [{ id: 'request-1', type: 'form', title: 'Reply' }] },
+    { [UPDATE_ROUTE]: createErrorResponse(422, 'invalid_input', 'Invalid', fields) },
+  );
+  await pressButton('Save');
+  await screen.findByText('Check the highlighted details.');
+  server.setHandlers({ [UPDATE_ROUTE]: createItem() });
+
+  await pressButton('Remove form or reply');
+  await saveForm();
+
+  expect(server.getRequests(UPDATE_ROUTE)[1].body).toEqual({ requests: [] });
+});
+
 test('a missed item needs a child', async () => {
   await renderForm(NEW_ITEM_PATH);
 

@@ -6,11 +6,11 @@ import { DatePickerButton } from './DatePickerButton';
 
 /** The days on which a range or weekly series does not take place. */
 export function ExcludedDatesField({ control }) {
-  const { field } = useController({ control, name: 'excludedDates' });
+  const { field, fieldState } = useController({ control, name: 'excludedDates' });
   const dates = field.value;
 
   return (
-    <Field label="Not on">
+    <Field label="Not on" error={fieldState.error?.message}>
       <Row wrap gap="sm">
         {dates.map((date) => (
           <Chip

@@ -1,8 +1,8 @@
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { createLengthRules } from '../../utils/fieldRules';
-import { Button, IconButton, Row, TextField } from '../ui';
+import { Button, Field, IconButton, Row, TextField } from '../ui';
 
 const REQUEST_TYPES = {
   form: { label: 'Form or reply', placeholder: 'Return consent form' },
@@ -13,6 +13,7 @@ const REQUEST_TYPES = {
 export function RequestFields({ control }) {
   // The default key name, "id", would hide the id of each request.
   const { fields, append, remove } = useFieldArray({ control, name: 'requests', keyName: 'key' });
+  const { errors } = useFormState({ control, name: 'requests' });
 
   return (
     <>
@@ -32,18 +33,20 @@ export function RequestFields({ control }) {
           {...REQUEST_TYPES[type]}
         />
       ))}
-      <Row wrap gap="sm">
-        {Object.entries(REQUEST_TYPES).map(([type, { label }]) => (
-          <Button
-            key={type}
-            small
-            variant="tonal"
-            icon="add"
-            label={`Add ${label.toLowerCase()}`}
-            onPress={() => append({ type, title: '' })}
-          />
-        ))}
-      </Row>
+      <Field error={errors.requests?.message}>
+        <Row wrap gap="sm">
+          {Object.entries(REQUEST_TYPES).map(([type, { label }]) => (
+            <Button
+              key={type}
+              small
+              variant="tonal"
+              icon="add"
+              label={`Add ${label.toLowerCase()}`}
+              onPress={() => append({ type, title: '' })}
+            />
+          ))}
+        </Row>
+      </Field>
     </>
   );
 }
