@@ -12,6 +12,7 @@ module.exports = {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|@shopify/flash-list|'),
     ),
+    restoreMocks: true,
     setupFiles: ['<rootDir>/__tests__/support/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/resetBetweenTests.js'],
   })),

@@ -13,10 +13,6 @@ function renderInbox(handler) {
   return renderApp('/inbox', { handlers: { 'GET /sources': handler } });
 }
 
-afterEach(() => {
-  jest.restoreAllMocks();
-});
-
 test('an empty Inbox leads to Add', async () => {
   await renderInbox(createPage([]));
 

@@ -30,10 +30,6 @@ function createOccurrence(date, overrides) {
   return { date, item: createAgendaItem({ id: date, date, ...overrides }) };
 }
 
-afterEach(() => {
-  jest.restoreAllMocks();
-});
-
 test.each([
   [{ children: [], hasSources: false }, 'Start with your children'],
   [{ hasSources: false }, 'Add your first school message'],
