@@ -1,4 +1,5 @@
 import { apiClient } from './client';
+import { queryClient } from './queryClient';
 
 const NOT_MODIFIED = 304;
 
@@ -21,8 +22,24 @@ export async function fetchIfModified(path, cachedBody, config) {
   return etag ? { ...response.data, etag } : response.data;
 }
 
-/** Returns a `queryFn` that revalidates the query's cached data with its ETag. */
-export function createConditionalQueryFn(path, params) {
-  return ({ client, queryKey, signal }) =>
-    fetchIfModified(path, client.getQueryData(queryKey), { params, signal });
+/** The options of a query that revalidates its cached body with its ETag. */
+export function createConditionalQuery(queryKey, path) {
+  return {
+    queryKey,
+    queryFn: ({ signal }) => fetchIfModified(path, queryClient.getQueryData(queryKey), { signal }),
+  };
+}
+
+/** Applies a write that the server has confirmed to the cached body of `queryKey`. */
+export async function updateCachedBody(queryKey, updateBody) {
+  // A poll that started before the write would restore the old state.
+  await queryClient.cancelQueries({ queryKey });
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (data) {
+    // The ETag no longer describes the edited body, so the next poll must be unconditional.
+    const { etag, ...body } = data;
+    queryClient.setQueryData(queryKey, updateBody(body), { updatedAt: dataUpdatedAt });
+  } else {
+    queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -1,10 +1,10 @@
 import { apiClient } from './client';
-import { createConditionalQueryFn } from './conditionalGet';
+import { createConditionalQuery } from './conditionalGet';
 
 /** @typedef {import('./schema').components['schemas']['ListedTask']} ListedTask */
 /** @typedef {import('./schema').components['schemas']['TaskUpdate']} TaskUpdate */
 
-export const tasksQuery = { queryKey: ['tasks'], queryFn: createConditionalQueryFn('/tasks') };
+export const tasksQuery = createConditionalQuery(['tasks'], '/tasks');
 
 /**
  * @param {string} taskId

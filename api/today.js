@@ -1,16 +1,18 @@
-import { createConditionalQueryFn } from './conditionalGet';
-import { queryClient } from './queryClient';
+import { createConditionalQuery } from './conditionalGet';
 
 /** @typedef {import('./schema').components['schemas']['Today']} Today */
 /** @typedef {import('./schema').components['schemas']['AgendaChild']} AgendaChild */
 /** @typedef {import('./schema').components['schemas']['AgendaItem']} AgendaItem */
 
-export const todayQuery = { queryKey: ['today'], queryFn: createConditionalQueryFn('/today') };
+export const todayQuery = createConditionalQuery(['today'], '/today');
 
-/** Merges the result of `getChanges(today)` into the cached Today, so that a restart shows it. */
-export function updateCachedToday(getChanges) {
-  queryClient.setQueryData(
-    todayQuery.queryKey,
-    (today) => today && { ...today, ...getChanges(today), etag: undefined },
-  );
+/**
+ * Returns `day` without the notice or the weather suggestion that the dismissal names.
+ *
+ * @param {Today} day
+ * @param {import('../stores/dismissalQueueStore').Dismissal} dismissal
+ */
+export function applyDismissal(day, { noticeId, weatherDate }) {
+  if (noticeId) return { ...day, notices: day.notices.filter(({ id }) => id !== noticeId) };
+  return day.weather?.date === weatherDate ? { ...day, weather: null } : day;
 }

@@ -1,8 +1,6 @@
 import { apiClient } from './client';
-import { updateCachedToday } from './today';
 
 /** @typedef {import('./schema').components['schemas']['WeatherArea']} WeatherArea */
-/** @typedef {import('./schema').components['schemas']['WeatherNote']} WeatherNote */
 
 /** @param {WeatherArea} area */
 export async function setWeatherArea(area) {
@@ -15,5 +13,4 @@ export async function deleteWeatherArea() {
 
 export async function dismissWeatherNote(date) {
   await apiClient.post('/weather/dismissals', { date });
-  updateCachedToday(() => ({ weather: null }));
 }

@@ -10,8 +10,10 @@ import { useEffect } from 'react';
 import { startCachePersistence } from '../api/cachePersistence';
 import { configureApiClient } from '../api/client';
 import { startConnectivityMonitor } from '../api/connectivity';
+import { startDismissalSync } from '../api/dismissalSync';
 import { startMembershipMonitor } from '../api/membership';
 import { restoreSession } from '../api/session';
+import { startTaskSync } from '../api/taskSync';
 import { useSessionStore } from '../stores/sessionStore';
 import { useServices } from './useServices';
 
@@ -38,6 +40,8 @@ export function useAppStartup() {
       startMembershipMonitor(),
       startCachePersistence(),
       startConnectivityMonitor(),
+      startTaskSync(),
+      startDismissalSync(),
     ];
     restoreSession(services);
     return () => stopCallbacks.forEach((stopCallback) => stopCallback());

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { saveCache } from '../../api/cachePersistence';
-import { createConditionalQueryFn } from '../../api/conditionalGet';
+import { createConditionalQuery } from '../../api/conditionalGet';
 import { queryClient, refreshQueries } from '../../api/queryClient';
 import { QueryState, Screen, Text } from '../../components/ui';
 import {
@@ -17,7 +17,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const OFFLINE_BAR_TEXT = /^Offline – last updated .*\d\d:\d\d$/;
 
 function BriefScreen() {
-  const query = useQuery({ queryKey: ['today'], queryFn: createConditionalQueryFn('/today') });
+  const query = useQuery(createConditionalQuery(['today'], '/today'));
   return (
     <Screen query={query}>
       <QueryState query={query}>{(today) => <Text>{today.text}</Text>}</QueryState>
@@ -37,10 +37,6 @@ async function renderCachedBrief() {
   await screen.findByText('Sports day');
   return app;
 }
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 test('a 304 keeps the cached data without writing to storage', async () => {
   const { server } = await renderCachedBrief();

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { refreshQueries } from '../../api/queryClient';
+import { getRetryDelay } from '../../api/queueSync';
 import { signOut, startSession } from '../../api/session';
-import { getRetryDelay } from '../../api/taskSync';
 import { useTaskQueueStore } from '../../stores/taskQueueStore';
 import {
   createErrorResponse,

@@ -4,6 +4,7 @@ import { todayQuery } from '../../api/today';
 import { CurrentDay } from '../../components/today/CurrentDay';
 import { OutdatedDay } from '../../components/today/OutdatedDay';
 import { TodaySkeleton } from '../../components/today/TodaySkeleton';
+import { useDisplayedDay } from '../../components/today/useDisplayedDay';
 import { useTasksPrefetch } from '../../components/today/useTasksPrefetch';
 import { Header, IconButton, Logo, QueryState, Screen } from '../../components/ui';
 import { useDayQuery } from '../../hooks/useDayQuery';
@@ -11,6 +12,7 @@ import { formatLongDate } from '../../utils/dates';
 
 export default function TodayScreen() {
   const { query, today, tasks } = useDayQuery(todayQuery);
+  const day = useDisplayedDay(query.data);
   useTasksPrefetch(query.data?.etag);
   const briefsButton = (
     <IconButton filled icon="history" label="Past briefs" onPress={() => router.push('/briefs')} />
@@ -29,7 +31,7 @@ export default function TodayScreen() {
       }
     >
       <QueryState query={query} skeleton={<TodaySkeleton />}>
-        {(day) =>
+        {() =>
           day.date === today ? (
             <CurrentDay day={day} tasks={tasks} />
           ) : (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
-import { dismissNotice } from '../../api/notices';
-import { useDismissal } from '../../hooks/useDismissal';
+import { enqueueDismissal } from '../../stores/dismissalQueueStore';
 import { Banner } from '../ui';
 
 /**
@@ -10,20 +9,18 @@ import { Banner } from '../ui';
  * @param {{notices: import('../../api/notices').Notice[]}} props
  */
 export function NoticeBanner({ notices }) {
-  const { dismissedKeys, dismissKey } = useDismissal(dismissNotice);
-  const notice = notices.find(({ id }) => !dismissedKeys.includes(id));
+  const [notice] = notices;
   if (!notice) return null;
 
   return (
     <Banner
       tone="accent"
-      icon="campaign"
       title={notice.title}
       message={notice.body}
       actionLabel={notice.actionLabel}
       onAction={() => router.push(notice.actionRoute)}
       closeLabel="Dismiss notice"
-      onClose={() => dismissKey(notice.id)}
+      onClose={() => enqueueDismissal({ noticeId: notice.id })}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 
+import { enqueueDismissal } from '../../stores/dismissalQueueStore';
 import { NoticeBanner } from '../notices/NoticeBanner';
-import { WeatherCard } from '../weather/WeatherCard';
+import { WeatherSuggestion } from '../weather/WeatherSuggestion';
 import { BriefCard } from './BriefCard';
 import { DatedItemsCard } from './DatedItemsCard';
 import { DayCards } from './DayCards';
@@ -19,7 +20,7 @@ const COLLAPSED_ROW_COUNT = 5;
  * @param {import('../../hooks/useDisplayedTasks').DisplayedTask[]} props.tasks
  */
 export const CurrentDay = memo(function CurrentDay({ day, tasks }) {
-  const { date, children, items, toCheck, changed, comingUp, news } = day;
+  const { date, children, items, toCheck, changed, comingUp, news, weather } = day;
   const hasChildren = children.length > 0;
   const isEmpty =
     day.unresolvedSourceCount === 0 &&
@@ -31,7 +32,12 @@ export const CurrentDay = memo(function CurrentDay({ day, tasks }) {
       <BriefCard day={day} />
       <DayCards items={items} familyChildren={children} date={date} />
       <DueTasksCard tasks={tasks} familyChildren={children} today={date} />
-      <WeatherCard weather={day.weather} />
+      {weather && (
+        <WeatherSuggestion
+          summary={weather.summary}
+          onClose={() => enqueueDismissal({ weatherDate: weather.date })}
+        />
+      )}
       <DatedItemsCard
         title="Please check"
         subtitle="Gatepost isn’t sure"
