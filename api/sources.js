@@ -1,4 +1,5 @@
 import { apiClient, getAuthorizedRequest } from './client';
+import { createPagedQuery } from './createPagedQuery';
 import { createQuery } from './createQuery';
 import { queryClient } from './queryClient';
 
@@ -13,7 +14,7 @@ const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** @param {{unresolved: boolean}} params `unresolved` omits the sources that are done. */
 export function createSourceListQuery(params) {
-  return { queryKey: ['sources', params], path: '/sources', params };
+  return createPagedQuery(['sources', params], '/sources', params);
 }
 
 export function createSourceQuery(sourceId) {

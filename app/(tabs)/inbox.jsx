@@ -1,3 +1,4 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { createSourceListQuery } from '../../api/sources';
@@ -5,7 +6,6 @@ import { ForwardingHelpButton } from '../../components/forwarding/ForwardingHelp
 import { InboxEmptyState } from '../../components/inbox/InboxEmptyState';
 import { SourceRow } from '../../components/inbox/SourceRow';
 import { FilterChips, Header, PagedList, Screen } from '../../components/ui';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
@@ -25,7 +25,7 @@ function selectFilter(filter) {
 export default function InboxScreen() {
   const { filter = 'all' } = useLocalSearchParams();
   const isFiltered = filter === 'unresolved';
-  const query = usePagedQuery({
+  const query = useInfiniteQuery({
     ...createSourceListQuery({ unresolved: isFiltered }),
     // Polls even when nothing is processing, because a mail can arrive at any time.
     refetchInterval: usePollingInterval(),

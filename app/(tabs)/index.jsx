@@ -5,7 +5,7 @@ import { CurrentDay } from '../../components/today/CurrentDay';
 import { OutdatedDay } from '../../components/today/OutdatedDay';
 import { TodaySkeleton } from '../../components/today/TodaySkeleton';
 import { useDisplayedDay } from '../../components/today/useDisplayedDay';
-import { useTasksPrefetch } from '../../components/today/useTasksPrefetch';
+import { useOfflinePrefetch } from '../../components/today/useOfflinePrefetch';
 import { Header, IconButton, Logo, QueryState, Screen } from '../../components/ui';
 import { useDayQuery } from '../../hooks/useDayQuery';
 import { formatLongDate } from '../../utils/dates';
@@ -13,7 +13,7 @@ import { formatLongDate } from '../../utils/dates';
 export default function TodayScreen() {
   const { query, today, tasks } = useDayQuery(todayQuery);
   const day = useDisplayedDay(query.data);
-  useTasksPrefetch(query.data?.etag);
+  useOfflinePrefetch(query.data?.etag);
   const briefsButton = (
     <IconButton filled icon="history" label="Past briefs" onPress={() => router.push('/briefs')} />
   );

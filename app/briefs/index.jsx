@@ -1,17 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { briefListQuery } from '../../api/briefs';
 import { BriefRow } from '../../components/briefs/BriefRow';
 import { EmptyState, Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { useFamilyDate } from '../../hooks/useFamilyDate';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 function openBriefSettings() {
   router.push('/brief-settings');
 }
 
 export default function BriefsScreen() {
-  const query = usePagedQuery(briefListQuery);
+  const query = useInfiniteQuery(briefListQuery);
   const today = useFamilyDate();
   const settingsButton = (
     <IconButton icon="tune" label="Brief settings" onPress={openBriefSettings} />

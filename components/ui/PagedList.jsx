@@ -29,7 +29,7 @@ function NextPageStatus({ query }) {
  * `scrollable={false}`.
  *
  * @param {object} props Other props, such as `renderItem`, go to FlashList.
- * @param {ReturnType<typeof import('../../hooks/usePagedQuery').usePagedQuery>} props.query
+ * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
  * @param {{id: string}[]} [props.rows] Defaults to `query.data`.
  * @param {import('react').ReactNode} props.emptyState
  */

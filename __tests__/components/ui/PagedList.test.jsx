@@ -1,11 +1,12 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createPagedQuery } from '../../../api/createPagedQuery';
 import { PagedList, Text } from '../../../components/ui';
-import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { renderComponent } from '../../support';
 
 function SourceList() {
-  const query = usePagedQuery({ queryKey: ['sources'], path: '/sources' });
+  const query = useInfiniteQuery(createPagedQuery(['sources'], '/sources'));
   return (
     <PagedList
       query={query}

@@ -1,6 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
-import { fetchIfModified } from '../api/conditionalGet';
+import { fetchIfModified } from './conditionalGet';
 
 const PAGE_SIZE = 50;
 
@@ -13,16 +11,13 @@ function getNextPageParam({ nextCursor }, [firstPage]) {
 }
 
 /**
- * Reads a `{results, nextCursor}` route page by page; `data` is the rows of all loaded pages.
- * Other options go to useInfiniteQuery.
+ * The options of an infinite query on a `{results, nextCursor}` route. Its data is the rows of all
+ * loaded pages. `queryKey` must include the values in `params`.
  *
  * The server's ETag changes with every write in the family. A refetch therefore reuses the later
  * pages while the first page's ETag is unchanged, and an unchanged poll is one request.
- *
- * @param {{queryKey: unknown[], path: string, params?: object}} options `queryKey` must include
- *   the values in `params`.
  */
-export function usePagedQuery({ queryKey, path, params, ...queryOptions }) {
+export function createPagedQuery(queryKey, path, params) {
   function fetchPage({ client, pageParam: { cursor, firstPageEtag }, signal }) {
     const { pages = [], pageParams = [] } = client.getQueryData(queryKey) ?? {};
     const index = pageParams.findIndex((pageParam) => pageParam.cursor === cursor);
@@ -33,12 +28,11 @@ export function usePagedQuery({ queryKey, path, params, ...queryOptions }) {
     });
   }
 
-  return useInfiniteQuery({
+  return {
     queryKey,
     queryFn: fetchPage,
     initialPageParam: { cursor: null },
     getNextPageParam,
     select: flattenPages,
-    ...queryOptions,
-  });
+  };
 }
