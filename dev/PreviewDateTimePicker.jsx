@@ -11,7 +11,6 @@ export function PreviewDateTimePicker({ mode, title, initialValue, onConfirm, on
 
   return (
     <Dialog
-      visible
       title={title}
       confirmLabel="Done"
       confirmDisabled={!value}

@@ -42,7 +42,6 @@ function IosPicker({ mode, title, initialValue, onConfirm, onCancel }) {
 
   return (
     <Dialog
-      visible
       title={title}
       confirmLabel="Done"
       onConfirm={() => onConfirm(formatValue(mode, date))}

@@ -20,7 +20,6 @@ export function DeletionDialog({ title, message, successMessage, deleteData, onC
 
   return (
     <Dialog
-      visible
       destructive
       icon="delete-forever"
       title={`${title}?`}

@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { ActivityIndicator } from 'react-native';
 
 import { refreshAccount } from '../../api/account';
 import { getExportDownload } from '../../api/family';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
-import { SettingsRow } from '../ui';
+import { SettingsRow, Spinner } from '../ui';
 
 function handleExportError() {
   showToast('Couldn’t download your data. Check your connection and try again.', 'error');
@@ -15,7 +13,6 @@ function handleExportError() {
 }
 
 export function ExportRow() {
-  const { colors } = useTheme();
   const { shareDownload } = useServices();
   const { mutate, isPending } = useMutation({
     mutationFn: () => shareDownload(getExportDownload()),
@@ -28,7 +25,7 @@ export function ExportRow() {
       tone="info"
       title="Export data"
       subtitle={isPending ? 'Preparing…' : 'All the family’s records and files, as a ZIP'}
-      trailing={isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+      trailing={isPending ? <Spinner /> : undefined}
       aria-busy={isPending}
       disabled={isPending}
       onPress={mutate}

@@ -14,7 +14,6 @@ export function InviteSheet({ onClose }) {
 
   return (
     <Sheet
-      visible
       title={creation.isSuccess ? 'Invite code' : 'Invite someone'}
       hasUnsavedChanges={hasEmail && !creation.isSuccess}
       onClose={onClose}

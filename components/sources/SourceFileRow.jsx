@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { ActivityIndicator } from 'react-native';
 
 import { getSourceFileRequest } from '../../api/sources';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import { formatFileSize } from '../../utils/fileSize';
-import { Icon, SettingsRow } from '../ui';
+import { Icon, SettingsRow, Spinner } from '../ui';
 
 function getFileIcon(contentType) {
   if (contentType === 'application/pdf') return 'picture-as-pdf';
@@ -20,7 +18,6 @@ function getFileIcon(contentType) {
  *   title?: string}} props
  */
 export function SourceFileRow({ sourceId, file, title = file.fileName }) {
-  const { colors } = useTheme();
   const { shareDownload } = useServices();
 
   function openFile() {
@@ -41,14 +38,8 @@ export function SourceFileRow({ sourceId, file, title = file.fileName }) {
       subtitle={formatFileSize(file.byteCount)}
       aria-label={`Open ${title}`}
       disabled={isPending}
-      onPress={() => mutate()}
-      trailing={
-        isPending ? (
-          <ActivityIndicator color={colors.accent} />
-        ) : (
-          <Icon name="open-in-new" size={20} color="hint" />
-        )
-      }
+      onPress={mutate}
+      trailing={isPending ? <Spinner /> : <Icon name="open-in-new" size={20} color="hint" />}
     />
   );
 }

@@ -33,7 +33,7 @@ export function TaskSheet({ task, familyChildren, today, onClose }) {
   }
 
   return (
-    <Sheet visible title={task.title} onClose={onClose}>
+    <Sheet title={task.title} onClose={onClose}>
       <TaskDetails task={task} familyChildren={familyChildren} today={today} />
       <Card aria-label={`Open ${task.itemTitle}`} onPress={openItem}>
         <Row>

@@ -7,20 +7,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * @param {object} props Other props go to Pressable.
+ * @param {object} props
  * @param {string} props.label
  * @param {boolean} props.checked
  * @param {(checked: boolean) => void} props.onChange
  * @param {boolean} [props.labelHidden] Draws only the box; screen readers still get `label`.
  */
-export function Checkbox({
-  label,
-  checked,
-  onChange,
-  labelHidden = false,
-  style,
-  ...pressableProps
-}) {
+export function Checkbox({ label, checked, onChange, labelHidden = false }) {
   const { colors } = useTheme();
   const boxColors = checked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -32,8 +25,7 @@ export function Checkbox({
       aria-label={label}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      style={[styles.target, labelHidden && styles.centered, style]}
-      {...pressableProps}
+      style={[styles.target, labelHidden && styles.centered]}
     >
       <View style={[styles.box, boxColors]}>
         {checked && <Icon name="check" size={18} color="onAccent" />}

@@ -38,9 +38,9 @@ export function Chip({ label, selected = false, icon, role = 'button', ...pressa
 /**
  * Wrapping chips, of which one is selected.
  *
- * @param {{options: Option[], value: any, onChange: (value: any) => void, disabled?: boolean}} props
+ * @param {{options: Option[], value: any, onChange: (value: any) => void}} props
  */
-export function ChipGroup({ options, value, onChange, disabled }) {
+export function ChipGroup({ options, value, onChange }) {
   return (
     <Row wrap gap="none" role="radiogroup" style={styles.group}>
       {options.map((option) => (
@@ -48,9 +48,7 @@ export function ChipGroup({ options, value, onChange, disabled }) {
           key={option.value}
           role="radio"
           label={option.label}
-          icon={option.icon}
           selected={option.value === value}
-          disabled={disabled}
           onPress={() => onChange(option.value)}
         />
       ))}

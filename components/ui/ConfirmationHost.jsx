@@ -4,10 +4,11 @@ import { Dialog } from './Dialog';
 /** Renders the dialog that `confirmAction` requested. */
 export function ConfirmationHost() {
   const request = useConfirmationStore((state) => state.request);
+  if (!request) return null;
+
   return (
     <Dialog
-      {...request?.dialogProps}
-      visible={request !== null}
+      {...request.dialogProps}
       onConfirm={() => resolveConfirmation(true)}
       onCancel={() => resolveConfirmation(false)}
     />

@@ -5,7 +5,7 @@ import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { DATE_FORMAT, formatDate } from '../../utils/dates';
 import { PickerButton } from './PickerButton';
 
-/** @typedef {import('./TextField').FormFieldProps & {clearable?: boolean, placeholder?: string}} Props */
+/** @typedef {import('./TextField').FormFieldProps & {clearable?: boolean}} Props */
 
 const MODES = {
   date: {

@@ -10,10 +10,9 @@ import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
 
 /**
- * A modal question. `children`, such as a field, appear above the buttons.
+ * A modal question, open while mounted. `children`, such as a field, appear above the buttons.
  *
  * @param {object} props
- * @param {boolean} props.visible
  * @param {string} props.title
  * @param {string} [props.message]
  * @param {string} [props.icon]
@@ -27,7 +26,6 @@ import { Text } from './Text';
  * @param {() => void} props.onCancel
  */
 export function Dialog({
-  visible,
   title,
   message,
   icon,
@@ -43,7 +41,6 @@ export function Dialog({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
 
   return (
     <Modal

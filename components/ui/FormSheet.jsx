@@ -5,7 +5,7 @@ import { FormError } from './FormError';
 import { Sheet } from './Sheet';
 
 /**
- * An open Sheet with the fields in `children`, the form's error and a submit button.
+ * A Sheet with the fields in `children`, the form's error and a submit button.
  *
  * @param {object} props
  * @param {string} props.title
@@ -18,7 +18,7 @@ export function FormSheet({ title, control, mutation, footer, onClose, children 
   const { isDirty } = useFormState({ control });
 
   return (
-    <Sheet visible title={title} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <Sheet title={title} hasUnsavedChanges={isDirty} onClose={onClose}>
       {children}
       <FormError control={control} />
       <Button

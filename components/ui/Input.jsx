@@ -27,9 +27,7 @@ export function Input({
   error,
   icon,
   trailing,
-  onFocus,
   onBlur,
-  style,
   inputStyle,
   ...inputProps
 }) {
@@ -37,18 +35,13 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   const NativeInput = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
 
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
   function handleBlur(event) {
     setIsFocused(false);
     onBlur?.(event);
   }
 
   return (
-    <Field label={labelHidden ? undefined : label} hint={hint} error={error} style={style}>
+    <Field label={labelHidden ? undefined : label} hint={hint} error={error}>
       <View style={getFieldBoxStyle(colors, { hasError: Boolean(error), isFocused })}>
         {icon && <Icon name={icon} size={20} color={isFocused ? 'accent' : 'hint'} />}
         <NativeInput
@@ -57,7 +50,7 @@ export function Input({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.hint}
           cursorColor={colors.accent}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[
             styles.input,

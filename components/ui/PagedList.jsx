@@ -1,22 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { QueryState, RefreshErrorBanner } from './QueryState';
+import { Spinner } from './Spinner';
 
 function RowGap() {
   return <View style={styles.rowGap} />;
 }
 
 function NextPageStatus({ query }) {
-  const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator aria-label="Loading more" color={colors.accent} style={styles.footer} />
-    );
+    return <Spinner aria-label="Loading more" style={styles.footer} />;
   }
   if (!query.hasNextPage) return null;
   return (

@@ -10,7 +10,7 @@ import { Sheet } from './Sheet';
  * A form field that picks one of `options` in a sheet: from chips, or from a `searchable` list.
  *
  * @param {import('./TextField').FormFieldProps & {options: import('./Chip').Option[],
- *   searchable?: boolean, placeholder?: string, icon?: string}} props
+ *   searchable?: boolean, icon?: string}} props
  */
 export function SelectField({
   control,
@@ -41,14 +41,11 @@ export function SelectField({
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      <Sheet
-        visible={isOpen}
-        title={label}
-        fullHeight={searchable}
-        onClose={() => setIsOpen(false)}
-      >
-        <Options options={options} value={field.value} onChange={selectValue} />
-      </Sheet>
+      {isOpen && (
+        <Sheet title={label} fullHeight={searchable} onClose={() => setIsOpen(false)}>
+          <Options options={options} value={field.value} onChange={selectValue} />
+        </Sheet>
+      )}
     </>
   );
 }

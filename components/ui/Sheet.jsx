@@ -19,7 +19,16 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /** True inside a sheet, where inputs must report their focus to it. */
 export const IsInSheetContext = createContext(false);
 
-function OpenSheet({ title, onClose, hasUnsavedChanges = false, fullHeight = false, children }) {
+/**
+ * A scrollable, keyboard-safe bottom sheet, open while mounted.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {() => void} props.onClose Called for the close button, the scrim, a drag and Android back.
+ * @param {boolean} [props.hasUnsavedChanges] Asks before closing.
+ * @param {boolean} [props.fullHeight] Fills the screen instead of fitting the content.
+ */
+export function Sheet({ title, onClose, hasUnsavedChanges = false, fullHeight = false, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
@@ -85,20 +94,6 @@ function OpenSheet({ title, onClose, hasUnsavedChanges = false, fullHeight = fal
       </Animated.View>
     </Portal>
   );
-}
-
-/**
- * A scrollable, keyboard-safe bottom sheet. Its children are mounted only while it is visible.
- *
- * @param {object} props
- * @param {boolean} props.visible
- * @param {string} props.title
- * @param {() => void} props.onClose Called for the close button, the scrim, a drag and Android back.
- * @param {boolean} [props.hasUnsavedChanges] Asks before closing.
- * @param {boolean} [props.fullHeight] Fills the screen instead of fitting the content.
- */
-export function Sheet({ visible, ...sheetProps }) {
-  return visible ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

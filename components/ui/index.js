@@ -29,6 +29,7 @@ export { SelectField } from './SelectField';
 export { SettingsGroup, SettingsRow } from './SettingsGroup';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonList } from './Skeleton';
+export { Spinner } from './Spinner';
 export { SwipeRow } from './SwipeRow';
 export { Text } from './Text';
 export { PasswordField, TextField } from './TextField';

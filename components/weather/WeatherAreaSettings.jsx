@@ -1,10 +1,7 @@
-import { ActivityIndicator } from 'react-native';
-
 import { deleteWeatherArea, setWeatherArea } from '../../api/weather';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
-import { SettingsGroup, SettingsRow } from '../ui';
+import { SettingsGroup, SettingsRow, Spinner } from '../ui';
 
 const DENIED_MESSAGE = 'Allow location for Gatepost in your phone’s settings, then try again.';
 const FAILED_MESSAGE = 'Couldn’t find where you are. Check that location is on, then try again.';
@@ -18,7 +15,6 @@ function formatArea({ latitude, longitude }) {
 
 /** @param {{area: import('../../api/weather').WeatherArea | null}} props */
 export function WeatherAreaSettings({ area }) {
-  const { colors } = useTheme();
   const { locateWeatherArea } = useServices();
 
   async function saveCurrentArea() {
@@ -43,13 +39,9 @@ export function WeatherAreaSettings({ area }) {
             ? `Your family’s area is around ${formatArea(area)}`
             : 'Get a suggestion when rain, heat or frost is likely. Only a rough area, about 10 km across, is kept.'
         }
-        trailing={
-          update.isPending ? (
-            <ActivityIndicator aria-label="Finding your area" color={colors.accent} />
-          ) : undefined
-        }
+        trailing={update.isPending ? <Spinner aria-label="Finding your area" /> : undefined}
         disabled={update.isPending}
-        onPress={() => update.mutate()}
+        onPress={update.mutate}
       />
       {area && (
         <SettingsRow
@@ -58,7 +50,7 @@ export function WeatherAreaSettings({ area }) {
           title="Remove area"
           subtitle="Stops suggestions for the whole family"
           disabled={removal.isPending}
-          onPress={() => removal.mutate()}
+          onPress={removal.mutate}
         />
       )}
     </SettingsGroup>

@@ -7,7 +7,7 @@ import { pressButton, renderComponent } from '../../support';
 test('Android back closes the sheet instead of the screen', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
-  await renderComponent(<Sheet visible title="Add child" onClose={onClose} />);
+  await renderComponent(<Sheet title="Add child" onClose={onClose} />);
 
   const [, handleBackPress] = addEventListener.mock.lastCall;
   const isHandled = await act(handleBackPress);
@@ -21,7 +21,7 @@ test.each([
   ['Discard', 1],
 ])('with unsaved changes, %s calls onClose %i times', async (answer, expectedCallCount) => {
   const onClose = jest.fn();
-  await renderComponent(<Sheet visible hasUnsavedChanges title="Add child" onClose={onClose} />);
+  await renderComponent(<Sheet hasUnsavedChanges title="Add child" onClose={onClose} />);
 
   await pressButton('Close');
   await pressButton(answer);
@@ -33,8 +33,8 @@ test('a screen reader reaches only the topmost sheet', async () => {
   await renderComponent(
     <>
       <Text role="heading">Children</Text>
-      <Sheet visible title="Add child">
-        <Sheet visible title="Year group" />
+      <Sheet title="Add child">
+        <Sheet title="Year group" />
       </Sheet>
     </>,
   );
