@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 export const accountQuery = { ...createQuery(['account'], '/me'), staleTime: 30_000 };
 
 /** @param {Account} account Replaces the cached account. The route guards then navigate. */
-export function storeAccount(account) {
+export function cacheAccount(account) {
   queryClient.setQueryData(accountQuery.queryKey, account);
 }
 

@@ -1,3 +1,5 @@
+import { countCharacters } from './text';
+
 /**
  * react-hook-form rules for one entry of api/fieldLimits.json.
  *
@@ -7,9 +9,9 @@
 export function createLengthRules({ minLength, maxLength }, requiredMessage) {
   function validateLength(text) {
     if (!text?.trim()) return requiredMessage ?? true;
-    // The server counts code points, where String.length counts UTF-16 units.
+    // Spaces count towards the minimum, because a password is not trimmed.
     if (Array.from(text).length < minLength) return `Use at least ${minLength} characters.`;
-    return Array.from(text.trim()).length <= maxLength || `Use at most ${maxLength} characters.`;
+    return countCharacters(text) <= maxLength || `Use at most ${maxLength} characters.`;
   }
 
   return { validate: validateLength };

@@ -13,6 +13,11 @@ export function formatCount(count, noun) {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Counts as the server does: code points, after trimming. String.length counts UTF-16 units. */
+export function countCharacters(text) {
+  return Array.from(text.trim()).length;
+}
+
 /** "20,000" */
 export function formatNumber(number) {
   return number.toLocaleString('en-GB');

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { storeAccount, updateProfile } from '../../api/account';
+import { cacheAccount, updateProfile } from '../../api/account';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { FormSheet } from '../ui';
 import { DisplayNameField } from './AccountFields';
@@ -11,7 +11,7 @@ export function NameSheet({ displayName, onClose }) {
     form,
     successMessage: 'Name saved',
     onSuccess: (account) => {
-      storeAccount(account);
+      cacheAccount(account);
       onClose();
     },
   });

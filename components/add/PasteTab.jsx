@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { confirmAction } from '../../stores/confirmationStore';
 import { showToast } from '../../stores/toastStore';
-import { formatNumber } from '../../utils/text';
+import { countCharacters, formatNumber } from '../../utils/text';
 import { Banner, Button, Column, Input, Row } from '../ui';
-import { countCharacters, MAX_PASTE_LENGTH } from './limits';
+import { MAX_PASTE_LENGTH } from './limits';
 
 /** The input has no `maxLength`, which would cut pasted text without saying so. */
 export function PasteTab({ control, disabled }) {

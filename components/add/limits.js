@@ -3,8 +3,3 @@ import fieldLimits from '../../api/fieldLimits.json';
 export const MAX_PASTE_LENGTH = fieldLimits.PasteInput.text.maxLength;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_FILE_MEGABYTES = 10;
-
-/** Counts as the server does: code points, after trimming. */
-export function countCharacters(text) {
-  return Array.from(text.trim()).length;
-}

@@ -9,7 +9,8 @@ import { cacheSource, submitFiles, submitPaste } from '../../api/sources';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../stores/toastStore';
-import { countCharacters, MAX_PASTE_LENGTH } from './limits';
+import { countCharacters } from '../../utils/text';
+import { MAX_PASTE_LENGTH } from './limits';
 import { PICK_PHOTOS_MUTATION_KEY } from './usePhotoSelection';
 
 /** The form has one field per tab, so switching tabs keeps every input. */

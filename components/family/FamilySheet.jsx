@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { storeAccount } from '../../api/account';
+import { cacheAccount } from '../../api/account';
 import { updateFamily } from '../../api/family';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { FormSheet } from '../ui';
@@ -12,7 +12,7 @@ export function FamilySheet({ family: { name, timeZone, morningTime, eveningTime
     form,
     successMessage: 'Family saved',
     onSuccess: (account) => {
-      storeAccount(account);
+      cacheAccount(account);
       onClose();
     },
   });

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { refreshAccount, storeAccount } from '../../api/account';
+import { cacheAccount, refreshAccount } from '../../api/account';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useInviteLinkStore } from '../../stores/inviteLinkStore';
 import { applyServerErrors } from '../../utils/forms';
@@ -16,7 +16,7 @@ export function useFamilyEntry(enterFamily, initialValues) {
   const { submitForm, isPending } = useApiMutation(enterFamily, {
     form,
     onSuccess: (account) => {
-      storeAccount(account);
+      cacheAccount(account);
       useInviteLinkStore.setState({ code: null });
     },
     // "already_in_family" follows an attempt whose response was lost, or one on another device.

@@ -26,7 +26,7 @@ function LastReceived({ date, time }) {
 /** @param {{status: import('../../api/forwarding').ForwardingStatus}} props */
 export function ForwardingCheck({ status }) {
   const isOffline = useIsOffline();
-  const test = useApiMutation(startForwardingTest, {
+  const testMutation = useApiMutation(startForwardingTest, {
     onSuccess: (newStatus) => queryClient.setQueryData(forwardingQuery.queryKey, newStatus),
   });
   const resultBanner = TEST_RESULT_BANNERS[status.testStatus];
@@ -50,10 +50,10 @@ export function ForwardingCheck({ status }) {
           variant="tonal"
           icon="send"
           label="Send a test email"
-          busy={test.isPending || status.testStatus === 'waiting'}
+          busy={testMutation.isPending || status.testStatus === 'waiting'}
           busyLabel="Waiting for it to arrive…"
           disabled={isOffline}
-          onPress={test.mutate}
+          onPress={testMutation.mutate}
         />
       </Card>
     </Column>

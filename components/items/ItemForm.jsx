@@ -70,7 +70,8 @@ export function ItemForm({ title, backHref, item, onSave }) {
     },
   );
 
-  const isChildOptional = children.length === 0 || Boolean(item.id && !defaultValues.childIds[0]);
+  // An existing item can be edited without answering "Check child".
+  const isChildOptional = Boolean(item.id) && defaultValues.childIds.length === 0;
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
   const footer = (
     <Column gap="sm">

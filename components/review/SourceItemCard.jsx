@@ -20,17 +20,19 @@ const REINSTATE_ACTION = { label: 'It’s back on', fields: { status: 'scheduled
 
 function listDetails({ location, requests, deadline, notes }, today) {
   return [
-    ...(location ? [{ key: 'location', icon: 'place', text: location }] : []),
+    location && { key: 'location', icon: 'place', text: location },
     ...requests.map(({ id, type, title }) => ({
       key: id,
       icon: TASK_TYPES[type].icon,
       text: title,
     })),
-    ...(deadline
-      ? [{ key: deadline, icon: 'flag', text: `Deadline ${formatAbsoluteDate(deadline, today)}` }]
-      : []),
+    deadline && {
+      key: 'deadline',
+      icon: 'flag',
+      text: `Deadline ${formatAbsoluteDate(deadline, today)}`,
+    },
     ...notes.map((note) => ({ key: note, icon: 'info-outline', text: note })),
-  ];
+  ].filter(Boolean);
 }
 
 /** @param {{item: import('../../api/items').Item, sourceId: string}} props */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { storeAccount } from '../../api/account';
+import { cacheAccount } from '../../api/account';
 import { replaceForwardAddress } from '../../api/family';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -9,7 +9,7 @@ import { SettingsGroup, SettingsRow } from '../ui';
 function ReplaceAddressRow() {
   const replacement = useApiMutation(replaceForwardAddress, {
     successMessage: 'Address replaced. Update your forwarding rules.',
-    onSuccess: storeAccount,
+    onSuccess: cacheAccount,
   });
 
   function confirmReplacement() {

@@ -8,9 +8,9 @@ const FAILED_MESSAGE = 'Couldn’t find where you are. Check that location is on
 
 /** "51.5° N, 0.1° W" */
 function formatArea({ latitude, longitude }) {
-  const north = `${Math.abs(latitude).toFixed(1)}° ${latitude < 0 ? 'S' : 'N'}`;
-  const east = `${Math.abs(longitude).toFixed(1)}° ${longitude < 0 ? 'W' : 'E'}`;
-  return `${north}, ${east}`;
+  const latitudeText = `${Math.abs(latitude).toFixed(1)}° ${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(1)}° ${longitude < 0 ? 'W' : 'E'}`;
+  return `${latitudeText}, ${longitudeText}`;
 }
 
 /** @param {{area: import('../../api/weather').WeatherArea | null}} props */
