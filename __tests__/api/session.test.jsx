@@ -35,18 +35,35 @@ test('sign-out revokes the stored token on the server', async () => {
   expect(request.headers.Authorization).toBe('Bearer test-token');
 });
 
-test('sign-out clears the token, the caches and registered stores while offline', async () => {
-  const clearStore = jest.fn();
-  registerSessionCleanup(clearStore);
-  const { server, services } = await renderSignedIn();
-  server.setReachable(false);
+describe('sign-out while offline', () => {
+  async function signOutOffline() {
+    const app = await renderSignedIn();
+    app.server.setReachable(false);
+    await act(signOut);
+    return app;
+  }
 
-  await act(signOut);
+  test('deletes the token', async () => {
+    const { services } = await signOutOffline();
 
-  expect(await services.tokenStorage.getToken()).toBeNull();
-  expect(await readStorage()).not.toMatch(/Maya|Priya/);
-  expect(screen.queryByText('Maya')).toBeNull();
-  expect(clearStore).toHaveBeenCalled();
+    expect(await services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('clears the cache in storage and in memory', async () => {
+    await signOutOffline();
+
+    expect(await readStorage()).not.toMatch(/Maya|Priya/);
+    expect(screen.queryByText('Maya')).toBeNull();
+  });
+
+  test('clears registered stores', async () => {
+    const clearStore = jest.fn();
+    registerSessionCleanup(clearStore);
+
+    await signOutOffline();
+
+    expect(clearStore).toHaveBeenCalled();
+  });
 });
 
 test('requests carry no token after sign-out', async () => {

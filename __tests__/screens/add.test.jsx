@@ -9,11 +9,28 @@ import {
   renderApp,
   setNetworkConnected,
 } from '../support';
-import { createFakePhotoPicker, createSource } from '../support/sourceFactories';
+import { createSource } from '../support/sourceFactories';
 
 const SOURCE = createSource({ status: 'processing' });
 const SERVER_ERROR = createErrorResponse(500, 'internal_server_error', 'Something went wrong.');
 const PDF = { uri: 'file:///terms.pdf', name: 'Terms.pdf', type: 'application/pdf', size: 2048 };
+
+/** The user answers the camera prompt with `isCameraGranted`, and picks all of `libraryUris`. */
+function createFakePhotoPicker({
+  wasCameraDenied = false,
+  isCameraGranted = true,
+  libraryUris = [],
+} = {}) {
+  let isCameraDenied = wasCameraDenied;
+  return {
+    isCameraDenied: async () => isCameraDenied,
+    takePhoto: async () => {
+      isCameraDenied = !isCameraGranted;
+      return isCameraGranted ? ['file:///camera.jpg'] : [];
+    },
+    choosePhotos: async () => libraryUris,
+  };
+}
 
 function renderAdd(tab, { response = SOURCE, ...services } = {}) {
   return renderApp(`/add?tab=${tab}`, {
@@ -47,14 +64,22 @@ function listUploadedUris({ appendFilePart }) {
 }
 
 describe('Paste', () => {
-  test('a submitted text opens its source and leaves the field empty', async () => {
+  test('a submitted text opens its source', async () => {
     const { server } = await renderAdd('paste');
 
     await submitText('Disco on Friday');
+
     await screen.findByText('Processing');
+    expect(server.getRequests('POST /sources')[0].body.text).toBe('Disco on Friday');
+  });
+
+  test('the field is empty after a submission', async () => {
+    await renderAdd('paste');
+    await submitText('Disco on Friday');
+    await screen.findByText('Processing');
+
     await pressButton('Back');
 
-    expect(server.getRequests('POST /sources')[0].body.text).toBe('Disco on Friday');
     expect(await screen.findByLabelText('Message text')).toHaveDisplayValue('');
   });
 

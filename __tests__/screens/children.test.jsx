@@ -50,22 +50,40 @@ test('name and year group are required', async () => {
   expect(screen.getByText('Choose a year group.')).toBeOnTheScreen();
 });
 
-test('a second child gets the suggested school and an unused colour', async () => {
-  const { server } = await renderChildren([createChild({ school: 'Oakfield' })]);
+test('a second child gets an unused colour', async () => {
+  const { server } = await renderChildren([createChild()]);
   await screen.findByText('Maya');
   await startAddingChild('Leo', 'Reception');
-  await pressButton('Oakfield');
-  await fillField('Class or team names (optional)', 'Otters , Under 6s,');
 
   await saveChild();
 
   expect(server.getRequests('POST /children')[0].body).toEqual({
     name: 'Leo',
     yearGroup: 'Reception',
-    school: 'Oakfield',
-    classNames: ['Otters', 'Under 6s'],
+    school: '',
+    classNames: [],
     colour: 'blue',
   });
+});
+
+test('the school of a sibling is chosen with one press', async () => {
+  const { server } = await renderChildren([createChild({ school: 'Oakfield' })]);
+  await startAddingChild('Leo', 'Reception');
+  await pressButton('Oakfield');
+
+  await saveChild();
+
+  expect(server.getRequests('POST /children')[0].body.school).toBe('Oakfield');
+});
+
+test('class names are split at commas', async () => {
+  const { server } = await renderChildren([]);
+  await startAddingChild('Leo', 'Reception');
+  await fillField('Class or team names (optional)', 'Otters , Under 6s,');
+
+  await saveChild();
+
+  expect(server.getRequests('POST /children')[0].body.classNames).toEqual(['Otters', 'Under 6s']);
 });
 
 test('a custom label becomes the year group', async () => {

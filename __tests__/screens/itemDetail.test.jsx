@@ -23,24 +23,18 @@ async function renderItem(overrides, handlers) {
   return server;
 }
 
-test('shows the fields, notes, history and source sentence', async () => {
-  await renderItem({
-    history: [MOVE],
-    notes: ['21 Mar is a Sunday.'],
-    actionUrl: 'https://pay.example.org/trip',
-  });
+test.each([
+  ['time', { startTime: '09:15' }, '9:15am'],
+  ['cost', { costMinor: 800 }, '£8'],
+  ['history', { history: [MOVE] }, '14 Mar → 21 Mar'],
+  ['notes', { notes: ['21 Mar is a Sunday.'] }, '21 Mar is a Sunday.'],
+  ['link', { actionUrl: 'https://pay.example.org/trip' }, 'Open pay.example.org'],
+  ['source sentence', {}, '“We visit the museum.”'],
+])('shows the %s', async (_name, overrides, expectedText) => {
+  await renderItem(overrides);
 
   await findHeading('Museum trip');
-  for (const text of [
-    '9:15am',
-    '£8',
-    '14 Mar → 21 Mar',
-    '21 Mar is a Sunday.',
-    'Open pay.example.org',
-    '“We visit the museum.”',
-  ]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('keeps a task ticked after the server has saved it', async () => {

@@ -76,12 +76,19 @@ test('a payment opens its link', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(PAYMENT.actionUrl);
 });
 
-test('a tick shows before the server answers, with haptic feedback', async () => {
+test('a tick shows before the server answers', async () => {
   await renderTasks([createListedTask()]);
 
   await fireEvent.press(screen.getByRole('checkbox'));
 
   expect(screen.getByText('Ticked by you')).toBeOnTheScreen();
+});
+
+test('a tick gives haptic feedback', async () => {
+  await renderTasks([createListedTask()]);
+
+  await fireEvent.press(screen.getByRole('checkbox'));
+
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -22,13 +22,19 @@ test('a file name from a mail stays inside the shared files directory', async ()
   expect(await shareTextFile('../letter.txt')).toMatch(/SharedFiles\/__letter\.txt$/);
 });
 
-test('clearCachedFiles removes shared files and cached images', async () => {
-  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache');
+test('clearCachedFiles removes shared files', async () => {
   const uri = await shareTextFile('letter.txt');
   expect(new File(uri).exists).toBe(true);
 
   await clearCachedFiles();
 
   expect(new File(uri).exists).toBe(false);
+});
+
+test('clearCachedFiles removes cached images', async () => {
+  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache');
+
+  await clearCachedFiles();
+
   expect(clearMemoryCache).toHaveBeenCalled();
 });

@@ -21,20 +21,3 @@ export function createSource(overrides) {
     ...overrides,
   };
 }
-
-/** The user answers the camera prompt with `isCameraGranted`, and picks all of `libraryUris`. */
-export function createFakePhotoPicker({
-  wasCameraDenied = false,
-  isCameraGranted = true,
-  libraryUris = [],
-} = {}) {
-  let isCameraDenied = wasCameraDenied;
-  return {
-    isCameraDenied: async () => isCameraDenied,
-    takePhoto: async () => {
-      isCameraDenied = !isCameraGranted;
-      return isCameraGranted ? ['file:///camera.jpg'] : [];
-    },
-    choosePhotos: async () => libraryUris,
-  };
-}

@@ -44,12 +44,17 @@ test.each([
   expect(listBodies()).toEqual(expected);
 });
 
-test('a reason stands beside its sentence and can be settled', async () => {
+test('a reason quotes its sentence', async () => {
+  await renderReview({ reviewReasons: [REVIEW_REASON] });
+
+  expect(await screen.findByText('“The big dig is on 9 May.”')).toBeOnTheScreen();
+});
+
+test('a reason can be settled', async () => {
   const listBodies = await renderReview(
     { reviewReasons: [REVIEW_REASON] },
     'DELETE /sources/source-1/review-reasons/reason-1',
   );
-  expect(await screen.findByText('“The big dig is on 9 May.”')).toBeOnTheScreen();
 
   await pressButton('Nothing to add');
 
