@@ -1,6 +1,7 @@
 """Builds a mail with an HTML part and a text part from plain text."""
 
 import quopri
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -16,6 +17,7 @@ from gatepost.text import collapse_whitespace, sanitize_text
 
 # Quoted-printable text cannot contain "=_".
 PART_BOUNDARY = "=_gatepost"
+LEADING_FROM = re.compile("^From ", re.MULTILINE)
 
 MailTone = Literal["error", "info", "warning", "neutral"]
 
@@ -89,7 +91,9 @@ def _build_text_part(subtype: str, text: str) -> EmailMessage:
     part.set_raw("Content-Type", f'text/{subtype}; charset="utf-8"')
     part.set_raw("Content-Transfer-Encoding", "quoted-printable")
     # `set_content` encodes in Python, at an eighth of the whole cost of a brief.
-    part.set_payload(quopri.encodestring(sanitize_text(text).encode()).decode())
+    encoded_text = quopri.encodestring(sanitize_text(text).encode()).decode()
+    # smtplib rewrites a line that starts with "From " to ">From ". A soft line break prevents it.
+    part.set_payload(LEADING_FROM.sub("From=\n ", encoded_text))
     return part
 
 

@@ -1,3 +1,4 @@
+import email.policy
 import ssl
 from contextlib import ExitStack
 
@@ -23,6 +24,7 @@ class ScriptedRelay:
     def __init__(self):
         self.replies = {}
         self.recipients = []
+        self.messages = []
 
     def get_reply(self, server, command, default="250 OK"):
         if self.replies.get(command) == DISCONNECT:
@@ -35,6 +37,7 @@ class ScriptedRelay:
 
     async def handle_DATA(self, server, _session, envelope):
         self.recipients += envelope.rcpt_tos
+        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return self.get_reply(server, "DATA")
 
     async def handle_QUIT(self, server, _session, _envelope):
@@ -62,7 +65,7 @@ def trusted_authority(monkeypatch):
 def send_mail(relay):
     """Return a function that starts `relay` on a loopback port and sends one mail to it."""
 
-    def send_through_relay(security="none", certificate=None, password=None):
+    def send_through_relay(security="none", certificate=None, password=None, heading="Heading"):
         [port] = find_free_ports(1)
         options = {"authenticator": check_credentials, "ready_timeout": 60}
         if certificate:
@@ -77,7 +80,7 @@ def send_mail(relay):
         config.smtp_security = security
         if password:
             config.smtp_username, config.smtp_password = "gatepost", SecretStr(password)
-        message = build_mail(config, "sam@example.org", MailContent("Subject", "Heading"), NOW)
+        message = build_mail(config, "sam@example.org", MailContent("Subject", heading), NOW)
         SmtpMailSender(config).send_message(message)
 
     with ExitStack() as exit_stack:
@@ -147,3 +150,17 @@ def test_credentials_are_sent(relay, send_mail, trusted_authority):
 def test_wrong_password_is_temporary(send_mail, trusted_authority):
     with pytest.raises(TemporaryServiceError, match="535"):
         send_mail("starttls", trusted_authority.issue_cert("127.0.0.1"), password="wrong")
+
+
+@pytest.mark.parametrize(
+    "heading",
+    [
+        pytest.param("From Seed to Plate", id="start of a line"),
+        pytest.param("a" * 74 + " From Seed to Plate", id="after a soft line break"),
+    ],
+)
+def test_word_from_arrives_unchanged(relay, send_mail, heading):
+    send_mail(heading=heading)
+
+    [message] = relay.messages
+    assert message.get_body(("plain",)).get_content().strip() == heading
