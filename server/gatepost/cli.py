@@ -5,7 +5,7 @@ import sys
 
 import click
 
-from gatepost.ingest.smtp_listener import run_listener
+from gatepost.ingest.smtp_listener import ListenerStartError, run_listener
 from gatepost.job_queue import QUEUE_NAMES
 from gatepost.notices.commands import NOTICE_COMMANDS
 from gatepost.production import create_production_runtime
@@ -29,7 +29,11 @@ def start_worker(queue_name: str) -> None:
 @main.command("listener")
 def start_listener() -> None:
     """Receive forwarded mail over SMTP."""
-    run_listener(create_production_runtime())
+    runtime = create_production_runtime()
+    try:
+        run_listener(runtime)
+    except ListenerStartError as error:
+        sys.exit(str(error))
 
 
 @main.group("notice", commands=NOTICE_COMMANDS)

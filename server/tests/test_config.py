@@ -26,15 +26,29 @@ def test_forward_domain_is_loaded_in_lower_case():
     [
         ("DATABASE_URL", "dbname=gatepost"),
         ("DATABASE_URL", "postgresql+psycopg:///gatepost"),
+        ("DATABASE_URL", "postgresql://database.example:port/gatepost"),
         ("FORWARD_DOMAIN", "@in.gatepost.example"),
         ("FORWARD_DOMAIN", "in.gatepost.example."),
+        ("LISTENER_PORT", "70000"),
         ("MAIL_FROM", "Gatepost"),
         ("PUBLIC_URL", "api.gatepost.example"),
         ("SMTP_HOST", ""),
+        ("SMTP_PASSWORD", "pa£sword"),
+        ("SMTP_PORT", "70000"),
+        ("SMTP_USERNAME", "zoë"),
     ],
 )
 def test_invalid_setting_is_named(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(SystemExit, match=name):
+        load_config()
+
+
+def test_tls_key_requires_a_certificate(monkeypatch, tmp_path):
+    key_path = tmp_path / "privkey.pem"
+    key_path.touch()
+    monkeypatch.setenv("LISTENER_TLS_KEY", str(key_path))
+
+    with pytest.raises(SystemExit, match="LISTENER_TLS_CERTIFICATE"):
         load_config()

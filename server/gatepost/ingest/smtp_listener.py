@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import signal
+import socket
 import ssl
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
@@ -23,6 +24,10 @@ STARTUP_TIMEOUT_SECONDS = 60
 STOP_SIGNALS = {signal.SIGINT, signal.SIGTERM}
 
 logger = logging.getLogger(__name__)
+
+
+class ListenerStartError(Exception):
+    """The message names the settings with which the listener cannot start."""
 
 
 class InboundMailHandler:
@@ -84,6 +89,7 @@ class InboundMailController(Controller):
 def open_listener(runtime: Runtime) -> Iterator[None]:
     """Accept mail on a background thread until the block ends."""
     config = runtime.config
+    _require_free_port(config)
     controller = InboundMailController(
         InboundMailHandler(runtime),
         hostname=config.listener_host,
@@ -109,9 +115,26 @@ def run_listener(runtime: Runtime) -> None:
         signal.sigwait(STOP_SIGNALS)
 
 
+def _require_free_port(config: Config) -> None:
+    """aiosmtpd reports a failed bind only after STARTUP_TIMEOUT_SECONDS."""
+    host, port = config.listener_host, config.listener_port
+    try:
+        address_family, *_, address = socket.getaddrinfo(host, port, type=socket.SOCK_STREAM)[0]
+        with socket.socket(address_family) as server_socket:
+            server_socket.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+            server_socket.bind(address)
+    except OSError as error:
+        message = f"Cannot bind LISTENER_HOST={host} LISTENER_PORT={port}: {error}"
+        raise ListenerStartError(message) from error
+
+
 def _create_tls_context(config: Config) -> ssl.SSLContext | None:
     if config.listener_tls_certificate is None:
         return None
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(config.listener_tls_certificate, config.listener_tls_key)
+    try:
+        context.load_cert_chain(config.listener_tls_certificate, config.listener_tls_key)
+    except OSError as error:
+        message = f"Cannot load LISTENER_TLS_CERTIFICATE and LISTENER_TLS_KEY: {error}"
+        raise ListenerStartError(message) from error
     return context

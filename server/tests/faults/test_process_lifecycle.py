@@ -11,11 +11,20 @@ from tests.sources.samples import create_pdf
 EXIT_TIMEOUT_SECONDS = 60
 
 
+def run_until_exit(deployment, name):
+    """Return the exit code and the lines of the log."""
+    with deployment.run_processes([]):
+        deployment.start_process(name)
+        exit_code = deployment.processes[name].wait(EXIT_TIMEOUT_SECONDS)
+    return exit_code, (deployment.log_directory / f"{name}.log").read_text().splitlines()
+
+
 @pytest.mark.parametrize(
     ("name", "settings", "expected_text"),
     [
         ("api", {"SMTP_HOST": ""}, "SMTP_HOST"),
         ("listener", {"FORWARD_DOMAIN": "mail@gatepost.example"}, "FORWARD_DOMAIN"),
+        ("listener", {"LISTENER_TLS_CERTIFICATE": __file__}, "LISTENER_TLS_CERTIFICATE"),
         ("ocr", {"PATH": "/nonexistent"}, "Tesseract"),
     ],
 )
@@ -23,13 +32,20 @@ def test_process_exits_with_one_line_that_names_the_cause(
     database_url, relay, tmp_path, name, settings, expected_text
 ):
     deployment = Deployment(database_url, relay.port, tmp_path, settings)
-    with deployment.run_processes([]):
-        deployment.start_process(name)
-        exit_code = deployment.processes[name].wait(EXIT_TIMEOUT_SECONDS)
 
-    [line] = (tmp_path / f"{name}.log").read_text().splitlines()
+    exit_code, [line] = run_until_exit(deployment, name)
+
     assert exit_code == 1
     assert expected_text in line
+
+
+def test_listener_exits_with_one_line_when_its_port_is_in_use(database_url, relay, tmp_path):
+    deployment = Deployment(database_url, relay.port, tmp_path, {"LISTENER_PORT": str(relay.port)})
+
+    exit_code, [line] = run_until_exit(deployment, "listener")
+
+    assert exit_code == 1
+    assert "LISTENER_PORT" in line
 
 
 def test_sigterm_stops_every_process_cleanly(deployment, session, family, client, relay):
