@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 def find_recipient_family(session: Session, address: str) -> Family | None:
     """`address` is in lower case, at the forward domain."""
-    local_part = address.rpartition("@")[0]
+    local_part = address.partition("@")[0]
     if not local_part.isprintable():
         return None
     return session.scalar(select(Family).where(Family.forward_local_part == local_part))
@@ -32,7 +32,7 @@ def find_recipient_family(session: Session, address: str) -> Family | None:
 
 def check_recipient(runtime: Runtime, address: str) -> SmtpReply:
     """Return the reply to RCPT for the lower-case `address`. A refused family gets a notice."""
-    local_part, _, domain = address.rpartition("@")
+    local_part, _, domain = address.partition("@")
     if domain != runtime.config.forward_domain:
         logger.info("relay refused: domain=%r", domain)
         return SmtpReply.RELAY_DENIED

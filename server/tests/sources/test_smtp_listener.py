@@ -62,6 +62,16 @@ def test_unknown_address_is_refused_and_logged(smtp_client, caplog):
     assert "unknown recipient" in caplog.text
 
 
+@pytest.mark.parametrize("template", ["{local_part}", "{local_part}x@{domain}"])
+def test_mistyped_address_is_not_logged_in_full(smtp_client, family, caplog, template):
+    caplog.set_level(logging.INFO, "gatepost")
+    recipient = template.format(local_part=family.forward_local_part, domain=FORWARD_DOMAIN)
+
+    get_recipient_reply_code(smtp_client, recipient)
+
+    assert family.forward_local_part not in caplog.text
+
+
 @pytest.mark.parametrize(
     "template",
     [
