@@ -23,7 +23,7 @@ def compute_poll_etag() -> str:
         f"{membership.user_id} {membership.family_id} {membership.revision} "
         f"{membership.active_notice_ids} {get_local_date()} {request.query_string!r}"
     )
-    return f'"{hashlib.blake2b(state.encode(), digest_size=12).hexdigest()}"'
+    return hashlib.blake2b(state.encode(), digest_size=12).hexdigest()
 
 
 def skip_unchanged_poll(
@@ -34,12 +34,12 @@ def skip_unchanged_poll(
     @functools.wraps(view)
     def handle_poll(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Response:
         etag = compute_poll_etag()
-        # A substring test also accepts the weak form, to which compressing proxies rewrite ETags.
-        if etag in request.headers.get("If-None-Match", ""):
+        # Compressing proxies rewrite an ETag to its weak form.
+        if request.if_none_match.contains_weak(etag):
             response = Response(status=HTTPStatus.NOT_MODIFIED)
         else:
             response = make_response(view(*args, **kwargs))
-        response.headers["ETag"] = etag
+        response.set_etag(etag)
         return response
 
     return handle_poll

@@ -24,6 +24,12 @@ def test_unchanged_poll_returns_304(client):
     assert client.get("/polled", headers=headers).status_code == 304
 
 
+def test_etag_that_a_proxy_made_weak_returns_304(client):
+    etag = client.get("/polled").headers["ETag"]
+
+    assert client.get("/polled", headers={"If-None-Match": f"W/{etag}"}).status_code == 304
+
+
 def test_unchanged_poll_runs_one_query(client):
     headers = fetch_conditional_headers(client)
 
