@@ -92,6 +92,12 @@ def run_processes(processes: list[Process]) -> Iterator[None]:
             process.kill()
 
 
+def wait_for_exit(processes: list[Process]) -> list[str]:
+    """Return the names of the first of `processes` to exit."""
+    sentinels = multiprocessing.connection.wait([process.sentinel for process in processes])
+    return [process.name for process in processes if process.sentinel in sentinels]
+
+
 def main() -> None:
     arguments = parse_arguments()
     # Exiting through SystemExit stops the processes and drops a temporary database.
@@ -116,9 +122,7 @@ def main() -> None:
             wait_for_port(api_port)
             wait_for_port(listener_port)
             print(f"Server ready: api_port={api_port} listener_port={listener_port}", flush=True)
-            sentinels = multiprocessing.connection.wait([item.sentinel for item in processes])
-            names = [process.name for process in processes if process.sentinel in sentinels]
-            sys.exit(f"Server process exited: {', '.join(names)}")
+            sys.exit(f"Server process exited: {', '.join(wait_for_exit(processes))}")
 
 
 if __name__ == "__main__":

@@ -8,6 +8,7 @@ DEFAULT_API_PORT = 8400
 DEFAULT_LISTENER_PORT = 2525
 DEFAULT_CATCHER_PORT = 2526
 FORWARD_DOMAIN = "in.gatepost.example"
+MAIL_FROM = "Gatepost <briefs@gatepost.example>"
 
 
 def create_dev_config(
@@ -24,7 +25,7 @@ def create_dev_config(
         forward_domain=FORWARD_DOMAIN,
         listener_host="127.0.0.1",
         listener_port=listener_port,
-        mail_from="Gatepost <briefs@gatepost.example>",
+        mail_from=MAIL_FROM,
         smtp_host="127.0.0.1",
         smtp_port=catcher_port,
         smtp_security="none",

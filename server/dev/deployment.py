@@ -8,7 +8,7 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from pathlib import Path
 
-from dev.config import FORWARD_DOMAIN
+from dev.config import FORWARD_DOMAIN, MAIL_FROM
 from dev.database import SERVER_DIRECTORY
 from dev.ports import find_free_ports, wait_for_port
 from gatepost.job_queue import QUEUE_NAMES
@@ -45,7 +45,7 @@ class Deployment:
             "PUBLIC_URL": self.api_url,
             "FORWARD_DOMAIN": FORWARD_DOMAIN,
             "LISTENER_PORT": str(self.listener_port),
-            "MAIL_FROM": "Gatepost <briefs@gatepost.example>",
+            "MAIL_FROM": MAIL_FROM,
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(relay_port),
             "SMTP_SECURITY": "none",

@@ -5,13 +5,11 @@ from functools import cache
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 
-from pydantic import TypeAdapter
-
 from dev.database import SERVER_DIRECTORY
 from gatepost.documents.model import Document, InputFile, SourceKind
+from gatepost.sources.storage import DOCUMENT_ADAPTER
 
 CACHE_DIRECTORY = SERVER_DIRECTORY / ".evaluate_cache"
-DOCUMENT_ADAPTER = TypeAdapter(Document)
 
 
 def read_cached_document(kind: SourceKind, paths: list[Path], time_zone: str) -> Document:

@@ -11,8 +11,7 @@ from sqlalchemy.orm import Session
 
 from gatepost.extractor.year_groups import get_next_year_group, normalize_year_group
 from gatepost.families.models import Child, ChildColour, Family
-from gatepost.families.school_year import get_school_year
-from gatepost.local_time import convert_to_local
+from gatepost.families.school_year import get_current_school_year
 from gatepost.web.errors import ApiError, InvalidInputError
 
 MAX_CHILD_COUNT = 20
@@ -22,10 +21,6 @@ COLOURS: tuple[ChildColour, ...] = get_args(ChildColour)
 def list_children(session: Session, family_id: UUID) -> list[Child]:
     query = select(Child).where(Child.family_id == family_id).order_by(Child.created_at, Child.id)
     return list(session.scalars(query))
-
-
-def get_current_school_year(time_zone: str, now: datetime) -> int:
-    return get_school_year(convert_to_local(now, time_zone).date(), time_zone)
 
 
 def create_child(

@@ -10,7 +10,7 @@ from gatepost.accounts.models import User
 from gatepost.briefs.schedule import reschedule_briefs
 from gatepost.config import Config
 from gatepost.families.members import add_member
-from gatepost.families.models import Family
+from gatepost.families.models import DEFAULT_EVENING_TIME, DEFAULT_MORNING_TIME, Family
 
 # Without the characters that are mistaken for one another: 0, 1, i, l and o.
 LOCAL_PART_ALPHABET = "23456789abcdefghjkmnpqrstuvwxyz"
@@ -32,8 +32,8 @@ def create_family(
     name: str,
     time_zone: str,
     now: dt.datetime,
-    morning_time: dt.time = dt.time(7),
-    evening_time: dt.time = dt.time(19),
+    morning_time: dt.time = DEFAULT_MORNING_TIME,
+    evening_time: dt.time = DEFAULT_EVENING_TIME,
 ) -> Family:
     family = Family(
         name=name,

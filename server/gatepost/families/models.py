@@ -14,6 +14,9 @@ Role = Literal["owner", "member"]
 BriefChannel = Literal["notify", "email", "both", "off"]
 ChildColour = Literal["purple", "blue", "teal", "green", "amber", "orange", "red", "pink"]
 
+DEFAULT_MORNING_TIME = dt.time(7)
+DEFAULT_EVENING_TIME = dt.time(19)
+
 
 class Family(Base):
     __tablename__ = "families"
@@ -21,8 +24,8 @@ class Family(Base):
     id: Mapped[PrimaryKey]
     name: Mapped[str]
     time_zone: Mapped[str]
-    morning_time: Mapped[dt.time] = mapped_column(default=dt.time(7))
-    evening_time: Mapped[dt.time] = mapped_column(default=dt.time(19))
+    morning_time: Mapped[dt.time] = mapped_column(default=DEFAULT_MORNING_TIME)
+    evening_time: Mapped[dt.time] = mapped_column(default=DEFAULT_EVENING_TIME)
     forward_local_part: Mapped[str] = mapped_column(unique=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Incremented by every write to the family's records.

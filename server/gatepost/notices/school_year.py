@@ -8,8 +8,7 @@ from sqlalchemy.orm import Session
 
 from gatepost.families.models import Child, Family
 from gatepost.families.revision import begin_family_write
-from gatepost.families.school_year import get_school_year
-from gatepost.local_time import convert_to_local
+from gatepost.families.school_year import get_current_school_year
 from gatepost.notices.models import Notice
 from gatepost.notices.publishing import NoticeAction, end_family_notice, publish_family_notice
 from gatepost.runtime import Runtime
@@ -52,7 +51,7 @@ def _publish_notice(session: Session, family: Family, now: datetime) -> None:
 
 def _list_unnotified_family_ids(session: Session, time_zone: str, now: datetime) -> list[UUID]:
     has_outdated_child = exists().where(
-        Child.family_id == Family.id, Child.school_year < _get_current_school_year(time_zone, now)
+        Child.family_id == Family.id, Child.school_year < get_current_school_year(time_zone, now)
     )
     was_notified = exists().where(
         Notice.family_id == Family.id, Notice.key == _get_notice_key(time_zone, now)
@@ -63,9 +62,5 @@ def _list_unnotified_family_ids(session: Session, time_zone: str, now: datetime)
     return list(session.scalars(query))
 
 
-def _get_current_school_year(time_zone: str, now: datetime) -> int:
-    return get_school_year(convert_to_local(now, time_zone).date(), time_zone)
-
-
 def _get_notice_key(time_zone: str, now: datetime) -> str:
-    return f"school_year_{_get_current_school_year(time_zone, now)}"
+    return f"school_year_{get_current_school_year(time_zone, now)}"

@@ -4,7 +4,8 @@ import time
 
 from sqlalchemy import text
 
-POLL_INTERVAL_SECONDS = 0.05
+from dev.ports import POLL_INTERVAL_SECONDS
+
 TIMEOUT_SECONDS = 300
 DROP_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity

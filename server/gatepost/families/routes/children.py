@@ -9,7 +9,6 @@ from flask_smorest import Blueprint
 from gatepost.accounts.current import get_current_family
 from gatepost.families.children import (
     create_child,
-    get_current_school_year,
     list_children,
     move_children_up,
     suggest_year_group,
@@ -17,6 +16,7 @@ from gatepost.families.children import (
 )
 from gatepost.families.models import Child
 from gatepost.families.schemas import ChildChangesSchema, ChildInputSchema, ChildSchema
+from gatepost.families.school_year import get_current_school_year
 from gatepost.ingest.rematching import detach_child, rematch_upcoming_items
 from gatepost.notices.school_year import end_school_year_notice
 from gatepost.web.context import get_membership, get_request_time
