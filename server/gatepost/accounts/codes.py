@@ -49,7 +49,7 @@ def issue_code(
 
 
 def record_code_attempt(session: Session, nonce: str, now: datetime) -> str:
-    """Use up one attempt of the code for `nonce`, and return the address it was sent to."""
+    """Consume one attempt of the code for `nonce`, and return the address it was sent to."""
     email = session.scalar(
         update(SignInCode)
         .where(

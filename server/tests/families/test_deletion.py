@@ -90,8 +90,13 @@ def test_server_checks_the_typed_confirmation(client, body, expected_status):
     assert client.delete("/family", json=body).status_code == expected_status
 
 
-def test_owner_is_signed_out_and_the_member_loses_the_family(client, member_client):
+def test_owner_is_signed_out(client):
     client.delete("/family", json=CONFIRMATION)
 
     assert client.get("/me").status_code == 401
+
+
+def test_member_loses_the_family(client, member_client):
+    client.delete("/family", json=CONFIRMATION)
+
     assert member_client.get("/children").json["message"] == "Not in this family"

@@ -11,12 +11,19 @@ from tests.factories import NOW, create_user
 SETTINGS = {"name": "Okafor", "timeZone": "Europe/London"}
 
 
-def test_new_family_has_default_times_and_a_random_address(new_user_client):
-    account = new_user_client.post("/family", json=SETTINGS).json
+def test_creator_owns_the_family(new_user_client):
+    assert new_user_client.post("/family", json=SETTINGS).json["role"] == "owner"
 
-    family = account["family"]
-    assert account["role"] == "owner"
+
+def test_new_family_has_the_default_brief_times(new_user_client):
+    family = new_user_client.post("/family", json=SETTINGS).json["family"]
+
     assert (family["morningTime"], family["eveningTime"]) == ("07:00", "19:00")
+
+
+def test_new_family_has_a_random_address(new_user_client):
+    family = new_user_client.post("/family", json=SETTINGS).json["family"]
+
     assert re.fullmatch(r"[a-z0-9]{10}@in\.gatepost\.example", family["forwardAddress"])
 
 
@@ -82,7 +89,7 @@ def test_owner_replaces_the_forwarding_address(client):
     assert client.get("/me").json["family"]["forwardAddress"] != previous_address
 
 
-def test_time_zone_list_has_places_but_no_aliases(new_user_client):
+def test_time_zone_list_has_canonical_names_but_no_aliases(new_user_client):
     time_zones = new_user_client.get("/time-zones").json["timeZones"]
 
     assert {"Europe/Dublin", "Pacific/Auckland", "UTC"} <= set(time_zones)

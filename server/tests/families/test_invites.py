@@ -18,6 +18,11 @@ def join_family(client, code):
     return client.post("/family/join", json={"code": code})
 
 
+def reach_member_limit(session, family):
+    for _ in range(MAX_MEMBER_COUNT - 1):
+        create_member(session, family)
+
+
 @pytest.fixture
 def invite(client):
     return create_invite(client)
@@ -33,7 +38,7 @@ def test_code_joins_as_a_member_in_any_case_and_spacing(new_user_client, invite,
     "template", ["gatepost://join?code={}", "Join our family with the code {}. It works once."]
 )
 def test_code_is_found_in_a_pasted_message(new_user_client, invite, template):
-    response = new_user_client.post("/family/join", json={"code": template.format(invite["code"])})
+    response = join_family(new_user_client, template.format(invite["code"]))
 
     assert response.status_code == 200
 
@@ -104,20 +109,22 @@ def test_removing_a_member_revokes_their_invites(client, member, member_client):
     assert join_family(member_client, invite["code"]).status_code == 422
 
 
-def test_user_with_a_family_cannot_use_up_a_code(create_client, session, new_user_client, invite):
+def test_user_with_a_family_cannot_consume_a_code(create_client, session, new_user_client, invite):
     other_owner_client = create_client(create_family(session).owner_id)
 
     assert join_family(other_owner_client, invite["code"]).json["code"] == "already_in_family"
     assert join_family(new_user_client, invite["code"]).status_code == 200
 
 
-def test_full_family_can_neither_invite_nor_be_joined(
-    client, new_user_client, session, family, invite
-):
-    for _ in range(MAX_MEMBER_COUNT - 1):
-        create_member(session, family)
+def test_full_family_cannot_invite(client, session, family):
+    reach_member_limit(session, family)
 
     assert create_invite(client)["code"] == "member_limit"
+
+
+def test_full_family_cannot_be_joined(new_user_client, session, family, invite):
+    reach_member_limit(session, family)
+
     assert join_family(new_user_client, invite["code"]).json["code"] == "member_limit"
 
 

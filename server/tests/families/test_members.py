@@ -12,10 +12,15 @@ def test_members_are_listed_owner_first(member_client):
     ]
 
 
-def test_removed_member_loses_access_but_keeps_the_account(client, member, member_client):
+def test_removed_member_loses_access(client, member, member_client):
     client.delete(f"/family/members/{member.user_id}")
 
     assert member_client.get("/children").json["code"] == "not_in_family"
+
+
+def test_removed_member_keeps_the_account(client, member, member_client):
+    client.delete(f"/family/members/{member.user_id}")
+
     assert member_client.get("/me").json["family"] is None
 
 
@@ -25,8 +30,11 @@ def test_member_can_leave(member_client):
     assert member_client.get("/me").json["family"] is None
 
 
-def test_owner_can_neither_leave_nor_be_removed(client, family):
+def test_owner_cannot_leave(client):
     assert client.post("/family/leave").status_code == 409
+
+
+def test_owner_cannot_be_removed(client, family):
     assert client.delete(f"/family/members/{family.owner_id}").status_code == 409
 
 

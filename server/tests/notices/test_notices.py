@@ -31,13 +31,22 @@ def test_ended_key_is_published_again(session, family, client):
     assert [notice["title"] for notice in list_notices(client)] == ["Second"]
 
 
-def test_dismissal_is_idempotent_and_per_member(session, family, client, create_client):
+def test_dismissal_is_idempotent(session, family, client):
     publish_notice(session, family)
     [notice] = list_notices(client)
 
     statuses = [client.put(f"/notices/{notice['id']}/dismissal").status_code for _ in range(2)]
 
     assert statuses == [204, 204]
+    assert list_notices(client) == []
+
+
+def test_dismissal_is_per_member(session, family, client, create_client):
+    publish_notice(session, family)
+    [notice] = list_notices(client)
+
+    client.put(f"/notices/{notice['id']}/dismissal")
+
     assert list_notices(client) == []
     assert list_notices(create_client(create_member(session, family).user_id)) == [notice]
 

@@ -152,7 +152,7 @@ def test_concurrent_runs_create_one_item(client, session, runtime):
     assert count_rows(session, Item) == 1
 
 
-def test_dropped_connections_use_up_no_attempt(client, session, drop_connection, run_pending_jobs):
+def test_dropped_connections_consume_no_attempt(client, session, drop_connection, run_pending_jobs):
     drop_connection("sources", new_status="done", drop_count=3)
     paste_text(client)
     run_pending_jobs()

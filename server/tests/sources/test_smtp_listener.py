@@ -24,6 +24,21 @@ from tests.sources.samples import (
 )
 
 
+@pytest.fixture
+def tls_client(runtime, config, tmp_path):
+    """An SMTP connection to a real listener, after STARTTLS and EHLO."""
+    authority = trustme.CA()
+    config.listener_tls_certificate = tmp_path / "listener.pem"
+    certificate = authority.issue_cert("127.0.0.1")
+    certificate.private_key_and_cert_chain_pem.write_to_path(config.listener_tls_certificate)
+    client_context = ssl.create_default_context()
+    authority.configure_trust(client_context)
+    with open_listener(runtime), smtplib.SMTP("127.0.0.1", config.listener_port) as connection:
+        connection.starttls(context=client_context)
+        connection.ehlo("localhost")
+        yield connection
+
+
 def get_recipient_reply_code(smtp_client, recipient):
     smtp_client.rset()
     smtp_client.mail(SENDER)
@@ -185,18 +200,11 @@ def test_family_deleted_after_rcpt_is_an_unknown_address(smtp_client, address, s
     assert smtp_client.data(create_mail())[0] == 550
 
 
-def test_mail_is_accepted_over_starttls(runtime, config, address, session, tmp_path):
-    authority = trustme.CA()
-    config.listener_tls_certificate = tmp_path / "listener.pem"
-    certificate = authority.issue_cert("127.0.0.1")
-    certificate.private_key_and_cert_chain_pem.write_to_path(config.listener_tls_certificate)
-    client_context = ssl.create_default_context()
-    authority.configure_trust(client_context)
-
-    with open_listener(runtime), smtplib.SMTP("127.0.0.1", config.listener_port) as connection:
-        connection.starttls(context=client_context)
-        connection.sendmail(SENDER, address, create_mail())
-        extensions = set(connection.esmtp_features)
+def test_mail_is_accepted_over_starttls(tls_client, address, session):
+    tls_client.sendmail(SENDER, address, create_mail())
 
     assert count_rows(session, Source) == 1
-    assert "auth" not in extensions
+
+
+def test_auth_is_not_offered_over_starttls(tls_client):
+    assert not tls_client.has_extn("auth")

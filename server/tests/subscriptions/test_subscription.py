@@ -59,19 +59,34 @@ def test_second_family_gets_no_second_trial(client, create_client, clock, family
     assert get_state(new_client) == "expired"
 
 
-def test_expiry_blocks_new_sources_but_not_today(client, clock):
+def test_expiry_blocks_new_sources(client, clock):
     clock.advance_time(days=14)
 
     assert client.post("/sources", json={"text": "Disco on 2 April"}).status_code == 402
+
+
+def test_today_is_served_after_expiry(client, clock):
+    clock.advance_time(days=14)
+
     assert client.get("/today").status_code == 200
 
 
 @pytest.mark.parametrize("billing", [None])
-def test_nothing_is_blocked_or_sold_without_billing(client, clock):
+def test_state_is_none_without_billing(client, clock):
     clock.advance_time(days=14)
 
     assert get_state(client) == "none"
+
+
+@pytest.mark.parametrize("billing", [None])
+def test_no_source_is_blocked_without_billing(client, clock):
+    clock.advance_time(days=14)
+
     assert client.post("/sources", json={"text": "Disco on 2 April"}).status_code == 201
+
+
+@pytest.mark.parametrize("billing", [None])
+def test_purchase_is_refused_without_billing(client):
     assert client.post("/subscription/purchase").json["code"] == "billing_not_configured"
 
 
