@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from gatepost.briefs.schedule import ONE_DAY
 from gatepost.families.models import Family
+from gatepost.items.changes import encode_value
 from gatepost.items.models import Item
 from gatepost.items.net_changes import NetChange, find_net_changes
 from gatepost.items.occurrences import occurs_on
@@ -19,7 +20,7 @@ from gatepost.tasks.models import Task
 # The hours assumed for an item with no time.
 SCHOOL_DAY_START = dt.time(8, 30)
 SCHOOL_DAY_END = dt.time(18)
-DATE_FIELDS = ("date", "end_date", "excluded_dates")
+SCHEDULE_FIELDS = ("date", "end_date", "weekdays")
 
 
 @dataclass(frozen=True)
@@ -53,10 +54,11 @@ def find_unexpired_periods(
     periods_by_item_id = {}
     for item in items:
         changes = changes_by_item_id.get(item.id, [])
+        previous_item = _build_previous_item(item, changes)
         periods = [
             _create_event_period(item, changes, date)
             for date in dates
-            if _affects_date(item, changes, date)
+            if occurs_on(item, date) or occurs_on(previous_item, date)
         ] + [
             AffectedPeriod(date, SCHOOL_DAY_START, dt.time.max)
             for date in dates
@@ -71,12 +73,18 @@ def find_unexpired_periods(
     return periods_by_item_id
 
 
-def _affects_date(item: Item, changes: list[NetChange], date: dt.date) -> bool:
-    """Return whether `item` falls on `date`, or did before `changes`."""
-    return occurs_on(item, date) or any(
-        (change.field in DATE_FIELDS and date.isoformat() in (change.old_value, change.new_value))
-        or (change.field == "weekdays" and f"{date:%a}".lower() in (change.old_value or ""))
-        for change in changes
+def _build_previous_item(item: Item, changes: list[NetChange]) -> Item:
+    """Return an unsaved item that occurs on the days on which `item` did before `changes`."""
+    old_values = {field: encode_value(getattr(item, field)) for field in SCHEDULE_FIELDS}
+    old_values |= {change.field: change.old_value for change in changes}
+    date, end_date, weekdays = (old_values[field] for field in SCHEDULE_FIELDS)
+    newly_excluded = {change.new_value for change in changes if change.field == "excluded_dates"}
+    implied_end_date = (item.implied_end_date or dt.date.max) if weekdays else None
+    return Item(
+        date=dt.date.fromisoformat(date) if date else None,
+        last_date=dt.date.fromisoformat(end_date) if end_date else implied_end_date,
+        weekdays=weekdays.split(",") if weekdays else [],
+        excluded_dates=[day for day in item.excluded_dates if str(day) not in newly_excluded],
     )
 
 

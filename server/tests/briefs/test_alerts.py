@@ -6,7 +6,15 @@ from gatepost.briefs.alerts import queue_urgent_alerts
 from gatepost.briefs.schedule import reschedule_briefs
 from gatepost.items.models import ItemChange
 from gatepost.services import TemporaryServiceError
-from tests.briefs.scheduling import FRIDAY, TUESDAY, WEDNESDAY, create_instant, list_briefs
+from tests.briefs.scheduling import (
+    FRIDAY,
+    MONDAY,
+    THURSDAY,
+    TUESDAY,
+    WEDNESDAY,
+    create_instant,
+    list_briefs,
+)
 from tests.factories import NOW, create_item, create_member, create_source, create_task
 
 
@@ -75,6 +83,30 @@ def test_closure_after_the_morning_brief_gives_one_alert(
                 "change": ("excluded_dates", None, "2027-03-02"),
             },
             "Cancelled: Museum trip today.",
+        ),
+        (
+            "07:40",
+            {
+                "title": "Snow closure",
+                "date": MONDAY,
+                "end_date": MONDAY,
+                "change": ("end_date", "2027-03-05", "2027-03-01"),
+            },
+            "Changed: Snow closure now ends on 1 Mar instead of 5 Mar.",
+        ),
+        (
+            "07:40",
+            {
+                "date": THURSDAY,
+                "end_date": FRIDAY,
+                "change": ("date", "2027-03-01", "2027-03-04"),
+            },
+            "Moved: Museum trip from 1 Mar to 4 Mar.",
+        ),
+        (
+            "07:40",
+            {"weekdays": ["fri"], "end_date": FRIDAY, "change": ("weekdays", "tue", "fri")},
+            "Changed: Museum trip is now on Fridays instead of Tuesdays.",
         ),
         (
             "12:00",
