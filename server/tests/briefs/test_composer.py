@@ -104,6 +104,7 @@ def test_thing_to_bring_on_a_later_day_names_its_day_and_item():
         ("School closed – snow", {}, "No school for Maya today (snow)."),
         ("School closed", {}, "No school for Maya today."),
         ("Half term", {"end_date": FRIDAY}, "No school for Maya from today to Friday (Half term)."),
+        ("No school", {"weekdays": ["tue"], "end_date": JUNE_12}, "No school for Maya today."),
         ("School closed", {"end_time": dt.time(10)}, "School closed today until 10am."),
     ],
 )

@@ -19,7 +19,7 @@ CLOSURE_PREFIX = re.compile(r"^(?:school closed|school closure|no school)(?:$|\s
 def describe_closure(outline: Outline, item: AgendaItem) -> str:
     """Return "No school for Maya today (INSET day)"."""
     days = format_day(outline.agenda.date, outline.today)
-    if item.end_date and item.end_date > outline.agenda.date:
+    if item.end_date and item.end_date > outline.agenda.date and not item.weekdays:
         days = f"from {days} to {format_day(item.end_date, outline.today)}"
     # A closure with a time covers only part of the day.
     if item.start_time or item.end_time:
