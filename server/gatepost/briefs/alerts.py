@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -19,9 +20,16 @@ from gatepost.sources.models import Source
 def queue_urgent_alerts(
     session: Session, family: Family, source: Source, items: Sequence[Item], now: dt.datetime
 ) -> None:
-    """Queue an alert for each member whose briefs would report one of `items` too late.
+    """Queue alerts for `items`, which `source` created or changed at `now`."""
+    queue_alerts_for_others(session, family, source.added_by, items, now)
 
-    `items` are those that `source` created or changed at `now`. The scheduler sends the alert.
+
+def queue_alerts_for_others(
+    session: Session, family: Family, user_id: UUID | None, items: Sequence[Item], now: dt.datetime
+) -> None:
+    """Queue an alert for each member but `user_id` whose briefs would report an item too late.
+
+    `items` were created or changed at `now`. The scheduler sends the alert.
     """
     send_time = postpone_past_quiet_hours(now, family.time_zone)
     periods_by_item_id = find_unexpired_periods(session, family, items, now, send_time)
@@ -29,7 +37,7 @@ def queue_urgent_alerts(
         return
     members = select(Member).where(Member.family_id == family.id, Member.brief_channel != "off")
     for member in session.scalars(members).all():
-        if member.user_id == source.added_by:
+        if member.user_id == user_id:
             continue
         schedules = session.scalars(select(BriefSchedule).filter_by(user_id=member.user_id)).all()
         for item_id, periods in periods_by_item_id.items():

@@ -7,6 +7,7 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from gatepost.briefs.alerts import queue_alerts_for_others
 from gatepost.extractor.schema import Audience, ExtractedItem
 from gatepost.ingest.child_matching import assign_match
 from gatepost.ingest.item_writer import ItemWriter
@@ -28,7 +29,9 @@ def resolve_review_reason(session: Session, source: Source, reason_id: UUID) -> 
         update_source_status(session, source)
 
 
-def add_missed_item(session: Session, context: SourceContext, values: Mapping[str, Any]) -> Item:
+def add_missed_item(
+    session: Session, context: SourceContext, values: Mapping[str, Any], user_id: UUID
+) -> Item:
     """`values` has the keys of `ItemCreationSchema`. Raises `InvalidInputError`."""
     family, source = context.family, context.source
     item = build_item(family, values["title"], context.now)
@@ -40,11 +43,16 @@ def add_missed_item(session: Session, context: SourceContext, values: Mapping[st
     save_item(session, family, item, context.now)
     link_source(session, item, source, item.source_excerpt)
     update_source_status(session, source)
+    queue_alerts_for_others(session, family, user_id, [item], context.now)
     return item
 
 
 def resolve_pending_change(
-    session: Session, context: SourceContext, change: PendingChange, item_ids: Collection[UUID]
+    session: Session,
+    context: SourceContext,
+    change: PendingChange,
+    item_ids: Collection[UUID],
+    user_id: UUID,
 ) -> None:
     """Apply `change` to the candidates in `item_ids` or, with none, make it a new item."""
     items = [item for item in list_candidate_items(session, change) if item.id in item_ids]
@@ -58,6 +66,8 @@ def resolve_pending_change(
         writer.create_item(mention)
     session.delete(change)
     update_linked_sources(session, writer.linked_items)
+    affected_items = writer.created_items + writer.changed_items
+    queue_alerts_for_others(session, context.family, user_id, affected_items, context.now)
 
 
 def list_candidate_items(session: Session, change: PendingChange) -> Sequence[Item]:

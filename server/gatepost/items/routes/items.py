@@ -31,7 +31,7 @@ def create_item(values: dict[str, Any], source_id: UUID) -> dict[str, object]:
     if context.source.status == "processing":
         message = "We’re still reading this. Try again in a moment."
         raise ApiError(HTTPStatus.CONFLICT, "source_processing", message)
-    return _describe_item(add_missed_item(get_session(), context, values))
+    return _describe_item(add_missed_item(get_session(), context, values, get_membership().user_id))
 
 
 @blueprint.get("/items/<uuid:item_id>")

@@ -12,7 +12,7 @@ from gatepost.items.review_serialization import describe_review
 from gatepost.items.review_status import update_source_status
 from gatepost.items.routes.context import get_source_context
 from gatepost.sources.models import Source
-from gatepost.web.context import get_local_date
+from gatepost.web.context import get_local_date, get_membership
 from gatepost.web.transaction import get_family_record, get_session
 
 blueprint = Blueprint("review", __name__)
@@ -38,7 +38,8 @@ def delete_review_reason(source_id: UUID, reason_id: UUID) -> None:
 def create_resolution(change_id: UUID, item_ids: list[UUID]) -> None:
     """Say which items an ambiguous change is about."""
     change = get_family_record(PendingChange, change_id)
-    resolve_pending_change(get_session(), get_source_context(change.source_id), change, item_ids)
+    context = get_source_context(change.source_id)
+    resolve_pending_change(get_session(), context, change, item_ids, get_membership().user_id)
 
 
 @blueprint.delete("/pending-changes/<uuid:change_id>")
