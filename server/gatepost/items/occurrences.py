@@ -47,6 +47,13 @@ def occurs_on(item: ScheduledItem, date: dt.date, closures: Iterable[ScheduledIt
     return WEEKDAYS[date.weekday()] in item.weekdays and not _is_school_closed(item, date, closures)
 
 
+def is_session_date(series: ScheduledItem, date: dt.date) -> bool:
+    """Return whether `series` plans a session on `date`, even one that is excluded or closed."""
+    if series.date is None or not series.date <= date <= (series.last_date or series.date):
+        return False
+    return WEEKDAYS[date.weekday()] in series.weekdays
+
+
 def list_occurrence_dates(
     item: ScheduledItem,
     first_date: dt.date,

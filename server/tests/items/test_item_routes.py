@@ -136,6 +136,16 @@ def test_series_lists_only_its_next_bring_task(client, pipeline, maya):
     assert [task["dueDate"] for task in tasks] == ["2027-03-03"]
 
 
+@pytest.mark.parametrize("path", ["/today", "/tasks", "/items/{item_id}"])
+def test_thing_to_bring_before_a_session_is_listed(client, pipeline, maya, path):
+    request = {"type": "bring", "title": "Bring armbands", "due_date": "2027-03-02"}
+    pipeline.ingest_items(SWIMMING | {"requests": [*SWIMMING["requests"], request]})
+
+    response = client.get(path.format(item_id=pipeline.get_item().id))
+
+    assert list_task_titles(response) == ["Bring armbands", "Bring towel"]
+
+
 def test_typed_text_is_cleaned(client, item_url):
     edit = {"title": " Zoo\0\n trip 🦁 ", "location": " ", "actionUrl": "Pay.example.org/zoo"}
 
