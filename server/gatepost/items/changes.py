@@ -73,18 +73,14 @@ def list_changes(
 def _list_differences(
     previous: Snapshot, current: Snapshot
 ) -> list[tuple[str, str | None, str | None]]:
-    has_new_deadline = previous["deadline", None] != current["deadline", None]
     differences = []
     for key in {**previous, **current}:
         field, qualifier = key
         old_value, new_value = previous.get(key), current.get(key)
-        # A request's due date is history only when it moves independently of the item's deadline.
-        if (
-            field == "deadline"
-            and qualifier
-            and (has_new_deadline or None in (old_value, new_value))
-        ):
+        # A request's due date is history only when it moves, not when it is first set or removed.
+        if field == "deadline" and qualifier and None in (old_value, new_value):
             continue
         if old_value != new_value:
             differences.append((field, old_value, new_value))
-    return differences
+    # Requests that move with the item's deadline, or with each other, share one entry.
+    return list(dict.fromkeys(differences))

@@ -1,8 +1,9 @@
 """Reduces an item's history to what the Changed chip and the briefs report."""
 
 import datetime as dt
+from collections import defaultdict
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Annotated, Protocol
 from uuid import UUID
 
@@ -11,7 +12,6 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from gatepost.items.changes import HistoryKey
 from gatepost.items.models import ItemChange
 from gatepost.local_time import convert_to_instant
 
@@ -57,16 +57,31 @@ def find_net_changes(
 
 
 def merge_changes(changes: Iterable[ChangeRecord]) -> dict[UUID, list[NetChange]]:
-    """Reduce `changes`, oldest first, to one per field. A change that was undone drops out."""
-    merged: dict[tuple[UUID, HistoryKey], NetChange] = {}
+    """Reduce `changes`, oldest first, to one per value. A change that was undone drops out."""
+    merged_by_item_id: dict[UUID, list[NetChange]] = defaultdict(list)
     for change in changes:
-        is_session = change.field == "excluded_dates"
-        session_date = (change.old_value or change.new_value) if is_session else None
-        key = (change.item_id, (change.field, session_date))
-        old_value = merged[key].old_value if key in merged else change.old_value
-        merged[key] = NetChange(change.field, old_value, change.new_value, change.changed_at)
-    changes_by_item_id: dict[UUID, list[NetChange]] = {}
-    for (item_id, _), net_change in merged.items():
-        if net_change.old_value != net_change.new_value:
-            changes_by_item_id.setdefault(item_id, []).append(net_change)
-    return changes_by_item_id
+        _merge_change(merged_by_item_id[change.item_id], change)
+    return {
+        item_id: net_changes
+        for item_id, merged in merged_by_item_id.items()
+        if (net_changes := [change for change in merged if change.old_value != change.new_value])
+    }
+
+
+def _merge_change(merged: list[NetChange], change: ChangeRecord) -> None:
+    for index, earlier in enumerate(merged):
+        if _is_continuation(change, earlier):
+            merged[index] = replace(
+                earlier, new_value=change.new_value, changed_at=change.changed_at
+            )
+            return
+    merged.append(NetChange(change.field, change.old_value, change.new_value, change.changed_at))
+
+
+def _is_continuation(change: ChangeRecord, earlier: NetChange) -> bool:
+    """An item has one value per field, except for its excluded dates and its deadlines."""
+    if change.field != earlier.field:
+        return False
+    if change.field == "excluded_dates":
+        return (change.old_value or change.new_value) in (earlier.old_value, earlier.new_value)
+    return change.field != "deadline" or change.old_value == earlier.new_value

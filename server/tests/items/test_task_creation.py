@@ -1,6 +1,6 @@
 import pytest
 
-from tests.extractions import BALANCE, RESIDENTIAL, TRIP, YEAR_4, create_update
+from tests.extractions import BALANCE, DEPOSIT, RESIDENTIAL, TRIP, YEAR_4, create_update
 
 pytestmark = pytest.mark.usefixtures("maya")
 
@@ -111,3 +111,16 @@ def test_moved_balance_date_is_reported_and_leaves_the_deposit(pipeline):
 
     assert pipeline.list_history() == [("deadline", "2027-05-04", "2027-04-20")]
     assert [due_date for _, due_date in list_due_dates(pipeline)] == ["2027-03-08", "2027-04-20"]
+
+
+def test_two_moved_due_dates_are_both_reported(pipeline, client):
+    requests = [DEPOSIT | {"due_date": "2027-03-10"}, BALANCE | {"due_date": "2027-04-20"}]
+    pipeline.ingest_items(RESIDENTIAL)
+    pipeline.ingest_items(create_update("Residential", deadline="2027-03-10", requests=requests))
+
+    changes = client.get(f"/items/{pipeline.get_item().id}").json["changes"]
+
+    assert [(change["oldValue"], change["newValue"]) for change in changes] == [
+        ("2027-03-08", "2027-03-10"),
+        ("2027-05-04", "2027-04-20"),
+    ]
