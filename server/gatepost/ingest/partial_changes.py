@@ -5,7 +5,13 @@ import datetime as dt
 from gatepost.ingest.child_matching import STATED_CONFIDENCE, list_groups
 from gatepost.ingest.mentions import Mention
 from gatepost.items.models import Item
-from gatepost.items.occurrences import WEEKDAYS, list_dates, list_occurrence_dates, occurs_on
+from gatepost.items.occurrences import (
+    WEEKDAYS,
+    is_session_date,
+    list_dates,
+    list_occurrence_dates,
+    occurs_on,
+)
 from gatepost.items.requests import load_requests, store_requests
 from gatepost.items.storage import copy_item
 
@@ -34,21 +40,29 @@ def find_changed_session(item: Item, mention: Mention) -> dt.date | None:
     extracted = mention.extracted
     if not item.weekdays or extracted.weekdays or extracted.date is None:
         return None
+    if previous_date := extracted.previous_date:
+        is_delayed_start = previous_date == item.date and occurs_on(item, extracted.date)
+        if is_delayed_start:
+            return None
+        if is_session_date(item, previous_date):
+            return previous_date
     if occurs_on(item, extracted.date):
-        has_other_time = extracted.start_time and item.start_time not in (
-            None,
-            extracted.start_time,
-        )
-        has_details = extracted.start_time or extracted.end_time or extracted.location
+        start_time = extracted.start_time
+        has_other_time = start_time and item.start_time not in (None, start_time)
+        has_details = start_time or extracted.end_time or extracted.location
         is_altered = has_other_time or (mention.is_update and has_details)
-        return extracted.date if is_altered and not extracted.previous_date else None
-    if extracted.previous_date and occurs_on(item, extracted.previous_date):
-        return extracted.previous_date
+        return extracted.date if is_altered and not previous_date else None
     if WEEKDAYS[extracted.date.weekday()] in item.weekdays:
         return None
     monday = extracted.date - dt.timedelta(days=extracted.date.weekday())
     dates = list_occurrence_dates(item, max(monday, mention.received_date), monday + WEEK)
     return dates[0] if dates else None
+
+
+def changes_single_days(item: Item, mention: Mention) -> bool:
+    """Return whether `mention` cancels, reinstates, moves or alters only some days of `item`."""
+    has_new_exclusions = find_excluded_dates(item, mention) not in (None, item.excluded_dates)
+    return has_new_exclusions or find_changed_session(item, mention) is not None
 
 
 def copy_session(series: Item, date: dt.date) -> Item:

@@ -36,7 +36,7 @@ def rematch_upcoming_items(session: Session, family: Family, now: dt.datetime) -
 
 def detach_child(session: Session, family: Family, child: Child, now: dt.datetime) -> None:
     """Call before `child` is deleted. Items that were for that child alone leave Today."""
-    session.execute(
+    hidden_rows = session.execute(
         update(Item)
         .where(
             Item.family_id == family.id,
@@ -48,7 +48,9 @@ def detach_child(session: Session, family: Family, child: Child, now: dt.datetim
             visibility="other_year_group",
             edited_fields=func.array_remove(Item.edited_fields, "child_ids"),
         )
+        .returning(Item.id, Item.is_date_uncertain)
     )
+    update_linked_sources(session, [row.id for row in hidden_rows if row.is_date_uncertain])
     for owned_model in (Task, SenderMapping):
         session.execute(delete(owned_model).filter_by(family_id=family.id, child_ids=[child.id]))
     for model in (Item, Task, SenderMapping):

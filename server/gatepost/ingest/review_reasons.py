@@ -6,7 +6,7 @@ from gatepost.documents.model import Document
 from gatepost.extractor.schema import Extraction, UnresolvedCode
 from gatepost.ingest.mentions import Mention, SourceContext
 from gatepost.ingest.similarity import find_named_item
-from gatepost.items.changes import TRACKED_FIELDS, Snapshot
+from gatepost.items.changes import TRACKED_FIELDS, Snapshot, take_snapshot
 from gatepost.items.models import Item
 from gatepost.items.occurrences import occurs_on
 from gatepost.items.review_status import OTHER_YEAR_GROUPS_CODE
@@ -62,23 +62,18 @@ def list_possible_change_reasons(
 
 
 def list_update_reasons(item: Item, mention: Mention, previous: Snapshot) -> list[ReviewReason]:
-    """Return the doubts that remain after `mention` changed `item` from `previous`."""
+    """Return the review reasons that remain after `mention` changed `item` from `previous`."""
     extracted = mention.extracted
     if item.status != "scheduled" and extracted.date and not mention.is_update:
         message = f"An earlier message said that “{item.title}” is {item.status}. Is it back on?"
         return [_create_reason("status_conflict", message, extracted.source_excerpt)]
-    has_details = extracted.model_dump(include=DETAIL_FIELDS, exclude_defaults=True)
-    if (
-        mention.is_update
-        and previous["status", None] == item.status == "scheduled"
-        and not has_details
-    ):
+    if _is_unread_change(item, mention, previous):
         message = f"Something about “{item.title}” has changed, but we couldn’t tell what."
         return [_create_reason("unread_change", message, extracted.source_excerpt)]
-    # A passing mention of another price may be for an extra, such as a lunch on a trip.
+    # Another price with no date or change wording may be for an extra, such as a lunch on a trip.
     old_cost = previous["cost_minor", None]
-    is_passing = item.date and not (extracted.date or mention.is_update)
-    if is_passing and old_cost and int(old_cost) != item.cost_minor:
+    is_incidental = item.date and not (extracted.date or mention.is_update)
+    if is_incidental and old_cost and int(old_cost) != item.cost_minor:
         old_price = format_money(int(old_cost), item.currency)
         message = f"“{item.title}” was {old_price}. We took this as its new cost. Is it an extra?"
         return [_create_reason("uncertain_item", message, extracted.source_excerpt)]
@@ -94,6 +89,20 @@ def list_repeat_reasons(item: Item, mention: Mention) -> list[ReviewReason]:
         return []
     message = f"“{item.title}” was back on. Is this an old message, or is it off again?"
     return [_create_reason("status_conflict", message, extracted.source_excerpt)]
+
+
+def _is_unread_change(item: Item, mention: Mention, previous: Snapshot) -> bool:
+    """Return whether `mention` announces a change, but states no value that could be applied."""
+    extracted = mention.extracted
+    if not (mention.is_update and previous["status", None] == item.status == "scheduled"):
+        return False
+    if not extracted.model_dump(include=DETAIL_FIELDS, exclude_defaults=True):
+        return True
+    if extracted.date is None or extracted.weekdays or extracted.requests:
+        return False
+    # Merging ignores a date within a range or series, unless it can tell which day has moved.
+    is_date_ignored = str(extracted.date) not in item.stated_values.get("date", [])
+    return is_date_ignored and take_snapshot(item) == previous
 
 
 def _create_reason(code: str, message: str, source_excerpt: str | None = None) -> ReviewReason:

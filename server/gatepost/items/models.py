@@ -86,6 +86,7 @@ class Item(Base):
     message_sent_at: Mapped[dt.datetime]
     # That message had neither a date nor change wording, so it may be older than it seems.
     is_sent_at_estimated: Mapped[bool] = mapped_column(default=False)
+    # Reset when a message adds a child, since briefs report an item as new from this instant.
     created_at: Mapped[dt.datetime]
 
     @hybrid_property

@@ -58,7 +58,7 @@ def sync_tasks(session: Session, item: Item, now: dt.datetime, origin: Item | No
                 id=planned.get_id(item), family_id=item.family_id, item_id=item.id, created_at=now
             )
             if origin:
-                _copy_state(session.get(Task, planned.get_id(origin)), task)
+                _copy_state(_find_origin_task(session, planned, origin), task)
             elif planned.request.type != "bring":
                 _inherit_state(session, item, planned, task, tasks_by_id)
         _update_task(task, planned)
@@ -88,6 +88,13 @@ def _plan_bring_tasks(item: Item, request: ItemRequest, today: dt.date) -> list[
         return [PlannedTask(request, item.child_ids, date, date, date) for date in dates]
     due_date = request.due_date or item.date or item.deadline
     return [PlannedTask(request, item.child_ids, due_date, due_date)]
+
+
+def _find_origin_task(session: Session, planned: PlannedTask, origin: Item) -> Task | None:
+    request = planned.request
+    if origin.weekdays and request.type == "bring" and request.due_date is None:
+        planned = replace(planned, discriminator=planned.due_date)
+    return session.get(Task, planned.get_id(origin))
 
 
 def _inherit_state(

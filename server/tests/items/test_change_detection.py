@@ -190,3 +190,14 @@ def test_cancelled_item_returns_with_a_new_date_after_its_day(pipeline):
     pipeline.ingest_items(DISCO | {"date": "2027-03-25"}, received_at=NOW + timedelta(days=19))
 
     assert (pipeline.get_item().status, list_dates(pipeline)) == ("scheduled", ["2027-03-25"])
+
+
+@pytest.mark.parametrize("first_year_group", ["Year 4", "Year 6"])
+def test_item_that_gains_a_child_is_reported_as_new(pipeline, clock, first_year_group):
+    pipeline.ingest_items(DISCO | {"audience": {"year_groups": [first_year_group]}})
+    clock.advance_time(days=1)
+
+    pipeline.ingest_items(DISCO | {"audience": {"year_groups": [first_year_group, "Year 1"]}})
+
+    assert pipeline.result.changed_items == pipeline.list_items()
+    assert pipeline.get_item().created_at == clock.get_current_time()

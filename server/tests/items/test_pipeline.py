@@ -5,7 +5,7 @@ import pytest
 from dev.sources import ingest_document
 from gatepost.documents.model import Document, DocumentProblem
 from gatepost.items.removal import remove_source_items
-from tests.extractions import DISCO, TRIP, create_update
+from tests.extractions import DISCO, RESIDENTIAL, TRIP, create_update
 from tests.fake_extractor import FakeExtractor
 
 pytestmark = pytest.mark.usefixtures("maya")
@@ -136,3 +136,11 @@ def test_items_beyond_the_limit_need_review(pipeline):
     source = pipeline.ingest_items(*[DISCO] * 500, TRIP)
 
     assert (pipeline.get_item().title, list_reason_codes(source)) == ("Disco", ["limit_exceeded"])
+
+
+def test_change_to_a_later_day_within_a_range_needs_review(pipeline):
+    pipeline.ingest_items(RESIDENTIAL)
+
+    source = pipeline.ingest_items(create_update("Residential", date="2027-06-15"))
+
+    assert list_reason_codes(source) == ["unread_change"]

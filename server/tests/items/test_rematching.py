@@ -101,3 +101,20 @@ def test_tick_survives_a_new_doubt_for_one_child_only(pipeline, client, maya, ad
 
     payments = pipeline.list_tasks(type="payment")
     assert {task.child_ids[0]: task.done for task in payments} == {maya.id: True, iris.id: False}
+
+
+def test_deleting_a_child_settles_the_review_of_their_items(pipeline, maya, leo, delete_child):
+    source = pipeline.ingest_items(TRIP | {"is_date_uncertain": True})
+
+    delete_child(maya)
+
+    assert pipeline.get_status(source) == "done"
+
+
+def test_children_from_two_messages_survive_a_rematch(pipeline, maya, leo, iris, add_child):
+    pipeline.ingest_items(DISCO | {"audience": {"year_groups": ["Year 4", "Year 1"]}})
+    pipeline.ingest_items(DISCO | {"audience": {"year_groups": ["Year 4", "Year 8"]}})
+
+    add_child(name="Tom", year_group="Year 2")
+
+    assert set(pipeline.get_item().child_ids) == {maya.id, leo.id, iris.id}

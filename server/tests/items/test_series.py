@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from gatepost.items.occurrences import list_occurrence_dates
-from tests.extractions import SWIMMING, create_update
+from tests.extractions import SWIMMING, YEAR_4, create_update
 from tests.factories import NOW
 
 pytestmark = pytest.mark.usefixtures("maya")
@@ -87,3 +87,70 @@ def test_series_skips_a_closure(pipeline):
     dates = list_occurrence_dates(series, date.min, date.max, [closure])
 
     assert [occurrence.day for occurrence in dates] == [3, 10, 24]
+
+
+def list_session_days(pipeline, child):
+    return sorted(
+        occurrence.day
+        for item in pipeline.list_items()
+        if child.id in item.child_ids
+        for occurrence in list_occurrence_dates(item, date.min, date.max)
+    )
+
+
+@pytest.mark.parametrize(
+    ("update", "expected_days"),
+    [
+        (SESSION_CANCELLATION, [3, 17, 24]),
+        (create_update("Swimming", date="2027-03-11", previous_date="2027-03-10"), [3, 11, 17, 24]),
+    ],
+    ids=["cancelled", "moved"],
+)
+def test_session_change_for_one_year_group_leaves_the_other_child(
+    pipeline, maya, leo, update, expected_days
+):
+    pipeline.ingest_items(SWIMMING)
+    pipeline.ingest_items(update | {"audience": YEAR_4})
+
+    assert list_session_days(pipeline, maya) == expected_days
+    assert list_session_days(pipeline, leo) == [3, 10, 17, 24]
+
+
+def test_new_date_for_a_cancelled_session_moves_no_other(pipeline, maya):
+    pipeline.ingest_items(SWIMMING)
+    pipeline.ingest_items(SESSION_CANCELLATION)
+    pipeline.ingest_items(create_update("Swimming", date="2027-03-19", previous_date="2027-03-10"))
+
+    assert list_session_days(pipeline, maya) == [3, 17, 19, 24]
+
+
+def test_session_moved_to_the_day_of_another_leaves_the_rest(pipeline, maya):
+    pipeline.ingest_items(SWIMMING)
+    pipeline.ingest_items(create_update("Swimming", date="2027-03-17", previous_date="2027-03-10"))
+
+    assert set(list_session_days(pipeline, maya)) == {3, 17, 24}
+
+
+def test_first_session_moved_to_the_day_of_another_delays_the_start(pipeline, maya):
+    pipeline.ingest_items(SWIMMING)
+    pipeline.ingest_items(create_update("Swimming", date="2027-03-17", previous_date="2027-03-03"))
+
+    assert list_session_days(pipeline, maya) == [17, 24]
+
+
+def test_new_date_that_replaces_no_known_session_needs_review(pipeline):
+    pipeline.ingest_items(SWIMMING)
+
+    source = pipeline.ingest_items(
+        create_update("Swimming", date="2027-03-05"), received_at=NOW + timedelta(days=3)
+    )
+
+    assert source.status == "needs_review"
+
+
+def test_retimed_session_keeps_its_tick(pipeline):
+    pipeline.ingest_items(SWIMMING)
+    pipeline.tick_tasks()
+    pipeline.ingest_items(create_update("Swimming", date="2027-03-10", start_time="14:00"))
+
+    assert pipeline.list_tasks(done=False) == []
