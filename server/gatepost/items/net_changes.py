@@ -4,6 +4,7 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
+from functools import cache
 from typing import Annotated, Protocol
 from uuid import UUID
 
@@ -33,7 +34,7 @@ class ChangeRecord(Protocol):
 
 @dataclass(frozen=True)
 class NetChange:
-    field: Annotated[str, PlainSerializer(to_camel)]
+    field: Annotated[str, PlainSerializer(cache(to_camel))]
     old_value: str | None
     new_value: str | None
     changed_at: Annotated[dt.datetime, Field(serialization_alias="at")]

@@ -33,7 +33,14 @@ def get_tasks() -> Response:
     date = get_local_date()
     day_end = get_day_end(date, membership.time_zone)
     with get_runtime().autocommit_engine.connect() as connection:
-        records = load_family_records(connection, membership.family_id, date, MAX_DATE, day_end)
+        records = load_family_records(
+            connection,
+            membership.family_id,
+            first_date=date,
+            last_date=MAX_DATE,
+            last_due_date=MAX_DATE,
+            since=day_end,
+        )
     return render_json_response(
         DayResponse(
             date=date, day_ends_at=day_end, children=records.children, tasks=list_tasks(records)

@@ -1,7 +1,7 @@
 """What one day needs from a family. Today and every brief are composed from it."""
 
 import datetime as dt
-from dataclasses import dataclass, field, replace
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import Connection
@@ -12,7 +12,6 @@ from gatepost.tasks.listing import ListedTask
 from gatepost.today.query import load_family_records
 from gatepost.today.records import AgendaChild, AgendaItem, FamilyRecords, NewsHeadline
 from gatepost.today.task_selection import list_tasks
-from gatepost.today.uncertain_sources import count_uncertain_sources
 from gatepost.weather.notes import WeatherNote
 
 DUE_SOON_DURATION = dt.timedelta(days=2)
@@ -33,15 +32,13 @@ class Agenda:
     occurrences: list[Occurrence] = field(default_factory=list)
     # The next occurrence of each other item. An item with no date occurs on its deadline.
     coming_up: list[Occurrence] = field(default_factory=list)
-    # Open and ticked tasks that are undated, overdue or due within `COMING_UP_DURATION`.
+    # Open and ticked tasks that are undated, overdue or due within `DUE_SOON_DURATION`.
     tasks: list[ListedTask] = field(default_factory=list)
     changed_items: list[AgendaItem] = field(default_factory=list)
     new_items: list[AgendaItem] = field(default_factory=list)
     uncertain_items: list[AgendaItem] = field(default_factory=list)
     news: list[NewsHeadline] = field(default_factory=list)
     unresolved_source_count: int = 0
-    # Those of the unresolved sources that need review only for `current_uncertain_items`.
-    uncertain_source_count: int = 0
     has_sources: bool = False
     weather_suggestion: str | None = None
     weather_dismissed_by: list[UUID] = field(default_factory=list)
@@ -62,6 +59,11 @@ class Agenda:
             if item.is_date_uncertain or not (item.date and _is_past(item, self.date))
         ]
 
+    def count_uncertain_sources(self) -> int:
+        """Count the unresolved sources that need review only for `current_uncertain_items`."""
+        items = self.current_uncertain_items
+        return len({source_id for item in items for source_id in item.review_source_ids or ()})
+
     def find_weather_note(self, user_id: UUID) -> WeatherNote | None:
         if self.weather_suggestion is None or user_id in self.weather_dismissed_by:
             return None
@@ -75,11 +77,15 @@ def load_agenda(
     connection: Connection, family_id: UUID, date: dt.date, since: dt.datetime
 ) -> Agenda:
     """Return the agenda of `date`. Changes, new items and news count from `since`, inclusive."""
-    records = load_family_records(connection, family_id, date, date + COMING_UP_DURATION, since)
-    agenda = build_agenda(records, date, since)
-    if item_ids := [item.id for item in agenda.current_uncertain_items]:
-        return replace(agenda, uncertain_source_count=count_uncertain_sources(connection, item_ids))
-    return agenda
+    records = load_family_records(
+        connection,
+        family_id,
+        first_date=date,
+        last_date=date + COMING_UP_DURATION,
+        last_due_date=date + DUE_SOON_DURATION,
+        since=since,
+    )
+    return build_agenda(records, date, since)
 
 
 def build_agenda(records: FamilyRecords, date: dt.date, since: dt.datetime) -> Agenda:

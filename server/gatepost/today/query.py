@@ -20,6 +20,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    case,
     cast,
     exists,
     func,
@@ -29,7 +30,7 @@ from sqlalchemy import (
 
 from gatepost.compiled_query import CompiledQuery
 from gatepost.families.models import Child, Family, Member
-from gatepost.items.models import Item, ItemChange
+from gatepost.items.models import Item, ItemChange, ItemSource, PendingChange
 from gatepost.sources.models import Source
 from gatepost.tasks.listing import TASK_ITEM, TASK_QUERY
 from gatepost.tasks.models import Task
@@ -47,6 +48,7 @@ UNCERTAIN_ITEM_RETENTION = dt.timedelta(days=30)
 FAMILY_ID = bindparam("family_id", type_=Uuid())
 FIRST_DATE = bindparam("first_date", type_=Date())
 LAST_DATE = bindparam("last_date", type_=Date())
+LAST_DUE_DATE = bindparam("last_due_date", type_=Date())
 SINCE = bindparam("since", type_=DateTime(timezone=True))
 UNCERTAIN_SINCE = bindparam("uncertain_since", type_=DateTime(timezone=True))
 
@@ -99,6 +101,17 @@ IS_RECENT = and_(
 IS_CHANGED = Item.id == any_(
     func.array(CHANGES.with_only_columns(ItemChange.item_id).scalar_subquery())
 )
+REVIEW_SOURCE_IDS = (
+    select(Source.id)
+    .join_from(ItemSource, Source)
+    .where(
+        ItemSource.item_id == Item.id,
+        Source.status == "needs_review",
+        func.jsonb_array_length(Source.review_reasons) == 0,
+        ~exists().where(PendingChange.source_id == Source.id),
+    )
+    .scalar_subquery()
+)
 ITEMS = select(
     Item.id,
     Item.title,
@@ -121,11 +134,12 @@ ITEMS = select(
     Item.excluded_dates,
     Item.last_date,
     Item.created_at,
+    case((IS_UNCERTAIN, func.array(REVIEW_SOURCE_IDS))).label("review_source_ids"),
 ).where(IS_UPCOMING | IS_RECENT | IS_CHANGED, Item.visibility == "visible")
 TASKS = TASK_QUERY.where(
     Task.family_id == FAMILY_ID,
     _is_on_or_after(Task.last_listed_date, FIRST_DATE),
-    Task.due_date.is_(None) | (Task.due_date <= LAST_DATE),
+    Task.due_date.is_(None) | (Task.due_date <= LAST_DUE_DATE),
     TASK_ITEM.visibility == "visible",
     TASK_ITEM.status == "scheduled",
 )
@@ -168,11 +182,16 @@ RECORDS_ADAPTER = TypeAdapter(FamilyRecords)
 def load_family_records(
     connection: Connection,
     family_id: UUID,
+    *,
     first_date: dt.date,
     last_date: dt.date,
+    last_due_date: dt.date,
     since: dt.datetime,
 ) -> FamilyRecords:
-    """Return what falls from `first_date` to `last_date`, is uncertain, or is new `since`."""
+    """Return what falls from `first_date` to `last_date`, is uncertain, or is new `since`.
+
+    Tasks are those that are unexpired on `first_date`, and undated or due by `last_due_date`.
+    """
     uncertain_since = dt.datetime.combine(
         first_date - UNCERTAIN_ITEM_RETENTION, dt.time.min, dt.UTC
     )
@@ -181,6 +200,7 @@ def load_family_records(
         family_id=family_id,
         first_date=first_date,
         last_date=last_date,
+        last_due_date=last_due_date,
         since=since,
         uncertain_since=uncertain_since,
     )

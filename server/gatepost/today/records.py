@@ -47,6 +47,8 @@ class AgendaItem:
     excluded_dates: Annotated[list[dt.date], NOT_SERIALIZED] = field(default_factory=list)
     last_date: Annotated[dt.date | None, NOT_SERIALIZED] = None
     created_at: Annotated[dt.datetime, NOT_SERIALIZED] = MIN_INSTANT
+    # For an uncertain item: those of its sources that need review only for uncertain items.
+    review_source_ids: Annotated[list[UUID] | None, NOT_SERIALIZED] = None
 
     @property
     def is_uncertain(self) -> bool:

@@ -7,8 +7,7 @@ from uuid import UUID
 from gatepost.briefs.composer import compose_today_paragraph
 from gatepost.local_time import convert_to_instant
 from gatepost.notices.active import ActiveNotice
-from gatepost.tasks.listing import ListedTask
-from gatepost.today.agenda import DUE_SOON_DURATION, Agenda, Occurrence
+from gatepost.today.agenda import Agenda, Occurrence
 from gatepost.today.day import DayResponse, get_day_end
 from gatepost.today.records import AgendaItem, NewsHeadline
 from gatepost.weather.notes import WeatherNote
@@ -47,7 +46,9 @@ def build_today_response(
         date=agenda.date,
         day_ends_at=get_day_end(agenda.date, time_zone),
         children=agenda.children,
-        tasks=_list_due_tasks(agenda, yesterday_start),
+        tasks=[
+            task for task in agenda.tasks if not task.done_at or task.done_at >= yesterday_start
+        ],
         summary=compose_today_paragraph(agenda),
         items=[occurrence.item for occurrence in agenda.occurrences],
         to_check=_select_other_days(agenda.uncertain_items, next_date_by_id, agenda.date),
@@ -59,15 +60,6 @@ def build_today_response(
         weather=weather,
         notices=notices,
     )
-
-
-def _list_due_tasks(agenda: Agenda, done_since: dt.datetime) -> list[ListedTask]:
-    last_due_date = agenda.date + DUE_SOON_DURATION
-    return [
-        task
-        for task in agenda.tasks
-        if task.is_due_by(last_due_date) and (task.done_at is None or task.done_at >= done_since)
-    ]
 
 
 def _select_other_days(

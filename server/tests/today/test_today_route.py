@@ -139,7 +139,7 @@ def test_response_is_constant_while_its_etag_is(client, session, family, clock):
 
 
 def test_response_takes_one_statement_after_authentication(client, session, family):
-    create_task(session, create_changed_item(session, family))
+    create_task(session, create_changed_item(session, family, is_date_uncertain=True))
     # The first connection of an engine runs statements of its own.
     client.get("/today")
 

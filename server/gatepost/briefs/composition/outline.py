@@ -107,10 +107,7 @@ def create_outline(
         due_groups=group_tasks(task for task in tasks if task.type != "bring"),
         new_items=[item for item in agenda.new_items if item.id not in reported_ids],
         uncertain_items=agenda.current_uncertain_items,
-        # The two counts come from separate statements.
-        unresolved_source_count=max(
-            agenda.unresolved_source_count - agenda.uncertain_source_count, 0
-        ),
+        unresolved_source_count=agenda.unresolved_source_count - agenda.count_uncertain_sources(),
     )
 
 
