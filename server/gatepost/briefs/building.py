@@ -14,7 +14,11 @@ from sqlalchemy.orm import Session
 from gatepost.briefs.composer import BriefContent, compose_alert, compose_brief
 from gatepost.briefs.delivery import queue_delivery
 from gatepost.briefs.models import Brief, BriefSchedule, BriefSlot, PendingAlert, ScheduledSlot
-from gatepost.briefs.reporting_period import ReportingPeriod, find_reporting_period
+from gatepost.briefs.reporting_period import (
+    RECEIVED_BRIEF_TIMES,
+    ReportingPeriod,
+    compute_reporting_period,
+)
 from gatepost.briefs.schedule import advance_schedule
 from gatepost.families.models import Family, Member
 from gatepost.local_time import convert_to_local
@@ -22,7 +26,7 @@ from gatepost.sources.models import Source
 from gatepost.today.agenda import Agenda, load_agenda
 
 DUE_SCHEDULES_QUERY = (
-    select(BriefSchedule, Member)
+    select(BriefSchedule, Member, RECEIVED_BRIEF_TIMES)
     .join(Member, Member.user_id == BriefSchedule.user_id)
     .where(
         BriefSchedule.family_id == bindparam("family_id"), BriefSchedule.due_at <= bindparam("now")
@@ -43,8 +47,8 @@ def build_due_briefs(session: Session, family: Family, now: dt.datetime) -> None
     # Members who have received the same briefs get the same content.
     compose_once = cache(partial(_compose_scheduled_brief, session, family.id))
     briefs = []
-    for schedule, member in rows:
-        period = find_reporting_period(session, member, now)
+    for schedule, member, received_times in rows:
+        period = compute_reporting_period(member, received_times, now)
         agenda, content = compose_once(schedule.slot, schedule.for_date, period)
         # An empty morning brief is stored, so that the app can show it.
         if content.is_empty and schedule.slot == "evening":
@@ -57,7 +61,7 @@ def build_due_briefs(session: Session, family: Family, now: dt.datetime) -> None
         briefs.append(brief)
     # The writes follow every query, so that they take one flush.
     session.add_all(briefs)
-    for schedule, member in rows:
+    for schedule, member, _ in rows:
         advance_schedule(schedule, family, member)
 
 

@@ -11,6 +11,7 @@ from gatepost.briefs.composition.paragraph import (
     BRIEF_TOPICS,
     TODAY_TOPICS,
     compose_paragraph,
+    list_wordings,
 )
 from gatepost.briefs.composition.sections import compose_sections
 from gatepost.briefs.composition.selection import has_content_to_send, select_tasks
@@ -39,7 +40,7 @@ class BriefContent:
 
 def compose_today_paragraph(agenda: Agenda) -> str:
     outline = create_outline(agenda, agenda.date, select_tasks(agenda, "morning"))
-    return compose_paragraph(outline, TODAY_TOPICS, MAX_TODAY_LENGTH)
+    return compose_paragraph(list_wordings(outline, TODAY_TOPICS), MAX_TODAY_LENGTH)
 
 
 def compose_brief(
@@ -85,10 +86,11 @@ def _compose_content(outline: Outline, tasks: list[ListedTask], *, is_empty: boo
         *agenda.new_items,
         *outline.uncertain_items,
     ]
+    wordings = list_wordings(outline, BRIEF_TOPICS)
     return BriefContent(
         headline=compose_headline(outline),
-        text=compose_paragraph(outline, BRIEF_TOPICS, MAX_BRIEF_LENGTH),
-        notification_text=compose_paragraph(outline, BRIEF_TOPICS, MAX_NOTIFICATION_LENGTH),
+        text=compose_paragraph(wordings, MAX_BRIEF_LENGTH),
+        notification_text=compose_paragraph(wordings, MAX_NOTIFICATION_LENGTH),
         sections=compose_sections(outline),
         item_ids=list(dict.fromkeys(item.id for item in items)),
         task_ids=[task.id for task in tasks],

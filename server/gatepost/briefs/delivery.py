@@ -8,7 +8,7 @@ import datetime as dt
 import logging
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from gatepost.accounts.models import User
 from gatepost.briefs.brief_mail import build_brief_mail
@@ -39,6 +39,7 @@ CLAIM_QUERY = (
         .correlate(None)
         .scalar_subquery()
     )
+    .options(defer(Brief.item_ids), defer(Brief.task_ids))
 )
 
 logger = logging.getLogger(__name__)

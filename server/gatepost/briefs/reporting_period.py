@@ -3,8 +3,7 @@
 import datetime as dt
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import DateTime, bindparam, func, select
 
 from gatepost.briefs.models import Brief
 from gatepost.families.models import Member
@@ -15,16 +14,18 @@ MAX_REPORTING_PERIOD = dt.timedelta(days=30)
 # The number of received briefs that mention an unresolved source.
 UNRESOLVED_MENTION_COUNT = 2
 
-RECEIVED_BRIEF_TIMES_QUERY = (
+# A column for a query of `Member`: when their last received briefs were built, newest first.
+RECEIVED_BRIEF_TIMES = func.array(
     select(Brief.created_at)
     .where(
-        Brief.user_id == bindparam("user_id"),
-        Brief.due_at > bindparam("earliest_time"),
+        Brief.user_id == Member.user_id,
+        Brief.due_at > bindparam("now", type_=DateTime(timezone=True)) - MAX_REPORTING_PERIOD,
         Brief.is_received,
         Brief.slot != "urgent_alert",
     )
     .order_by(Brief.due_at.desc())
     .limit(UNRESOLVED_MENTION_COUNT)
+    .scalar_subquery()
 )
 
 
@@ -35,11 +36,11 @@ class ReportingPeriod:
     sources_since: dt.datetime
 
 
-def find_reporting_period(session: Session, member: Member, now: dt.datetime) -> ReportingPeriod:
-    earliest_time = now - MAX_REPORTING_PERIOD
-    parameters = {"user_id": member.user_id, "earliest_time": earliest_time}
-    received_times = session.scalars(RECEIVED_BRIEF_TIMES_QUERY, parameters).all()
+def compute_reporting_period(
+    member: Member, received_times: list[dt.datetime], now: dt.datetime
+) -> ReportingPeriod:
+    """`received_times` is the value of `RECEIVED_BRIEF_TIMES`."""
     # A new member is told of the changes that Today showed when they joined.
-    default_start = max(member.joined_at - CHANGED_CHIP_DURATION, earliest_time)
+    default_start = max(member.joined_at - CHANGED_CHIP_DURATION, now - MAX_REPORTING_PERIOD)
     times = [*received_times, *[default_start] * UNRESOLVED_MENTION_COUNT]
     return ReportingPeriod(times[0], times[UNRESOLVED_MENTION_COUNT - 1])

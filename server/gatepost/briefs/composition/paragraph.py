@@ -1,6 +1,6 @@
 """Joins the topics into one paragraph. A long one is reworded, never cut."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 
 from gatepost.briefs.composition.outline import Outline
 from gatepost.briefs.composition.sentences import (
@@ -9,15 +9,17 @@ from gatepost.briefs.composition.sentences import (
     list_closure_wordings,
     list_day_wordings,
     list_due_wordings,
+    list_empty_day_wordings,
     list_new_item_wordings,
     list_news_wordings,
     list_review_wordings,
 )
-from gatepost.briefs.wording import capitalize_first, format_day
+from gatepost.briefs.wording import capitalize_first
 
 Topic = Callable[[Outline], list[str]]
 
 TODAY_TOPICS = (
+    list_empty_day_wordings,
     list_closure_wordings,
     list_change_wordings,
     list_day_wordings,
@@ -46,13 +48,16 @@ SHORTENING_ORDER: tuple[Topic, ...] = (
 )
 
 
-def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int) -> str:
-    wordings = {topic: topic_wordings for topic in topics if (topic_wordings := topic(outline))}
-    opening = [_describe_empty_day(outline)] if outline.is_day_empty else []
+def list_wordings(outline: Outline, topics: Sequence[Topic]) -> dict[Topic, list[str]]:
+    """Return the wordings of each of `topics` that is not empty."""
+    return {topic: wordings for topic in topics if (wordings := topic(outline))}
+
+
+def compose_paragraph(wordings: Mapping[Topic, list[str]], max_length: int) -> str:
     indexes = dict.fromkeys(wordings, 0)
 
     def select_wordings() -> list[str]:
-        return opening + [wordings[topic][index] for topic, index in indexes.items()]
+        return [wordings[topic][index] for topic, index in indexes.items()]
 
     def exceeds_max_length() -> bool:
         return len(" ".join(select_wordings())) > max_length
@@ -69,9 +74,3 @@ def compose_paragraph(outline: Outline, topics: Sequence[Topic], max_length: int
         if exceeds_max_length():
             indexes[topic] += 1
     return " ".join(map(capitalize_first, select_wordings()))
-
-
-def _describe_empty_day(outline: Outline) -> str:
-    statement = f"Nothing needs you {format_day(outline.agenda.date, outline.today)}"
-    is_uncertain = outline.unresolved_source_count or outline.uncertain_items
-    return f"{statement}, as far as we can tell." if is_uncertain else f"{statement}."

@@ -35,6 +35,14 @@ from gatepost.briefs.wording import (
 MAX_DESCRIBED_COUNT = 10
 
 
+def list_empty_day_wordings(outline: Outline) -> list[str]:
+    if not outline.is_day_empty:
+        return []
+    statement = f"Nothing needs you {format_day(outline.agenda.date, outline.today)}"
+    is_uncertain = outline.unresolved_source_count or outline.uncertain_items
+    return [f"{statement}, as far as we can tell." if is_uncertain else f"{statement}."]
+
+
 def list_closure_wordings(outline: Outline) -> list[str]:
     if not outline.closures:
         return []
