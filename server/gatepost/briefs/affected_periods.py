@@ -25,7 +25,7 @@ SCHEDULE_FIELDS = ("date", "end_date", "weekdays")
 
 @dataclass(frozen=True)
 class AffectedPeriod:
-    """A parent must know by `start_time`. After `end_time`, telling them is pointless."""
+    """A parent must be told by `start_time`. No alert is queued after `end_time`."""
 
     date: dt.date
     start_time: dt.time

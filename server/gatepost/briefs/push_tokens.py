@@ -5,9 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from gatepost.briefs.models import PushToken
-from gatepost.services import (
-    PushPlatform,
-)
+from gatepost.services import PushPlatform
 from gatepost.web.caller import Caller
 
 

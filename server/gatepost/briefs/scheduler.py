@@ -58,7 +58,7 @@ def process_due_work(runtime: Runtime, max_family_count: int) -> None:
 def _build_for_families(
     runtime: Runtime, claim_query: Select[Family], build: Builder, max_family_count: int
 ) -> None:
-    # A family that raises stays due for the next job, and must not hold up the others.
+    # A family that raises stays due for the next job, and must not block the others.
     failed_ids: list[UUID] = []
     built_count = 0
     while built_count < max_family_count:

@@ -9,7 +9,7 @@ from gatepost.extractor.schema import Audience
 from gatepost.extractor.year_groups import get_next_year_group, normalize_year_group
 from gatepost.families.models import Child
 from gatepost.items.models import MIN_MATCH_CONFIDENCE, Item
-from gatepost.items.titles import extract_keywords
+from gatepost.items.titles import extract_keywords, has_subset_relation
 
 STATED_CONFIDENCE = 1.0
 INFERRED_CONFIDENCE = 0.8
@@ -69,15 +69,12 @@ def list_groups(audience: Audience) -> list[str]:
     return [*audience.year_groups, *audience.group_labels, *audience.unknown_group_labels]
 
 
-def is_same_school(first: str | None, second: str | None) -> bool:
+def _is_same_school(first: str | None, second: str | None) -> bool:
     """Treat a shortened name ("Oakfield") as the full one ("Oakfield Primary School")."""
     if not first or not second:
         return not first and not second
-    first_keywords, second_keywords = extract_keywords(first), extract_keywords(second)
-    has_same_numbers = re.findall(r"\d+", first) == re.findall(r"\d+", second)
-    return has_same_numbers and (
-        first_keywords <= second_keywords or second_keywords <= first_keywords
-    )
+    is_shortened = has_subset_relation(extract_keywords(first), extract_keywords(second))
+    return is_shortened and re.findall(r"\d+", first) == re.findall(r"\d+", second)
 
 
 def _match_school(
@@ -176,9 +173,9 @@ def _list_pupils(audience: Audience, children: Sequence[Child]) -> list[Child]:
     """An unknown school counts too, since a child may have been added after the extraction."""
     names = audience.school_names or audience.unknown_school_names
     return [
-        child for child in children if any(is_same_school(child.school, name) for name in names)
+        child for child in children if any(_is_same_school(child.school, name) for name in names)
     ]
 
 
 def _share_school(children: Sequence[Child]) -> bool:
-    return all(is_same_school(child.school, children[0].school) for child in children)
+    return all(_is_same_school(child.school, children[0].school) for child in children)

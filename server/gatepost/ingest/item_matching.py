@@ -34,15 +34,15 @@ class ItemMatch:
 
 
 def match_item(
-    mention: Mention, items: Sequence[Item], sibling_ids: Collection[UUID] = ()
+    mention: Mention, items: Sequence[Item], same_source_ids: Collection[UUID] = ()
 ) -> ItemMatch:
-    """`sibling_ids` are the items that other mentions of the same source are about."""
+    """`same_source_ids` are the items that other mentions of the same source are about."""
     items = [item for item in items if has_compatible_audience(mention, item)]
-    if duplicate := find_duplicate(mention, items, sibling_ids):
+    if duplicate := find_duplicate(mention, items, same_source_ids):
         return ItemMatch(duplicate)
     if mention.is_update:
-        return _match_update(mention, items, sibling_ids)
-    items = [item for item in items if item.id not in sibling_ids]
+        return _match_update(mention, items, same_source_ids)
+    items = [item for item in items if item.id not in same_source_ids]
     movable_items = [item for item in items if _may_have_moved(mention, item)]
     matches = [item for item in movable_items if _has_same_fingerprint(mention, item)]
     if len(matches) > 1:
@@ -60,13 +60,16 @@ def match_item(
 
 
 def find_duplicate(
-    mention: Mention, items: Sequence[Item], sibling_ids: Collection[UUID] = ()
+    mention: Mention, items: Sequence[Item], same_source_ids: Collection[UUID] = ()
 ) -> Item | None:
     """Return the item that `mention` repeats word for word, or lists again on the same day."""
     duplicates = [
         item
         for item in items
-        if (_is_repeat(mention, item) or _is_same_occurrence(mention, item, item.id in sibling_ids))
+        if (
+            _is_repeat(mention, item)
+            or _is_same_occurrence(mention, item, item.id in same_source_ids)
+        )
         and has_compatible_audience(mention, item)
     ]
     return max(
@@ -95,7 +98,7 @@ def _is_open(mention: Mention, item: Item) -> bool:
     return is_upcoming or item.status == "postponed"
 
 
-def _is_same_occurrence(mention: Mention, item: Item, is_sibling: bool) -> bool:
+def _is_same_occurrence(mention: Mention, item: Item, is_same_source: bool) -> bool:
     extracted = mention.extracted
     has_same_deadline = extracted.deadline is not None and extracted.deadline == item.deadline
     is_same_day = is_known_date(item, extracted.date) if extracted.date else has_same_deadline
@@ -105,8 +108,8 @@ def _is_same_occurrence(mention: Mention, item: Item, is_sibling: bool) -> bool:
     has_times = extracted.start_time is not None and item.start_time is not None
     has_same_time = has_times and extracted.start_time == item.start_time
     if has_times and not has_same_time:
-        return similarity >= Similarity.SIMILAR and not (is_sibling or extracted.is_additional)
-    if is_sibling:
+        return similarity >= Similarity.SIMILAR and not (is_same_source or extracted.is_additional)
+    if is_same_source:
         return similarity >= (Similarity.SIMILAR if has_same_time else Similarity.EQUAL)
     has_same_cost = bool(extracted.cost_minor) and extracted.cost_minor == item.cost_minor
     # A child goes on at most one trip a day.
@@ -156,13 +159,13 @@ def _is_supplement(mention: Mention, item: Item) -> bool:
     event_date = extracted.end_date or extracted.date or item.last_event_date
     if deadline and event_date and deadline > event_date:
         return False
-    are_actions = event_date is None and extracted.requests
-    minimum = Similarity.EQUAL if are_actions else Similarity.SIMILAR
+    is_undated_action = event_date is None and extracted.requests
+    minimum = Similarity.EQUAL if is_undated_action else Similarity.SIMILAR
     return compare_titles(mention, item) >= minimum
 
 
 def _match_update(
-    mention: Mention, items: Sequence[Item], sibling_ids: Collection[UUID]
+    mention: Mention, items: Sequence[Item], same_source_ids: Collection[UUID]
 ) -> ItemMatch:
     recent_items = [item for item in items if _can_change(mention, item)]
     ranks = {item: rank for item in recent_items if (rank := _rank_update(mention, item))}
@@ -173,7 +176,7 @@ def _match_update(
     possible_items = best_items or [
         item
         for item in recent_items
-        if item.id not in sibling_ids and _is_possible_target(mention, item)
+        if item.id not in same_source_ids and _is_possible_target(mention, item)
     ]
     candidates = [item for item in possible_items if item.visibility == "visible"]
     return ItemMatch(candidates=candidates[:MAX_CANDIDATE_COUNT])

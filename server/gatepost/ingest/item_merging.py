@@ -16,10 +16,12 @@ from gatepost.items.models import Item
 from gatepost.items.occurrences import WEEKDAYS
 from gatepost.items.requests import load_requests, set_cost, set_deadline
 from gatepost.items.storage import set_date
-from gatepost.items.titles import extract_keywords
+from gatepost.items.titles import extract_keywords, has_subset_relation
 
 # A longer move with no change wording may be a second occurrence, so it asks "Check date".
 MAX_UNANNOUNCED_MOVE = dt.timedelta(days=60)
+# "The village hall" is not "the hall".
+VENUE_KEYWORDS = frozenset({"village", "church", "town"})
 
 
 def initialize_item(item: Item, mention: Mention) -> None:
@@ -65,8 +67,10 @@ def _merge_dates(item: Item, mention: Mention, only_fills: bool) -> None:
     extracted = mention.extracted
     date = _get_stated_first_date(item, mention)
     if accept_value(item, "date", date, mention, only_fills) and date:
-        is_far = item.date is not None and abs(date - item.date) > MAX_UNANNOUNCED_MOVE
-        item.is_date_uncertain = extracted.is_date_uncertain or (is_far and not mention.is_update)
+        is_distant_move = item.date is not None and abs(date - item.date) > MAX_UNANNOUNCED_MOVE
+        item.is_date_uncertain = extracted.is_date_uncertain or (
+            is_distant_move and not mention.is_update
+        )
         # Notes describe the date that they came with.
         item.notes = list(extracted.notes)
         set_date(item, date)
@@ -128,7 +132,7 @@ def _merge_obligations(item: Item, mention: Mention, only_fills: bool) -> None:
     deadline = extracted.deadline if states_item_deadline(item, pairs) else None
     if accept_value(item, "cost_minor", cost_minor, mention, only_fills):
         item.currency = extracted.currency or item.currency
-        if _brings_first_payment(item, extracted):
+        if _adds_first_payment(item, extracted):
             item.cost_minor = cost_minor
         else:
             set_cost(item, cost_minor)
@@ -138,7 +142,7 @@ def _merge_obligations(item: Item, mention: Mention, only_fills: bool) -> None:
     merge_requests(item, extracted, pairs, only_fills=only_fills)
 
 
-def _brings_first_payment(item: Item, extracted: ExtractedItem) -> bool:
+def _adds_first_payment(item: Item, extracted: ExtractedItem) -> bool:
     has_payment = any(request.type == "payment" for request in load_requests(item))
     return not has_payment and any(request.type == "payment" for request in extracted.requests)
 
@@ -163,10 +167,8 @@ def _is_same_location(first: str | None, second: str | None) -> bool:
     if not first or not second:
         return False
     first_keywords, second_keywords = extract_keywords(first), extract_keywords(second)
-    is_shortened = first_keywords <= second_keywords or second_keywords <= first_keywords
-    return is_shortened and (first_keywords ^ second_keywords).isdisjoint(
-        ("village", "church", "town")
-    )
+    is_other_venue = (first_keywords ^ second_keywords) & VENUE_KEYWORDS
+    return has_subset_relation(first_keywords, second_keywords) and not is_other_venue
 
 
 def _merge_children(item: Item, mention: Mention) -> None:

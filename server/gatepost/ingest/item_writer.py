@@ -58,12 +58,12 @@ class ItemWriter:
         self._save_item(item, mention, take_snapshot(item))
 
     def update_item(self, item: Item, mention: Mention) -> None:
+        is_older = is_older_mention(item, mention)
         if mention.digest in item.mention_digests:
-            if not is_older_mention(item, mention):
+            if not is_older:
                 self.review_reasons += list_repeat_reasons(item, mention)
             self._link_item(item, mention)
             return
-        is_older = is_older_mention(item, mention)
         if not is_older and partial_changes.changes_single_days(item, mention):
             item = self._separate_children(item, mention)
         previous = take_snapshot(item)

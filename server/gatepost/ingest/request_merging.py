@@ -1,4 +1,4 @@
-"""Merges the requests of a mention into those of its item. Pure functions."""
+"""Merges the requests of a mention into those of its item. Runs no query."""
 
 from collections.abc import Sequence
 
@@ -31,7 +31,7 @@ def pair_requests(item: Item, extracted: ExtractedItem) -> list[RequestPair]:
             existing = _find_payment(request, same_type)
         else:
             keywords = _get_object_keywords(request.title, item, extracted)
-            existing = next((r for r in same_type if keywords <= extract_keywords(r.title)), None)
+            existing = _find_by_keywords(keywords, same_type)
         if existing and request.type != "bring":
             unpaired.remove(existing)
         pairs.append((request, existing))
@@ -55,8 +55,8 @@ def merge_requests(
 
 def states_total_cost(item: Item, extracted: ExtractedItem) -> bool:
     """A reminder of one instalment gives its amount, which is not the cost of the item."""
-    amounts = [r.amount_minor for r in load_requests(item) if find_instalment_label(r.title)]
-    amounts += [r.amount_minor for r in extracted.requests if find_instalment_label(r.title)]
+    requests: list[ItemRequest | ExtractedRequest] = [*load_requests(item), *extracted.requests]
+    amounts = [request.amount_minor for request in requests if find_instalment_label(request.title)]
     return item.cost_minor is None or extracted.cost_minor not in amounts
 
 
@@ -85,6 +85,11 @@ def _find_payment(request: ExtractedRequest, payments: list[ItemRequest]) -> Ite
             payment.due_date == request.due_date,
         ),
     )
+
+
+def _find_by_keywords(keywords: frozenset[str], requests: list[ItemRequest]) -> ItemRequest | None:
+    matches = (request for request in requests if keywords <= extract_keywords(request.title))
+    return next(matches, None)
 
 
 def _get_object_keywords(title: str, item: Item, extracted: ExtractedItem) -> frozenset[str]:

@@ -15,9 +15,11 @@ from gatepost.items.titles import (
     QUALIFIER_KEYWORDS,
     extract_keywords,
     get_main_title,
+    has_subset_relation,
     normalize_title,
 )
 
+GENERIC_KEYWORDS = EVENT_KIND_KEYWORDS | QUALIFIER_KEYWORDS
 PARTY_HOST = re.compile(r"(\w+)['’]s\b.*\b(?:party|birthday)\b")
 
 
@@ -63,7 +65,7 @@ def is_shortened_title(mention: Mention, item: Item) -> bool:
     """Return True for "Auction" and "PTO Spring Auction", and False for "Trip" and "Zoo trip"."""
     keywords = extract_keywords(get_main_title(mention.extracted.title))
     item_keywords = extract_keywords(get_main_title(item.title))
-    is_distinctive = bool(keywords - EVENT_KIND_KEYWORDS - QUALIFIER_KEYWORDS)
+    is_distinctive = bool(keywords - GENERIC_KEYWORDS)
     is_same_kind = EVENT_KIND_KEYWORDS.isdisjoint(item_keywords - keywords)
     return keywords < item_keywords and is_distinctive and is_same_kind
 
@@ -98,9 +100,7 @@ def _shares_subject(mention: Mention, item: Item) -> bool:
     """Return True for "Flu team visit" and "Flu vaccination", not "Art club" and "Art trip"."""
     keywords, item_keywords = mention.title_keywords, extract_keywords(item.title)
     kinds, item_kinds = keywords & EVENT_KIND_KEYWORDS, item_keywords & EVENT_KIND_KEYWORDS
-    subjects, item_subjects = (
-        k - EVENT_KIND_KEYWORDS - QUALIFIER_KEYWORDS for k in (keywords, item_keywords)
-    )
+    subjects, item_subjects = keywords - GENERIC_KEYWORDS, item_keywords - GENERIC_KEYWORDS
     is_other_kind = kinds and item_kinds and not kinds & item_kinds
     shared_subjects = subjects & item_subjects
     is_contained = shared_subjects in (subjects, item_subjects)
@@ -112,8 +112,8 @@ def _shares_alternative_title(mention: Mention, item: Item) -> bool:
     titles = [mention.extracted.title, *mention.extracted.alternative_titles]
     item_titles = [item.title, *item.stated_values.get("alternative_title", [])]
     return any(
-        (keywords & item_keywords) - QUALIFIER_KEYWORDS - EVENT_KIND_KEYWORDS
-        and (keywords <= item_keywords or item_keywords <= keywords)
+        (keywords & item_keywords) - GENERIC_KEYWORDS
+        and has_subset_relation(keywords, item_keywords)
         for keywords in map(extract_keywords, titles)
         for item_keywords in map(extract_keywords, item_titles)
     )
@@ -129,7 +129,7 @@ def _compare_title(mention: Mention, item: Item, mention_title: str, title: str)
     )
     mention_context = keywords | mention.excerpt_keywords
     if (keywords & item_keywords) - QUALIFIER_KEYWORDS:
-        is_contained = keywords <= item_keywords or item_keywords <= keywords
+        is_contained = has_subset_relation(keywords, item_keywords)
         is_quoted = keywords <= item_context or item_keywords <= mention_context
         is_similar = is_contained or (is_quoted and mention.is_update)
         return Similarity.SIMILAR if is_similar else Similarity.RELATED

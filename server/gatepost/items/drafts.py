@@ -1,4 +1,4 @@
-"""Suggests the fields of a missed item from the sentence that became none."""
+"""Suggests the fields of a missed item from the excerpt of a review reason."""
 
 import datetime as dt
 import textwrap
@@ -16,19 +16,9 @@ from gatepost.extractor.tokens import Token
 from gatepost.text import collapse_whitespace
 
 DEADLINE_WORDS = frozenset({"by", "before", "until", "due"})
+FILLER_WORDS = frozenset({"and", "at", "be", "for", "from", "is", "on", "please", "the", "will"})
 # A title neither starts nor ends with one of these.
-STOP_WORDS = DEADLINE_WORDS | {
-    "and",
-    "at",
-    "be",
-    "for",
-    "from",
-    "is",
-    "on",
-    "please",
-    "the",
-    "will",
-}
+STOP_WORDS = DEADLINE_WORDS | FILLER_WORDS
 
 
 @dataclass

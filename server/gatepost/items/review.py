@@ -14,10 +14,7 @@ from gatepost.ingest.item_writer import ItemWriter
 from gatepost.ingest.mentions import SourceContext
 from gatepost.items.editing import assign_values
 from gatepost.items.models import Item, PendingChange
-from gatepost.items.review_status import (
-    update_linked_sources,
-    update_source_status,
-)
+from gatepost.items.review_status import update_linked_sources, update_source_status
 from gatepost.items.storage import build_item, link_source, save_item
 from gatepost.sources.models import ReviewReason, Source
 from gatepost.web.errors import InvalidInputError

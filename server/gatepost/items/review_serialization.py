@@ -9,9 +9,7 @@ from gatepost.ingest.mentions import SourceContext
 from gatepost.items.drafts import create_draft
 from gatepost.items.models import Item, PendingChange
 from gatepost.items.review import get_reason_id, list_candidate_items
-from gatepost.items.review_status import (
-    select_source_items,
-)
+from gatepost.items.review_status import select_source_items
 from gatepost.items.senders import find_sender_offer
 from gatepost.items.serialization import describe_items
 from gatepost.local_time import convert_to_local

@@ -30,7 +30,7 @@ class PlannedTask:
         return uuid5(item.id, f"{self.request.id} {self.discriminator}")
 
 
-def plan_tasks(item: Item, today: dt.date) -> list[PlannedTask]:
+def _plan_tasks(item: Item, today: dt.date) -> list[PlannedTask]:
     if item.visibility == "other_year_group":
         return []
     tasks = []
@@ -51,7 +51,7 @@ def sync_tasks(session: Session, item: Item, now: dt.datetime, origin: Item | No
     """
     existing_tasks = session.scalars(select(Task).where(Task.item_id == item.id))
     tasks_by_id = {existing.id: existing for existing in existing_tasks}
-    for planned in plan_tasks(item, now.date()):
+    for planned in _plan_tasks(item, now.date()):
         task = tasks_by_id.pop(planned.get_id(item), None)
         if task is None:
             task = Task(

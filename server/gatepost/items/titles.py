@@ -53,6 +53,10 @@ def extract_keywords(text: str) -> frozenset[str]:
     return frozenset(CANONICAL_WORDS.get(stem, stem) for stem in stems) - STOP_WORDS
 
 
+def has_subset_relation(first: frozenset[str], second: frozenset[str]) -> bool:
+    return first <= second or second <= first
+
+
 def normalize_title(title: str) -> str:
     return " ".join(sorted(extract_keywords(title)) or title.casefold().split())
 

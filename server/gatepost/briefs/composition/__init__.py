@@ -1,1 +1,1 @@
-"""Turns an agenda into words. Everything here is pure."""
+"""Pure functions that turn an agenda into text."""

@@ -4,11 +4,7 @@ from uuid import UUID
 
 from gatepost.briefs.composition.changes import describe_changes
 from gatepost.briefs.composition.item_phrases import describe_dates, describe_uncertainty
-from gatepost.briefs.composition.outline import (
-    ChildDay,
-    Outline,
-    get_confirmed_child_ids,
-)
+from gatepost.briefs.composition.outline import ChildDay, Outline, get_confirmed_child_ids
 from gatepost.briefs.composition.statements import (
     describe_closure,
     describe_due_date,

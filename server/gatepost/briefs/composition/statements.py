@@ -2,15 +2,10 @@
 
 import re
 
-from gatepost.briefs.composition.item_phrases import (
-    append_time,
-)
+from gatepost.briefs.composition.item_phrases import append_time
 from gatepost.briefs.composition.outline import Outline
 from gatepost.briefs.composition.task_groups import TaskGroup
-from gatepost.briefs.wording import (
-    format_count,
-    format_day,
-)
+from gatepost.briefs.wording import format_count, format_day
 from gatepost.today.records import AgendaItem
 
 CLOSURE_PREFIX = re.compile(r"^(?:school closed|school closure|no school)(?:$|\s*[:,–-]\s*)", re.I)

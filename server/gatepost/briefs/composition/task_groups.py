@@ -1,4 +1,4 @@
-"""Merges the tasks that a parent does in one go."""
+"""Groups tasks by item, due date and children."""
 
 import datetime as dt
 from collections import defaultdict
