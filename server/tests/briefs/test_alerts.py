@@ -131,7 +131,9 @@ def test_item_that_cannot_wait_gives_an_alert(session, receive_item, time, colum
         ("12:00", {"start_time": dt.time(9), "end_time": dt.time(10)}),
     ],
 )
-def test_item_that_a_brief_covers_or_that_is_over_gives_none(session, receive_item, time, columns):
+def test_item_that_a_brief_covers_or_that_is_over_gives_no_alert(
+    session, receive_item, time, columns
+):
     receive_item(time, **columns)
 
     assert list_alert_texts(session) == []

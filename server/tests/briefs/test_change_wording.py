@@ -54,7 +54,7 @@ def test_other_changes_follow_a_move_without_repeating_the_title():
     )
 
 
-def test_postponed_item():
+def test_postponed_item_is_stated_with_no_new_date():
     item = create_agenda_item("Disco", date=FRIDAY, status="postponed")
 
     brief = compose_with_changes(item, ("status", "scheduled", "postponed"))

@@ -37,7 +37,7 @@ def test_one_child_is_named_once():
     )
 
 
-def test_day_is_told_by_child_with_shared_items_last():
+def test_day_is_grouped_by_child_with_shared_items_last():
     children = (MAYA, LEO, IVY, TOM)
     items = [
         create_agenda_item("Book fair", children),

@@ -31,14 +31,20 @@ def test_instants_follow_summer_time(client, item_url):
 
 @pytest.mark.parametrize(("age_in_days", "expected_count"), [(3, 1), (4, 0)])
 def test_chip_lasts_three_days(client, session, pipeline, item_url, age_in_days, expected_count):
-    source = pipeline.ingest_items(MOVE)
+    pipeline.ingest_items(MOVE)
     session.execute(update(ItemChange).values(changed_at=NOW - timedelta(days=age_in_days)))
     session.commit()
 
-    item = client.get(item_url).json
+    assert len(client.get(item_url).json["changes"]) == expected_count
 
-    assert len(item["changes"]) == expected_count
-    assert [entry["sourceId"] for entry in item["history"]] == [str(source.id)]
+
+@pytest.mark.parametrize("age_in_days", [3, 4])
+def test_history_names_the_source_whatever_its_age(client, pipeline, clock, item_url, age_in_days):
+    source = pipeline.ingest_items(MOVE)
+
+    clock.advance_time(days=age_in_days)
+
+    assert [entry["sourceId"] for entry in client.get(item_url).json["history"]] == [str(source.id)]
 
 
 def test_change_that_was_undone_has_no_chip(client, pipeline, item_url):

@@ -92,7 +92,7 @@ def test_deleting_one_of_two_candidates_settles_the_review(pipeline, maya, iris,
     assert (pipeline.get_item().child_ids, pipeline.get_status(source)) == ([maya.id], "done")
 
 
-def test_tick_survives_a_new_doubt_for_one_child_only(pipeline, client, maya, add_child):
+def test_tick_survives_a_new_uncertainty_for_one_child_only(pipeline, client, maya, add_child):
     pipeline.ingest_items(TRIP | {"audience": {}})
     pipeline.tick_tasks()
     iris = add_child(name="Iris", school="Northgate High")

@@ -57,7 +57,7 @@ def test_outdoor_day_has_a_suggestion(client, outdoor_item):
     assert get_weather(client) == {"date": "2027-03-01", "summary": RAIN_SUMMARY}
 
 
-def test_indoor_day_has_none(session, client, outdoor_item):
+def test_indoor_day_has_no_suggestion(session, client, outdoor_item):
     outdoor_item.is_outdoor = False
     session.commit()
 
