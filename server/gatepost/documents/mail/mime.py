@@ -1,5 +1,6 @@
 """Parses MIME with bounded depth, part count and header length. Accepts any bytes."""
 
+import codecs
 import email.policy
 import re
 from dataclasses import dataclass
@@ -20,6 +21,9 @@ _MAX_HEADER_LENGTH = 2000
 _MAX_LINE_COUNT = 1_000_000
 _EXTENDED_PARAMETER = re.compile(r"(?:^|;)[^;=*]*\*[^;]*")
 _CHUNK_BYTES = 64 * 1024
+_LINE_PADDING = re.compile(rb"(?<![ \t])[ \t]++(?=[\r\n])")
+_UNPADDED_LINE_END = re.compile(rb"\S[\r\n]")
+_SOFT_LINE_BREAK = re.compile(r"=[ \t]*(?:\r\n?|\n)")
 
 
 class _PartLimitError(Exception):
@@ -75,6 +79,12 @@ class MimePart(Message):
     def is_too_deep(self) -> bool:
         return self.depth > limits.MAX_MIME_DEPTH
 
+    def set_payload(self, payload: str) -> None:  # type: ignore[override]
+        """The quoted-printable decoder misreads a soft line break with padding or a bare CR."""
+        if self.get("Content-Transfer-Encoding", "").lower() == "quoted-printable":
+            payload = _SOFT_LINE_BREAK.sub("=\n", payload)
+        super().set_payload(payload)
+
     def decode_content(self) -> bytes:
         content = self.get_payload(decode=True)
         return content if isinstance(content, bytes) else b""
@@ -94,7 +104,7 @@ class MimeParser:
 
     def parse_message(self, content: bytes, depth: int = 0) -> MimePart:
         """Returns the root part. Past a limit, it holds the parts parsed until then."""
-        content = content.removeprefix(b"\xef\xbb\xbf").lstrip()
+        content = _remove_line_padding(content.removeprefix(codecs.BOM_UTF8).lstrip())
         message_parts: list[MimePart] = []
 
         def create_part() -> MimePart:
@@ -120,6 +130,13 @@ class MimeParser:
                 break
             parser.feed(chunk)
         parser.close()
+
+
+def _remove_line_padding(content: bytes) -> bytes:
+    """Acts only if every line is padded: otherwise a trailing space can be part of the content."""
+    if _UNPADDED_LINE_END.search(content):
+        return content
+    return _LINE_PADDING.sub(b"", content, count=_MAX_LINE_COUNT)
 
 
 def decode_header(value: str | None) -> str:
