@@ -27,6 +27,10 @@ def read_mail(mail):
     return read_files("email", bytes(mail)).document
 
 
+def read_html(html):
+    return list_texts(read_mail(create_mail(html, subtype="html")))
+
+
 def list_texts(document):
     return [block.text for part in document.parts for block in part.blocks]
 
@@ -52,6 +56,10 @@ def create_mail(body="", subject="Museum trip", sender="Sam Lee <sam@home.exampl
 def attach_file(mail, file_name, content):
     mail.add_attachment(content, "application", "octet-stream", filename=file_name)
     return mail
+
+
+def create_table(*rows):
+    return "<table>" + "".join("<tr><td>" + "<td>".join(row) for row in rows) + "</table>"
 
 
 def create_pdf(*page_painters, **options):

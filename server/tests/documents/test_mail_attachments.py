@@ -29,15 +29,27 @@ def create_invitation(*properties):
     return attach_file(create_mail(), "invite.ics", "\r\n".join(lines).encode())
 
 
-def test_pdf_is_identified_by_content_and_previewed():
-    mail = attach_file(create_mail(), "../letter.bin", create_pdf(draw_lines))
-    result = read_files("email", bytes(mail))
+def read_attached_pdf(file_name):
+    return read_files("email", bytes(attach_file(create_mail(), file_name, create_pdf(draw_lines))))
+
+
+def test_pdf_is_identified_by_content():
+    result = read_attached_pdf("letter.bin")
 
     assert flatten_text(result.document) == NOTICE
-    assert [(file.file_name, file.content_type) for file in result.attachments] == [
-        ("letter.bin", "application/pdf")
-    ]
-    assert [(preview.file_index, preview.page_number) for preview in result.previews] == [(0, 1)]
+    assert [file.content_type for file in result.attachments] == ["application/pdf"]
+
+
+def test_file_name_has_no_directory():
+    attachments = read_attached_pdf("../letter.pdf").attachments
+
+    assert [file.file_name for file in attachments] == ["letter.pdf"]
+
+
+def test_attached_pdf_is_previewed():
+    previews = read_attached_pdf("letter.pdf").previews
+
+    assert [(preview.file_index, preview.page_number) for preview in previews] == [(0, 1)]
 
 
 def test_embedded_poster_is_read():

@@ -30,22 +30,37 @@ def test_image_format_is_read(image_format):
     assert (flatten_text(document), document.problems) == (NOTICE, ())
 
 
-@pytest.mark.parametrize("angle", [8, -25, 90, 180, 270])
-def test_rotated_photo_is_read_and_previewed_upright(angle):
+@pytest.fixture(scope="module", params=[8, -25, 90, 180, 270])
+def rotated_photo_result(request):
+    angle = request.param
     image = create_picture().rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
-    result = read_files("photo", encode_image(image))
-
-    assert flatten_text(result.document) == NOTICE
-    assert result.previews[0].width > result.previews[0].height
+    return read_files("photo", encode_image(image))
 
 
-def test_preview_applies_and_removes_exif_data():
+def test_rotated_photo_is_read(rotated_photo_result):
+    assert flatten_text(rotated_photo_result.document) == NOTICE
+
+
+def test_rotated_photo_is_previewed_upright(rotated_photo_result):
+    [preview] = rotated_photo_result.previews
+
+    assert preview.width > preview.height
+
+
+@pytest.fixture(scope="module")
+def exif_rotated_preview():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     content = encode_image(create_picture().rotate(90, expand=True), "JPEG", exif=exif)
-    preview = Image.open(BytesIO(read_files("photo", content).previews[0].content))
+    return Image.open(BytesIO(read_files("photo", content).previews[0].content))
 
-    assert (preview.size, dict(preview.getexif())) == (create_picture().size, {})
+
+def test_preview_applies_the_exif_orientation(exif_rotated_preview):
+    assert exif_rotated_preview.size == create_picture().size
+
+
+def test_preview_has_no_exif_data(exif_rotated_preview):
+    assert dict(exif_rotated_preview.getexif()) == {}
 
 
 def test_sheet_in_perspective_is_read():
@@ -128,13 +143,23 @@ def test_illegible_text_beside_legible_text_is_reported():
     assert list_problem_codes(read_picture(image)) == ["poor_ocr"]
 
 
-def test_photos_are_read_in_order_and_a_blank_one_is_named():
+@pytest.fixture(scope="module")
+def three_photo_result():
+    """The second photo is blank."""
     pages = [NOTICE_LINES[:2], [], NOTICE_LINES[2:]]
-    result = read_files("photo", *(encode_image(create_picture(lines)) for lines in pages))
+    return read_files("photo", *(encode_image(create_picture(lines)) for lines in pages))
 
-    assert flatten_text(result.document) == NOTICE
-    assert [problem.message[:8] for problem in result.document.problems] == ["Photo 2:"]
-    assert [preview.file_index for preview in result.previews] == [0, 1, 2]
+
+def test_photos_are_read_in_order(three_photo_result):
+    assert flatten_text(three_photo_result.document) == NOTICE
+
+
+def test_blank_photo_is_named(three_photo_result):
+    assert [problem.message[:8] for problem in three_photo_result.document.problems] == ["Photo 2:"]
+
+
+def test_each_photo_has_a_preview(three_photo_result):
+    assert [preview.file_index for preview in three_photo_result.previews] == [0, 1, 2]
 
 
 @pytest.mark.parametrize(
