@@ -1,1 +1,1 @@
-"""Reads mail. `summary` and `confirmation` import only the standard library."""
+"""Reads mail. `summary` and `confirmation` import no OCR, PDF or HTML library."""
