@@ -1,7 +1,7 @@
 """Builds paragraphs, headings and table rows in the same form for every file format."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from itertools import groupby
 
 from gatepost.documents.model import BlockKind, TextBlock
@@ -53,7 +53,8 @@ def split_blocks(text: str) -> list[TextBlock]:
     text = _IMAGE_PLACEHOLDER.sub("", _BOLD_TEXT.sub(r"\1", text))
     lines = [_TABBED_LIST_MARKER.sub(r"\1 ", line) for line in text.split("\n")]
     blocks: list[TextBlock] = []
-    for kind, group in groupby(lines, key=_classify_line):
+    for kind, pairs in groupby(_classify_lines(lines), key=lambda pair: pair[0]):
+        group = [line for _, line in pairs]
         if kind == "text":
             blocks.append(TextBlock("\n".join(line.strip() for line in group)))
         elif kind == "heading":
@@ -63,9 +64,15 @@ def split_blocks(text: str) -> list[TextBlock]:
     return blocks
 
 
-def _classify_line(line: str) -> BlockKind | None:
-    if not line.strip():
-        return None
-    if "\t" in line.strip():
-        return "table_row"
-    return "heading" if line.startswith("# ") else "text"
+def _classify_lines(lines: Sequence[str]) -> Iterator[tuple[BlockKind | None, str]]:
+    """A line with one filled cell is a row only if it has the columns of the row above it."""
+    row_tab_count = None
+    for line in lines:
+        if not line.strip():
+            yield None, line
+        elif "\t" in line.strip() or line.count("\t") == row_tab_count:
+            row_tab_count = line.count("\t")
+            yield "table_row", line
+        else:
+            row_tab_count = None
+            yield ("heading" if line.startswith("# ") else "text"), line

@@ -13,7 +13,8 @@ _MAX_COLUMN_COUNT = 8
 _MAX_TITLE_DISTANCE = 5
 _WEEKDAY = re.compile(WEEKDAY_PATTERN, re.IGNORECASE)
 _TITLE_MONTH = re.compile(rf"\b(?=[A-Z])(?i:{MONTH_PATTERN})")
-_CALENDAR_CELL = re.compile(r"(\d\d?)(?:st|nd|rd|th)?(?::? (.*))?")
+_DAY_NUMBER = re.compile(r"(\d\d?)(?:st|nd|rd|th)?")
+_CALENDAR_CELL = re.compile(rf"{_DAY_NUMBER.pattern}(?::? (?!(?i:{MONTH_PATTERN}))(.*))?")
 
 _Rows = list[list[str]]
 
@@ -28,15 +29,16 @@ def transpose_planners(blocks: Sequence[TextBlock]) -> list[TextBlock]:
             result += run
             continue
         month_number = _find_title_month(result[-_MAX_TITLE_DISTANCE:])
-        if month_number and _is_month_grid(rows):
-            day_rows = _list_month_days(rows, month_number)
+        grid_rows = _merge_event_rows(rows)
+        if month_number and _is_month_grid(grid_rows):
+            day_rows = _list_month_days(grid_rows, month_number)
         else:
             day_rows = _transpose_weeks(rows)
         result += [create_table_row(row, run[0].ocr_confidence) for row in day_rows if any(row)]
     return result
 
 
-def _is_weekday_header(row: list[str]) -> bool:
+def is_weekday_header(row: Sequence[str]) -> bool:
     day_cells = row if _WEEKDAY.match(row[0]) else row[1:]
     return len(day_cells) >= _MIN_DAY_COUNT and all(_WEEKDAY.match(cell) for cell in day_cells)
 
@@ -44,8 +46,8 @@ def _is_weekday_header(row: list[str]) -> bool:
 def _is_planner(rows: _Rows) -> bool:
     return (
         len(rows) > 1
-        and _is_weekday_header(rows[0])
-        and not _is_weekday_header(rows[1])
+        and is_weekday_header(rows[0])
+        and not is_weekday_header(rows[1])
         and all(len(row) <= _MAX_COLUMN_COUNT for row in rows)
     )
 
@@ -53,7 +55,7 @@ def _is_planner(rows: _Rows) -> bool:
 def _transpose_weeks(rows: _Rows) -> _Rows:
     weeks: list[_Rows] = []
     for row in rows:
-        if _is_weekday_header(row):
+        if is_weekday_header(row):
             weeks.append([])
         weeks[-1].append(row)
     return [list(column) for week in weeks for column in zip_longest(*week, fillvalue="")]
@@ -67,6 +69,28 @@ def _find_title_month(blocks: Sequence[TextBlock]) -> int | None:
         if len(month_numbers) == 1:
             return month_numbers.pop()
     return None
+
+
+def _merge_event_rows(rows: _Rows) -> _Rows:
+    """Some grids print the day numbers of a week in one row, and its events in the rows below."""
+    merged_rows: _Rows = []
+    follows_day_numbers = False
+    for row in rows:
+        has_bare_number = any(map(_DAY_NUMBER.fullmatch, row))
+        # One event can start with a number, as in "3 Oak assembly".
+        is_week = has_bare_number or len(list(filter(_CALENDAR_CELL.fullmatch, row))) > 1
+        if follows_day_numbers and not is_week:
+            cell_pairs = zip_longest(merged_rows[-1], row, fillvalue="")
+            merged_rows[-1] = [_append_event(cell, event) for cell, event in cell_pairs]
+        else:
+            merged_rows.append(row)
+            follows_day_numbers = has_bare_number
+    return merged_rows
+
+
+def _append_event(cell: str, event: str) -> str:
+    separator = "; " if " " in cell else " "
+    return separator.join(filter(None, (cell, event)))
 
 
 def _is_month_grid(rows: _Rows) -> bool:

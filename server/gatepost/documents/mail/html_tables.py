@@ -12,6 +12,7 @@ from gatepost.documents.mail.html_rendering import (
     render_text,
     wrap_content,
 )
+from gatepost.documents.planners import is_weekday_header
 from gatepost.documents.text import normalise_line
 
 _MAX_ROW_SPAN = 50
@@ -21,21 +22,23 @@ _MAX_COLUMN_COUNT = 50
 def rewrite_table(table: HtmlElement) -> None:
     """Turns each data row into one line, and each cell of a layout row into a paragraph."""
     spanning_cells: dict[int, tuple[str, int]] = {}
+    is_planner = False
     for row in list(table.iter("tr")):
         cells = list(row.iterchildren("td", "th"))
-        if not spanning_cells and _is_layout(cells):
+        if not spanning_cells and _is_layout(cells, is_planner):
             continue
-        text = CELL_SEPARATOR.join(_render_cells(cells, spanning_cells))
+        texts = _render_cells(cells, spanning_cells)
+        is_planner = is_planner or (bool(texts) and is_weekday_header(texts))
         for cell in cells:
             cell.drop_tree()
-        row.text = text + (row.text or "")
+        row.text = CELL_SEPARATOR.join(texts) + (row.text or "")
         row.tag = "div"
     for element in list(table.iter("table", "caption", "tr", "td", "th")):
         element.tag = "div"
         wrap_content(element, PARAGRAPH_BREAK, PARAGRAPH_BREAK)
 
 
-def _is_layout(cells: list[HtmlElement]) -> bool:
+def _is_layout(cells: list[HtmlElement], is_planner: bool) -> bool:
     if not 2 <= len(cells) <= _MAX_COLUMN_COUNT:
         return True
     texts = [" ".join(cell.itertext()) for cell in cells]
@@ -44,7 +47,9 @@ def _is_layout(cells: list[HtmlElement]) -> bool:
         HEADING_START in text and len(cell.findall(".//p")) > 0
         for cell, text in zip(cells, texts, strict=True)
     )
-    is_single_column = sum(bool(MARKER.sub("", text).strip()) for text in texts) < 2
+    # Empty cells are spacers, except in a planner, where they are days without an event.
+    filled_cell_count = sum(bool(MARKER.sub("", text).strip()) for text in texts)
+    is_single_column = filled_cell_count < 2 and not is_planner
     return is_single_column or has_nested_table or has_article or is_layout_row(texts)
 
 
