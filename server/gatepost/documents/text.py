@@ -45,6 +45,7 @@ _SPLIT_DATE = re.compile(
 )
 # An entry in a list often ends with its date, time or price, and without punctuation.
 _TRAILING_VALUE = re.compile(rf"(?:\d\w* {MONTH_PATTERN}|\d ?[ap]m|[£$€][\d.]*\d)$", re.IGNORECASE)
+_CELL_CONTENT = re.compile(r"\S(?:[^\t\n]*\S)?")
 _URL = re.compile(r"<?https?://\S+")
 _LINE_BREAK = re.compile("\r\n?|[\v\f\x85\u2028\u2029]")
 _SPACE = re.compile("[\xa0\u2000-\u200a\u202f\u205f\u3000]")
@@ -77,6 +78,11 @@ def format_link_suffix(label: str, url: str) -> str:
     if not url.lower().startswith(("http://", "https://")) or url.rstrip("/") in label:
         return ""
     return f" <{url}>"
+
+
+def format_struck_text(text: str) -> str:
+    """Returns `text` with each line and cell in the form "(was 5 June)"."""
+    return _CELL_CONTENT.sub(r"(was \g<0>)", text)
 
 
 def has_date_time_or_amount(text: str) -> bool:

@@ -20,7 +20,7 @@ from gatepost.documents.file_content import FileContent, PageBudget
 from gatepost.documents.file_types import detect_content_type, is_image_type
 from gatepost.documents.model import DocumentProblem, TextBlock, UnreadableDocumentError
 from gatepost.documents.photo import read_embedded_image
-from gatepost.documents.text import format_link_suffix, normalise_text
+from gatepost.documents.text import format_link_suffix, format_struck_text, normalise_text
 
 _MAX_UNPACKED_BYTES = 60 * limits.BYTES_PER_MEGABYTE
 _MAX_XML_BYTES = 10 * limits.BYTES_PER_MEGABYTE
@@ -126,9 +126,9 @@ def _read_paragraph(paragraph: _Element, part: Part) -> list[TextBlock]:
 def _read_text(container: _Element, part: Part) -> str:
     fragments = []
     elements = _find_outermost(container, qn("w:r"), qn("w:hyperlink"))
-    for is_struck, group in groupby(elements, key=lambda element: _has_style(element, "w:strike")):
+    for is_struck, group in groupby(elements, key=_is_struck):
         text = "".join(_read_run(element, part) for element in group)
-        fragments.append(f"(was {text})" if is_struck and text.strip() else text)
+        fragments.append(format_struck_text(text) if is_struck else text)
     return "".join(fragments)
 
 
@@ -141,6 +141,10 @@ def _read_run(run: _Element, part: Part) -> str:
         return ""
     elements = _find_outermost(run, qn("w:t"), *_TAG_TEXTS)
     return "".join(_TAG_TEXTS.get(element.tag, element.text or "") for element in elements)
+
+
+def _is_struck(run: _Element) -> bool:
+    return _has_style(run, "w:strike") or _has_style(run, "w:dstrike")
 
 
 def _has_style(run: _Element, property_name: str) -> bool:

@@ -9,6 +9,8 @@ from tests.documents.builders import (
     read_mail,
 )
 
+STRUCK_STYLE = 'style="text-decoration:line-through"'
+
 
 @pytest.mark.parametrize(
     ("html", "expected"),
@@ -19,8 +21,6 @@ from tests.documents.builders import (
         ('<a href="javascript:pay()">Pay</a>', ["Pay"]),
         ('<style>p{}</style><p style="display: none">Preview</p><p>Trip</p>', ["Trip"]),
         ('<img alt="Logo"><img alt="Fair on 5 June">', ["Fair on 5 June"]),
-        ("Fair <s>5 June</s> 12 June", ["Fair (was 5 June) 12 June"]),
-        ('<span style="text-decoration:line-through">£5</span> £4', ["(was £5) £4"]),
         ("<html><body><p>One</p></body></html><p>Two</p>", ["One", "Two"]),
         ("<ul><li>Hat</li><li>Coat</li></ul>", ["* Hat\n* Coat"]),
         ("<pre>Hat\nCoat</pre>", ["Hat\nCoat"]),
@@ -28,6 +28,24 @@ from tests.documents.builders import (
     ],
 )
 def test_html_is_read_as_displayed(html, expected):
+    assert read_html(html) == expected
+
+
+@pytest.mark.parametrize(
+    ("html", "expected"),
+    [
+        ("Fair <s>5 June</s> 12 June", ["Fair (was 5 June) 12 June"]),
+        ("<del>5 June </del>12 June", ["(was 5 June) 12 June"]),
+        ("<s>5</s><sup><s>th</s></sup><s> June</s>", ["(was 5th June)"]),
+        ("<s>3 May<br>4 May</s>", ["(was 3 May)\n(was 4 May)"]),
+        (f"<span {STRUCK_STYLE}>£5</span> £4", ["(was £5) £4"]),
+        (f"<b {STRUCK_STYLE.upper()}>£5</b> £4", ["(was £5) £4"]),
+        (f"<s><span {STRUCK_STYLE}>£5</span></s>", ["(was £5)"]),
+        (f"<p {STRUCK_STYLE}>Fair <b>5</b> June</p>Disco", ["(was Fair 5 June)", "Disco"]),
+        (f"<table><tr {STRUCK_STYLE}> <td>3 May<td>Fair</table>", ["(was 3 May)\t(was Fair)"]),
+    ],
+)
+def test_struck_text_is_not_read_as_current(html, expected):
     assert read_html(html) == expected
 
 

@@ -78,6 +78,35 @@ def test_link_target_follows_its_label():
     assert read_flowable(paragraph) == ["Please pay here <https://pay.example/1> today"]
 
 
+@pytest.mark.parametrize(
+    ("markup", "expected"),
+    [
+        ("Fair on <strike>5 June</strike> 12 June", "Fair on (was 5 June) 12 June"),
+        ("<strike>5<super>th</super> June</strike> 12 June", "(was 5th June) 12 June"),
+        ("<strike>£5</strike> £4 or <strike>£3</strike> £2", "(was £5) £4 or (was £3) £2"),
+        ("Fair on <u>5 June</u>", "Fair on 5 June"),
+    ],
+)
+def test_struck_text_is_not_read_as_current(markup, expected):
+    assert read_flowable(Paragraph(markup)) == [expected]
+
+
+def test_page_with_struck_text_is_reported():
+    def paint_page(canvas):
+        canvas.drawString(60, 700, "5 June 12 June")
+        canvas.rect(60, 703, 36, 0.6, stroke=0, fill=1)
+
+    assert read_page(paint_page).problems[0].message.startswith("Page 1 has crossed-out text")
+
+
+def test_label_on_a_dividing_line_is_not_struck_text():
+    def paint_page(canvas):
+        canvas.line(60, 703, 500, 703)
+        canvas.drawString(200, 700, "Return by 5 June")
+
+    assert list_texts(read_page(paint_page)) == ["Return by 5 June"]
+
+
 def test_filled_form_field_is_read():
     def paint_page(canvas):
         canvas.drawString(60, 700, "Trip date:")

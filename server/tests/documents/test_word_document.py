@@ -43,7 +43,12 @@ def test_header_paragraphs_and_tables_are_read_in_order():
 
 
 @pytest.mark.parametrize(
-    ("style", "expected"), [("strike", "(was 5 June) 12 June"), ("hidden", "12 June")]
+    ("style", "expected"),
+    [
+        ("strike", "(was 5 June) 12 June"),
+        ("double_strike", "(was 5 June) 12 June"),
+        ("hidden", "12 June"),
+    ],
 )
 def test_withdrawn_text_is_not_read_as_current(style, expected):
     word_file = docx.Document()

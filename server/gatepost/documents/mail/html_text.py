@@ -20,6 +20,7 @@ from gatepost.documents.mail.html_rendering import (
     replace_markers,
     wrap_content,
 )
+from gatepost.documents.mail.html_strikes import mark_struck_nodes, replace_struck_markers
 from gatepost.documents.mail.html_tables import rewrite_table
 from gatepost.documents.model import DocumentProblem
 from gatepost.documents.text import (
@@ -56,11 +57,15 @@ def convert_html_to_text(html: str) -> tuple[str, list[DocumentProblem]]:
         return "", []
     image_sizes = _list_remote_image_sizes(root)
     for element in root.iter():
-        _normalise_element(element)
+        element.text = normalise_text(element.text or "")
+        element.tail = normalise_text(element.tail or "")
+    mark_struck_nodes(root)
+    for element in root.iter():
+        _simplify_style(element)
     # In reverse document order, each element is rewritten after its descendants.
     for element in reversed(list(root.iter())):
         _rewrite_element(element)
-    text = replace_markers(render_text(root))
+    text = replace_markers(replace_struck_markers(render_text(root)))
     problems = [_NESTING_PROBLEM] if parser.error_log.filter_from_fatals() else []
     if any(_is_poster(width, height, text) for width, height in image_sizes):
         problems.append(_REMOTE_IMAGE_PROBLEM)
@@ -85,13 +90,9 @@ def _is_poster(width: int, height: int, body_text: str) -> bool:
     return height > width or not has_date_time_or_amount(body_text)
 
 
-def _normalise_element(element: HtmlElement) -> None:
-    """Removes control characters, and every style except those that affect the text."""
-    element.text = normalise_text(element.text or "")
-    element.tail = normalise_text(element.tail or "")
+def _simplify_style(element: HtmlElement) -> None:
+    """Removes every style except those that affect the rendered text."""
     style = element.attrib.pop("style", "")
-    if element.tag == "span" and "line-through" in style:
-        element.tag = "s"
     if _HIDDEN_STYLE.search(style):
         element.set("style", "display:none")
     elif _PREFORMATTED_STYLE.search(style):
@@ -110,5 +111,3 @@ def _rewrite_element(element: HtmlElement) -> None:
         wrap_content(element, "", format_link_suffix(label, url))
     elif element.tag in _HEADING_TAGS:
         wrap_content(element, HEADING_START, "")
-    elif element.tag in ("s", "strike", "del") and element.text_content().strip():
-        wrap_content(element, "(was ", ")")

@@ -12,6 +12,7 @@ from PIL import Image
 
 from gatepost.documents.file_content import PageLimitError
 from gatepost.documents.layout.geometry import Box, Word
+from gatepost.documents.pdf.strikes import mark_struck_words
 from gatepost.documents.pdf.text_layer import convert_box, extract_words, measure_text_rotation
 from gatepost.documents.text import format_link_suffix, normalise_line
 
@@ -35,6 +36,7 @@ class RenderedPage:
     # The areas that need OCR: pictures without text on top, or the whole of a scanned page.
     picture_boxes: list[Box]
     is_scanned: bool
+    has_struck_text: bool = False
 
 
 def render_page(document: pdfium.PdfDocument, page_index: int) -> RenderedPage:
@@ -64,8 +66,11 @@ def render_page(document: pdfium.PdfDocument, page_index: int) -> RenderedPage:
         words = extract_words(text_page, converter, scale)
         for bounds, url in links:
             _append_link(words, convert_box(bounds, converter), url)
-        image_boxes = [convert_box(bounds, converter) for bounds in _list_image_bounds(page)]
-        return _classify_page(bitmap.to_pil().convert("RGB"), words, image_boxes)
+        image_boxes = _list_object_boxes(page, pdfium_raw.FPDF_PAGEOBJ_IMAGE, converter)
+        path_boxes = _list_object_boxes(page, pdfium_raw.FPDF_PAGEOBJ_PATH, converter)
+        marked_words = mark_struck_words(words, path_boxes)
+        rendered_page = _classify_page(bitmap.to_pil().convert("RGB"), marked_words, image_boxes)
+        return replace(rendered_page, has_struck_text=marked_words != words)
 
 
 def _get_scale(page: pdfium.PdfPage, pixel_count: int) -> float:
@@ -95,15 +100,17 @@ def _classify_page(
     return RenderedPage(image, words, picture_boxes, is_scanned=False)
 
 
-def _list_image_bounds(page: pdfium.PdfPage) -> list[tuple[float, float, float, float]]:
-    image_bounds = []
-    for image in page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]):
-        bounds, container = image.get_bounds(), image.container
+def _list_object_boxes(
+    page: pdfium.PdfPage, object_type: int, converter: pdfium.PdfPosConv
+) -> list[Box]:
+    boxes = []
+    for page_object in page.get_objects(filter=[object_type]):
+        bounds, container = page_object.get_bounds(), page_object.container
         # The bounds of an object inside a form are relative to that form.
         while container is not None:
             bounds, container = container.get_matrix().on_rect(*bounds), container.container
-        image_bounds.append(bounds)
-    return image_bounds
+        boxes.append(convert_box(bounds, converter))
+    return boxes
 
 
 def _list_links(document: pdfium.PdfDocument, page: pdfium.PdfPage) -> list[_Link]:

@@ -114,6 +114,11 @@ def _reserve_ocr(page: RenderedPage, budget: PageBudget) -> list[DocumentProblem
 
 def _read_page(page: RenderedPage, page_number: int) -> FileContent:
     result = FileContent()
+    if page.has_struck_text:
+        message = (
+            f"Page {page_number} has crossed-out text. Check the details against the original."
+        )
+        result.problems.append(DocumentProblem("poor_ocr", message))
     words, regions, preview = page.words, [], page.image
     for box in page.picture_boxes:
         ocr_page = recognise_page(page.image.crop(box))
