@@ -104,14 +104,47 @@ def test_invitation_time_is_in_the_family_time_zone():
     assert list_texts(read_mail(mail)) == ["Fair", "When: Saturday 12 June 2027, 2:00pm to 4:00pm"]
 
 
-def test_all_day_invitation_excludes_its_end_date():
-    mail = create_invitation("DTSTART;VALUE=DATE:20270612", "DTEND;VALUE=DATE:20270613")
+@pytest.mark.parametrize(
+    "date_format", [";VALUE=DATE:{}", ";TZID=Europe/London:{}T000000"], ids=["date", "midnight"]
+)
+def test_all_day_invitation_excludes_its_end_date(date_format):
+    start, end = date_format.format("20270612"), date_format.format("20270613")
+    mail = create_invitation(f"DTSTART{start}", f"DTEND{end}")
 
     assert list_texts(read_mail(mail))[1] == "When: Saturday 12 June 2027"
 
 
+@pytest.mark.parametrize("status", ["CANCELLED", "Cancelled"])
+def test_cancelled_invitation_says_so(status):
+    mail = create_invitation("SUMMARY:Fair", "DTSTART:20270612T130000Z", f"STATUS:{status}")
+
+    assert flatten_text(read_mail(mail)).endswith("Fair is cancelled.")
+
+
+def test_calendar_without_an_event_is_reported():
+    calendar = b"BEGIN:VCALENDAR\nBEGIN:VTODO\nSUMMARY:Pay\nEND:VTODO\nEND:VCALENDAR\n"
+    document = read_mail(attach_file(create_mail(), "reminder.ics", calendar))
+
+    assert "no events" in document.problems[0].message
+
+
 @pytest.mark.parametrize(
-    "properties", [["DTSTART:soon"], [], ["DTSTART:20270612T130000Z", "RRULE:FREQ=WEEKLY"]]
+    "content", [b"", bytes(create_mail(NOTICE)).decode().encode("utf-16")], ids=["empty", "utf_16"]
+)
+def test_attached_message_without_headers_is_reported(content):
+    document = read_mail(attach_file(create_mail(), "letter.eml", content))
+
+    assert "damaged" in document.problems[0].message
+
+
+@pytest.mark.parametrize(
+    "properties",
+    [
+        ["DTSTART:soon"],
+        [],
+        ["DTSTART:20270612T130000Z", "RRULE:FREQ=WEEKLY"],
+        ["DTSTART:20270612T130000Z", "RDATE:20270619T130000Z"],
+    ],
 )
 def test_invitation_that_is_not_fully_read_is_reported(properties):
     assert list_problem_codes(read_mail(create_invitation(*properties))) == ["unread_attachment"]

@@ -52,6 +52,12 @@ def test_malformed_header_parameter_is_ignored(parameters):
     assert list_texts(read_mail(content)) == [NOTICE]
 
 
+def test_undecodable_base64_body_is_reported():
+    content = b"Content-Transfer-Encoding: base64\n\nRmFpciBvbiAzIE1he"
+
+    assert "damaged" in read_mail(content).problems[0].message
+
+
 def test_flowed_lines_are_joined():
     mail = create_mail("The fair is on 3 \nMay.\nThanks", params={"format": "flowed"})
 
@@ -78,9 +84,15 @@ def test_footer_is_removed_but_a_postscript_after_it_is_kept():
     assert list_texts(read_mail(create_mail(body))) == ["Hello", "PS: bring a hat"]
 
 
-def test_footer_wording_with_a_date_is_kept():
-    body = "Unsubscribe from school milk by 3 May."
-
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Unsubscribe from school milk by 3 May.",
+        "Please return the Data Protection Act consent form.",
+        "Bring a packed lunch | Unsubscribe",
+    ],
+)
+def test_footer_wording_with_a_date_or_a_request_is_kept(body):
     assert list_texts(read_mail(create_mail(body))) == [body]
 
 

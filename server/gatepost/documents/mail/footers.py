@@ -7,6 +7,7 @@ from gatepost.documents.text import has_date_time_or_amount
 _MAX_BOILERPLATE_LENGTH = 600
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?]) (?=[A-Z])")
 _HORIZONTAL_RULE = re.compile(r"[-_=*~ ]{2,}")
+_REQUEST_WORD = re.compile(r"\b(?:forms?|slips?|bring|pay)\b", re.IGNORECASE)
 _BOILERPLATE = re.compile(
     r"""
     ^(?:sent\ (?:from|with|via)|get)\ (?:my\ |the\ )?
@@ -49,4 +50,5 @@ def _is_boilerplate(sentence: str) -> bool:
         len(sentence) <= _MAX_BOILERPLATE_LENGTH
         and _BOILERPLATE.search(sentence) is not None
         and not has_date_time_or_amount(sentence)
+        and _REQUEST_WORD.search(sentence) is None
     )

@@ -4,6 +4,7 @@ import mimetypes
 import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from email.errors import InvalidBase64LengthDefect
 
 from gatepost.documents import limits
 from gatepost.documents.mail.headers import MessageHeaders, read_mime_headers
@@ -32,6 +33,10 @@ _DEPTH_PROBLEM = DocumentProblem(
 )
 _SIZE_PROBLEM = DocumentProblem(
     "limit_exceeded", "This email is too long or has too many parts, so some of it wasn't read."
+)
+_DAMAGE_PROBLEM = DocumentProblem(
+    "unread_attachment",
+    "Part of this email is damaged, so some of its text wasn't read. Open it and paste the text.",
 )
 _CHARSET_PROBLEM = DocumentProblem(
     "unread_attachment",
@@ -74,6 +79,8 @@ class MailStructure:
 
     def _add_message(self, content: bytes, depth: int) -> None:
         root = self._parser.parse_message(content, depth)
+        if depth > 0 and not root.keys() and not self._parser.is_truncated:
+            self.problems.append(_DAMAGE_PROBLEM)
         message = MimeMessage(read_mime_headers(root))
         self.messages.append(message)
         self._report_undecoded_values(message.headers.subject)
@@ -114,6 +121,9 @@ class MailStructure:
         except LookupError:
             self.problems.append(_CHARSET_PROBLEM)
             return ""
+        if any(isinstance(defect, InvalidBase64LengthDefect) for defect in part.defects):
+            self.problems.append(_DAMAGE_PROBLEM)
+            return ""
         self._report_undecoded_values(text)
         if part.get_declared_type() == "text/html":
             return self._read_html(text, message)
@@ -129,6 +139,7 @@ class MailStructure:
     def _read_html(self, html: str, message: MimeMessage) -> str:
         self._embedded_ids.update(re.findall(r"cid:([^\"'\s>)]+)", html))
         for content_type, data in _DATA_URI_IMAGE.findall(html)[: limits.MAX_MIME_PART_COUNT]:
+            # As a MIME part, the image counts towards the part limit and bad base64 raises nothing.
             headers = f"Content-Type: {content_type}\nContent-Transfer-Encoding: base64"
             part = self._parser.parse_message(f"{headers}\n\n{data}".encode())
             file = AttachedFile(_get_file_name(part), part.decode_content(), is_embedded=True)
