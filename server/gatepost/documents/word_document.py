@@ -1,4 +1,4 @@
-"""Reads a .docx file: headers, paragraphs, tables, text boxes, footers and pictures."""
+"""Reads a .docx file: headers, paragraphs, tables, text boxes, notes, footers and pictures."""
 
 import re
 import zipfile
@@ -10,7 +10,8 @@ from itertools import groupby
 import docx
 from docx.opc.constants import RELATIONSHIP_TYPE
 from docx.opc.exceptions import OpcError
-from docx.opc.part import Part, XmlPart
+from docx.opc.part import Part
+from docx.oxml import parse_xml
 from docx.oxml.ns import qn
 from lxml.etree import LxmlError, _Element
 
@@ -46,16 +47,14 @@ def read_word_document(content: bytes, budget: PageBudget) -> FileContent:
     try:
         _validate_archive(content)
         main_part = docx.Document(BytesIO(content)).part
+        text_roots = [(parse_xml(part.blob), part) for part in _list_text_parts(main_part)]
     except _FORMAT_ERRORS as error:
         raise UnreadableDocumentError(
             "This Word document is damaged and can't be opened."
         ) from error
-    headers = _list_related_parts(main_part, RELATIONSHIP_TYPE.HEADER)
-    footers = _list_related_parts(main_part, RELATIONSHIP_TYPE.FOOTER)
     result = FileContent()
-    for part in (*headers, main_part, *footers):
-        if isinstance(part, XmlPart):
-            result.blocks += _read_blocks(part.element, part)
+    for root, part in text_roots:
+        result.blocks += _read_blocks(root, part)
     for part in _list_related_parts(main_part, RELATIONSHIP_TYPE.IMAGE):
         result.extend(_read_picture(part.blob, budget))
     if not result.blocks and not result.problems:
@@ -73,6 +72,16 @@ def _validate_archive(content: bytes) -> None:
         # testzip streams each entry, so it detects an understated size in bounded memory.
         if archive.testzip() is not None:
             raise zipfile.BadZipFile("entry failed its CRC check")
+
+
+def _list_text_parts(main_part: Part) -> list[Part]:
+    return [
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.HEADER),
+        main_part,
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.FOOTNOTES),
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.ENDNOTES),
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.FOOTER),
+    ]
 
 
 def _list_related_parts(part: Part, relationship_type: str) -> list[Part]:

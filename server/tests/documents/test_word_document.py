@@ -3,6 +3,9 @@ from io import BytesIO
 
 import docx
 import pytest
+from docx.opc.constants import CONTENT_TYPE, RELATIONSHIP_TYPE
+from docx.opc.packuri import PackURI
+from docx.opc.part import Part
 from docx.oxml import parse_xml
 from docx.oxml.ns import nsdecls
 
@@ -74,6 +77,17 @@ def test_text_box_is_read():
     text_box = f"<w:txbxContent><w:p><w:r><w:t>{NOTICE}</w:t></w:r></w:p></w:txbxContent>"
     run = word_file.add_paragraph().add_run("News")
     run.element.append(parse_xml(f"<w:pict {nsdecls('w')}>{text_box}</w:pict>"))
+
+    assert list_texts(read_word_file(word_file)) == ["News", NOTICE]
+
+
+def test_footnote_is_read():
+    word_file = docx.Document()
+    word_file.add_paragraph("News")
+    footnote = f"<w:footnote><w:p><w:r><w:t>{NOTICE}</w:t></w:r></w:p></w:footnote>"
+    xml = f"<w:footnotes {nsdecls('w')}>{footnote}</w:footnotes>"
+    part = Part(PackURI("/word/footnotes.xml"), CONTENT_TYPE.WML_FOOTNOTES, xml.encode())
+    word_file.part.relate_to(part, RELATIONSHIP_TYPE.FOOTNOTES)
 
     assert list_texts(read_word_file(word_file)) == ["News", NOTICE]
 
