@@ -30,7 +30,8 @@ def find_grids(gray: MatLike, word_boxes: list[Box], font_size: float) -> list[l
     )
     _, labels, stats, _ = cv2.connectedComponentsWithStats(rules)
     grids = []
-    for label in sorted(range(1, len(stats)), key=lambda label: stats[label, 2] * stats[label, 3]):
+    box_areas = stats[:, cv2.CC_STAT_WIDTH] * stats[:, cv2.CC_STAT_HEIGHT]
+    for label in sorted(range(1, len(stats)), key=lambda label: box_areas[label]):
         left, top, width, height, _ = stats[label].tolist()
         if width > _MIN_HORIZONTAL_LENGTH * font_size and height > 2 * font_size:
             interior = labels[top : top + height, left : left + width] != label

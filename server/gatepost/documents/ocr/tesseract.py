@@ -1,12 +1,14 @@
 """Runs the Tesseract program. Images pass through pipes, so none is written to disk."""
 
+import csv
 import os
 import re
 import statistics
 import subprocess
 from collections.abc import Sequence
-from io import BytesIO
+from io import BytesIO, StringIO
 from itertools import groupby, pairwise
+from operator import itemgetter
 
 from cv2.typing import MatLike
 from PIL import Image
@@ -42,24 +44,24 @@ def recognise_words(images: Sequence[MatLike], segmentation_mode: int) -> list[l
         # OpenMP threads make Tesseract over ten times slower on a busy host.
         env={**os.environ, "OMP_THREAD_LIMIT": "1"},
     ).stdout.decode()
-    # Columns: level, page, block, paragraph, line, word, left, top, width, height, conf, text.
-    rows = [line.split("\t") for line in output.split("\n")[1:]]
-    word_rows = [row for row in rows if len(row) == 12 and normalise_line(row[11])]
+    rows = csv.DictReader(StringIO(output), delimiter="\t", quoting=csv.QUOTE_NONE, restval="")
+    word_rows = [row for row in rows if normalise_line(row["text"])]
+    get_line_id = itemgetter("page_num", "block_num", "par_num", "line_num")
     pages: list[list[Word]] = [[] for _ in images]
-    for (page_number, *_), line_rows in groupby(word_rows, key=lambda row: row[1:5]):
+    for (page_number, *_), line_rows in groupby(word_rows, key=get_line_id):
         for segment in _split_at_gutters([_parse_word(row) for row in line_rows]):
             pages[int(page_number) - 1] += _align_words(segment)
     return pages
 
 
-def _parse_word(row: list[str]) -> Word:
-    left, top, width, height = map(int, row[6:10])
-    text = normalise_line(row[11])
+def _parse_word(row: dict[str, str]) -> Word:
+    left, top, width, height = (int(row[name]) for name in ("left", "top", "width", "height"))
+    text = normalise_line(row["text"])
     ascent = _X_HEIGHT if _X_HEIGHT_WORD.fullmatch(text) else _ASCENDER_HEIGHT
     descent = _DESCENDER_DEPTH if _DESCENDER.search(text) else 0
     font_size = max(height, 1) / (ascent + descent)
     box = create_text_box(left, left + width, top + ascent * font_size, font_size)
-    return Word(text, box, font_size, confidence=max(float(row[10]), 0) / 100)
+    return Word(text, box, font_size, confidence=max(float(row["conf"]), 0) / 100)
 
 
 def _split_at_gutters(words: list[Word]) -> list[list[Word]]:
