@@ -91,6 +91,17 @@ def test_struck_text_is_not_read_as_current(markup, expected):
     assert read_flowable(Paragraph(markup)) == [expected]
 
 
+def test_struck_cells_stay_in_their_columns():
+    struck_row = [Paragraph(f"<strike>{text}</strike>") for text in ("3 May", "Fair")]
+    table = Table(
+        [struck_row, ["4 May", "Disco"]],
+        colWidths=[35, 60],
+        style=[GRID_STYLE, ("RIGHTPADDING", (0, 0), (-1, -1), 0)],
+    )
+
+    assert read_flowable(table) == ["(was 3 May)\t(was Fair)", "4 May\tDisco"]
+
+
 def test_page_with_struck_text_is_reported():
     def paint_page(canvas):
         canvas.drawString(60, 700, "5 June 12 June")

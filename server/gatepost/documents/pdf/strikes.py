@@ -15,6 +15,8 @@ _MIN_STROKE_WIDTH = 8
 _MAX_STROKE_HEIGHT = 0.3
 _MAX_CENTRE_OFFSET = 0.2
 _MAX_OVERHANG = 2
+# Narrower than the padding between two table cells.
+_MAX_WORD_GAP = 0.5
 
 
 def mark_struck_words(words: Sequence[Word], path_boxes: Sequence[Box]) -> list[Word]:
@@ -24,7 +26,9 @@ def mark_struck_words(words: Sequence[Word], path_boxes: Sequence[Box]) -> list[
     marked_words: list[Word] = []
     for is_struck, group in groupby(words, key=lambda word: word in struck_words):
         run = list(group)
-        marked_words += map(_create_struck_word, group_lines(run)) if is_struck else run
+        if is_struck:
+            run = [_create_struck_word(line) for line in group_lines(run, _MAX_WORD_GAP)]
+        marked_words += run
     return marked_words
 
 
