@@ -96,6 +96,12 @@ def test_footer_wording_with_a_date_or_a_request_is_kept(body):
     assert list_texts(read_mail(create_mail(body))) == [body]
 
 
+def test_request_word_in_a_link_does_not_keep_a_footer():
+    body = "Hello\n\nUnsubscribe <https://pay.example/forms>"
+
+    assert list_texts(read_mail(create_mail(body))) == ["Hello"]
+
+
 def test_blank_mail_is_unreadable():
     with pytest.raises(UnreadableDocumentError, match="blank"):
         read_mail(create_mail(" \n", subject=""))

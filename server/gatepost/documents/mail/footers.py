@@ -2,7 +2,7 @@
 
 import re
 
-from gatepost.documents.text import has_date_time_or_amount
+from gatepost.documents.text import has_date_time_or_amount, remove_urls
 
 _MAX_BOILERPLATE_LENGTH = 600
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?]) (?=[A-Z])")
@@ -50,5 +50,5 @@ def _is_boilerplate(sentence: str) -> bool:
         len(sentence) <= _MAX_BOILERPLATE_LENGTH
         and _BOILERPLATE.search(sentence) is not None
         and not has_date_time_or_amount(sentence)
-        and _REQUEST_WORD.search(sentence) is None
+        and _REQUEST_WORD.search(remove_urls(sentence)) is None
     )
