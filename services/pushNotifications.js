@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import {
   addNotificationResponseReceivedListener,
@@ -17,6 +18,8 @@ import { Linking, Platform } from 'react-native';
 
 /** Must equal the expo-notifications plugin's `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'briefs';
+/** Set once the permission was requested or granted. Like the permission, it outlasts sign-out. */
+const DECISION_STORAGE_KEY = 'gatepost.isPushPermissionDecided';
 
 /** Android shows no permission prompt until a channel exists. */
 async function createAndroidChannel() {
@@ -27,12 +30,33 @@ async function createAndroidChannel() {
   });
 }
 
+/** If storage is full, a later refusal reads as "undetermined", and briefs still come by email. */
+async function recordDecision() {
+  await AsyncStorage.setItem(DECISION_STORAGE_KEY, 'true').catch(() => {});
+}
+
 /** @returns {Promise<PushPermission>} */
-async function resolvePermission(readPermission) {
+async function getPermission() {
   // Expo Go has no remote push, and on Android its token functions throw.
   if (isRunningInExpoGo()) return 'unsupported';
   await createAndroidChannel();
-  const { status } = await readPermission();
+  const { status, canAskAgain } = await getPermissionsAsync();
+  if (status === 'granted') await recordDecision();
+  if (status !== 'denied' || !canAskAgain) return status;
+
+  // Android 13+ gives this same response before the first prompt, after one refusal, and after
+  // the permission is revoked in the system settings.
+  const isDecided = (await AsyncStorage.getItem(DECISION_STORAGE_KEY)) !== null;
+  return isDecided ? 'denied' : 'undetermined';
+}
+
+/** @returns {Promise<PushPermission>} */
+async function requestPermission() {
+  if (isRunningInExpoGo()) return 'unsupported';
+  await createAndroidChannel();
+  // Recorded first, because closing the prompt foregrounds the app, which calls getPermission.
+  await recordDecision();
+  const { status } = await requestPermissionsAsync();
   return status;
 }
 
@@ -79,8 +103,8 @@ function subscribeToTaps(listener) {
 }
 
 export const pushNotifications = {
-  getPermission: () => resolvePermission(getPermissionsAsync),
-  requestPermission: () => resolvePermission(requestPermissionsAsync),
+  getPermission,
+  requestPermission,
   openSystemSettings: () => Linking.openSettings(),
   subscribeToToken,
   subscribeToTaps,

@@ -3,15 +3,16 @@ import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { pushNotifications } from '../../../services/pushNotifications';
 import { findHeading, pressButton, renderApp, setAppState } from '../../support';
 import { createBrief, createBriefSettingsHandlers } from '../../support/briefFactories';
 import { createToday } from '../../support/todayFactories';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
-function setPermission(status) {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status });
-  Notifications.requestPermissionsAsync.mockResolvedValue({ status });
+function setPermission(status, { canAskAgain = true } = {}) {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status, canAskAgain });
 }
 
 function createTap(url) {
@@ -72,6 +73,34 @@ test('a denied prompt selects email', async () => {
 
   expect(await findChannel('Email', true)).toBeVisible();
   expect(screen.getByText('Briefs will come by email')).toBeVisible();
+});
+
+test('"denied" before the first prompt is not shown as a refusal', async () => {
+  setPermission('denied');
+
+  await renderWithChannel('/settings', 'email');
+
+  expect(await screen.findByText('07:00 and 19:00 · Email')).toBeVisible();
+  await expect(pushNotifications.getPermission()).resolves.toBe('undetermined');
+});
+
+test('a denied prompt is still shown as a refusal after a restart', async () => {
+  setPermission('denied');
+  const { restartApp } = await renderWithChannel('/brief-settings', 'off');
+  await fireEvent.press(await findChannel('Notification'));
+  await findChannel('Email', true);
+
+  await restartApp('/settings');
+
+  expect(await screen.findByText('Briefs will come by email')).toBeVisible();
+});
+
+test('"denied" with no prompt left is shown as a refusal', async () => {
+  setPermission('denied', { canAskAgain: false });
+
+  await renderWithChannel('/settings', 'email');
+
+  expect(await screen.findByText('Briefs will come by email')).toBeVisible();
 });
 
 test('permission revoked in the background switches the channel on return', async () => {
