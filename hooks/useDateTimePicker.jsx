@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { useServices } from './useServices';
@@ -11,6 +12,7 @@ import { useServices } from './useServices';
 export function useDateTimePicker({ onConfirm, ...pickerProps }) {
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const isScreenFocused = useIsFocused();
 
   function confirmValue(value) {
     setIsOpen(false);
@@ -19,7 +21,7 @@ export function useDateTimePicker({ onConfirm, ...pickerProps }) {
 
   return {
     openPicker: () => setIsOpen(true),
-    picker: isOpen && (
+    picker: isOpen && isScreenFocused && (
       <DateTimePicker {...pickerProps} onConfirm={confirmValue} onCancel={() => setIsOpen(false)} />
     ),
   };

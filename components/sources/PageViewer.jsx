@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -38,6 +39,7 @@ function ZoomablePage({ sourceId, page }) {
 export function PageViewer({ sourceId, pages, index, onIndexChange, onClose }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const rootStyle = {
     flex: 1,
     paddingTop: insets.top,
@@ -46,7 +48,12 @@ export function PageViewer({ sourceId, pages, index, onIndexChange, onClose }) {
   };
 
   return (
-    <Modal statusBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       {/* On Android a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={rootStyle}>
         <Header

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +11,8 @@ import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
 
 /**
- * A modal question, open while mounted. `children`, such as a field, appear above the buttons.
+ * A modal question, open while it is mounted and its screen is focused. `children`, such as a
+ * field, appear above the buttons.
  *
  * @param {object} props
  * @param {string} props.title
@@ -41,9 +43,11 @@ export function Dialog({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useId } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, spacing } from '../../constants';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { confirmDiscard } from '../../stores/confirmationStore';
 import { registerOpenSheet, useSheetStore } from '../../stores/sheetStore';
@@ -19,16 +21,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /** True inside a sheet, where inputs must report their focus to it. */
 export const IsInSheetContext = createContext(false);
 
-/**
- * A scrollable, keyboard-safe bottom sheet, open while mounted.
- *
- * @param {object} props
- * @param {string} props.title
- * @param {() => void} props.onClose Called for the close button, the scrim, a drag and Android back.
- * @param {boolean} [props.hasUnsavedChanges] Asks before closing.
- * @param {boolean} [props.fullHeight] Fills the screen instead of fitting the content.
- */
-export function Sheet({ title, onClose, hasUnsavedChanges = false, fullHeight = false, children }) {
+function VisibleSheet({ title, onClose, hasUnsavedChanges, fullHeight = false, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
@@ -94,6 +87,22 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, fullHeight = 
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A scrollable, keyboard-safe bottom sheet, open while mounted. While another screen covers its
+ * own, `children` are unmounted, so the state of a form belongs in the caller.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {() => void} props.onClose Called for the close button, the scrim, a drag and Android back.
+ * @param {boolean} [props.hasUnsavedChanges] Asks before the sheet or its screen closes.
+ * @param {boolean} [props.fullHeight] Fills the screen instead of fitting the content.
+ */
+export function Sheet({ hasUnsavedChanges = false, ...sheetProps }) {
+  const isScreenFocused = useIsFocused();
+  useDiscardGuard(hasUnsavedChanges);
+  return isScreenFocused && <VisibleSheet hasUnsavedChanges={hasUnsavedChanges} {...sheetProps} />;
 }
 
 const styles = StyleSheet.create({
