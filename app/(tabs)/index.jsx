@@ -13,7 +13,7 @@ import { formatLongDate } from '../../utils/dates';
 export default function TodayScreen() {
   const { query, today, tasks } = useDayQuery(todayQuery);
   const day = useDisplayedDay(query.data);
-  useOfflinePrefetch(query.data?.etag);
+  useOfflinePrefetch(query.data);
   const briefsButton = (
     <IconButton filled icon="history" label="Past briefs" onPress={() => router.push('/briefs')} />
   );

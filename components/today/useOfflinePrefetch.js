@@ -5,6 +5,7 @@ import { briefListQuery, createBriefQuery } from '../../api/briefs';
 import { queryClient } from '../../api/queryClient';
 import { createSourceListQuery } from '../../api/sources';
 import { tasksQuery } from '../../api/tasks';
+import { useIsOffline } from '../../hooks/useIsOffline';
 
 async function prefetchBriefs() {
   await queryClient.prefetchInfiniteQuery(briefListQuery);
@@ -12,20 +13,28 @@ async function prefetchBriefs() {
   if (newestBrief) await queryClient.prefetchQuery(createBriefQuery(newestBrief.id));
 }
 
-/** Caches Tasks, Inbox, Briefs and the newest brief, so that they open offline without a visit. */
-export function useOfflinePrefetch(todayEtag) {
-  const hasToday = Boolean(todayEtag);
+/**
+ * Caches Tasks, Inbox, Briefs and the newest brief, so that they open offline without a visit.
+ * Runs again on reconnection.
+ *
+ * @param {{etag?: string} | undefined} day The cached Today. After a write it has no `etag` until
+ *   the next poll.
+ */
+export function useOfflinePrefetch(day) {
+  const isOffline = useIsOffline();
+  const isEnabled = day !== undefined && !isOffline;
+  const todayEtag = day?.etag;
 
   useEffect(() => {
-    if (!todayEtag) return;
+    if (!isEnabled || !todayEtag) return;
     queryClient.prefetchQuery(tasksQuery);
     queryClient.prefetchInfiniteQuery(createSourceListQuery({ unresolved: false }));
-  }, [todayEtag]);
+  }, [isEnabled, todayEtag]);
 
   // A new brief does not change Today's ETag, so briefs are fetched on each return to the app.
   useEffect(() => {
-    if (!hasToday) return undefined;
+    if (!isEnabled) return undefined;
     prefetchBriefs();
     return focusManager.subscribe((isFocused) => isFocused && prefetchBriefs());
-  }, [hasToday]);
+  }, [isEnabled]);
 }
