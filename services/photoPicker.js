@@ -26,4 +26,10 @@ export const photoPicker = {
     });
     return getPickedUris(result);
   },
+
+  /** The URIs from a picker that outlived the app on Android. None if it failed or was cancelled. */
+  async getPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+    return result ? getPickedUris(result) : [];
+  },
 };

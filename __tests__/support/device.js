@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
 import { queryClient } from '../../api/queryClient';
+import { usePhotoRecoveryStore } from '../../components/add/photoRecovery';
 import { useConfirmationStore } from '../../stores/confirmationStore';
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useInviteLinkStore } from '../../stores/inviteLinkStore';
@@ -20,6 +21,7 @@ export function resetMemoryState() {
     useConfirmationStore,
     useConnectivityStore,
     useInviteLinkStore,
+    usePhotoRecoveryStore,
     useSessionStore,
     useToastStore,
   ]) {

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { usePhotoRecovery } from '../../components/add/photoRecovery';
 import { TabBar } from '../../components/navigation/TabBar';
 import { TabIcon } from '../../components/navigation/TabIcon';
 import { HasTabBarContext } from '../../components/ui/Screen';
@@ -13,6 +14,8 @@ const TABS = [
 ];
 
 export default function TabsLayout() {
+  usePhotoRecovery();
+
   return (
     <HasTabBarContext value>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -18,9 +18,8 @@ const TABS = [
 export default function AddScreen() {
   const params = useLocalSearchParams();
   const tab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
-  const { control, error, clearError, isComplete, isSubmitting, submitForm } = useAddForm(
-    tab.value,
-  );
+  const { control, photoSelection, error, clearError, isComplete, isSubmitting, submitForm } =
+    useAddForm(tab.value);
 
   function selectTab(value) {
     clearError();
@@ -45,7 +44,7 @@ export default function AddScreen() {
         disabled={isSubmitting}
         onChange={selectTab}
       />
-      <tab.Content control={control} disabled={isSubmitting} />
+      <tab.Content control={control} photoSelection={photoSelection} disabled={isSubmitting} />
     </Screen>
   );
 }

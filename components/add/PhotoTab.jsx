@@ -4,12 +4,11 @@ import { Banner, Button, Column, Row, Text } from '../ui';
 import { MAX_PHOTO_COUNT } from './limits';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PickerPrompt } from './PickerPrompt';
-import { usePhotoSelection } from './usePhotoSelection';
 
-export function PhotoTab({ control, disabled }) {
+export function PhotoTab({ photoSelection, disabled }) {
   const { photos, activePicker, isFull, isCameraDenied, takePhoto, choosePhotos, removePhoto } =
-    usePhotoSelection(control);
-  const isLocked = disabled || activePicker !== null;
+    photoSelection;
+  const isLocked = disabled || photoSelection.isBusy;
 
   return (
     <>

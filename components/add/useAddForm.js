@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
@@ -11,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../stores/toastStore';
 import { countCharacters } from '../../utils/text';
 import { MAX_PASTE_LENGTH } from './limits';
-import { PICK_PHOTOS_MUTATION_KEY } from './usePhotoSelection';
+import { usePhotoSelection } from './usePhotoSelection';
 
 /** The form has one field per tab, so switching tabs keeps every input. */
 const EMPTY_INPUTS = { paste: '', photo: [], pdf: [] };
@@ -32,7 +31,7 @@ export function useAddForm(kind) {
   const navigation = useNavigation();
   const form = useForm({ defaultValues: EMPTY_INPUTS });
   const inputs = useWatch({ control: form.control });
-  const isPickingPhotos = useIsMutating({ mutationKey: PICK_PHOTOS_MUTATION_KEY }) > 0;
+  const photoSelection = usePhotoSelection(form.control);
   // Unchanged until a success, so that a retry after a lost response makes no second source.
   const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const [error, setError] = useState(null);
@@ -72,9 +71,10 @@ export function useAddForm(kind) {
 
   return {
     control: form.control,
+    photoSelection,
     error,
     clearError: () => setError(null),
-    isComplete: !isPickingPhotos && isInputComplete(kind, inputs[kind]),
+    isComplete: !photoSelection.isBusy && isInputComplete(kind, inputs[kind]),
     isSubmitting: mutation.isPending,
     submitForm: mutation.submitForm,
   };
