@@ -70,7 +70,10 @@ def create_source(session, family, **columns):
         "received_at": NOW,
         "status": "done",
     }
-    return save_record(session, Source(**defaults | columns))
+    source = Source(**defaults | columns)
+    if source.status != "processing":
+        source.processed_at = source.received_at
+    return save_record(session, source)
 
 
 def create_item(session, family, **columns):

@@ -8,7 +8,7 @@ import datetime as dt
 from functools import cache, partial
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
 from gatepost.briefs.composer import BriefContent, compose_alert, compose_brief
@@ -36,7 +36,7 @@ HAS_UNRESOLVED_SOURCE_QUERY = select(
     exists().where(
         Source.family_id == bindparam("family_id"),
         Source.status != "done",
-        Source.received_at >= bindparam("since"),
+        func.coalesce(Source.processed_at, Source.received_at) >= bindparam("since"),
     )
 )
 

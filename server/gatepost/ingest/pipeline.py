@@ -73,6 +73,7 @@ def apply_extraction(
     source.review_reasons = reasons + writer.review_reasons
     headlines = extraction.news + _describe_undated_cancellations(writer.created_items)
     source.news = _remove_repeated_news(session, source, headlines)
+    source.processed_at = now
     update_linked_sources(session, writer.linked_items)
     update_source_status(session, source)
     return IngestResult(

@@ -62,6 +62,7 @@ def fail_source(runtime: Runtime, source_id: UUID, message: str) -> None:
         if transaction:
             transaction.source.status = "failed"
             transaction.source.error = message
+            transaction.source.processed_at = runtime.get_current_time()
             logger.info("source failed: source_id=%s", source_id)
 
 

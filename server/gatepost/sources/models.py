@@ -30,6 +30,7 @@ class Source(Base):
     __table_args__ = (
         UniqueConstraint("family_id", "idempotency_key"),
         Index("ix_sources_family_received", "family_id", "received_at", "id"),
+        Index("ix_sources_family_processed", "family_id", "processed_at"),
         Index("ix_sources_unresolved", "family_id", postgresql_where=text("status <> 'done'")),
     )
 
@@ -49,6 +50,8 @@ class Source(Base):
     from_name: Mapped[str | None]
     subject: Mapped[str | None]
     received_at: Mapped[datetime]
+    # When processing last ended, in any status. Briefs report the source from this instant.
+    processed_at: Mapped[datetime | None]
     # None for inbound mail, and after the user's account is deleted.
     added_by: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -144,8 +144,13 @@ TASKS = TASK_QUERY.where(
     TASK_ITEM.status == "scheduled",
 )
 NEWS = (
-    select(Source.id.label("source_id"), func.unnest(Source.news).label("text"), Source.received_at)
-    .where(Source.family_id == FAMILY_ID, _is_on_or_after(Source.received_at, SINCE))
+    select(
+        Source.id.label("source_id"),
+        func.unnest(Source.news).label("text"),
+        Source.received_at,
+        Source.processed_at,
+    )
+    .where(Source.family_id == FAMILY_ID, _is_on_or_after(Source.processed_at, SINCE))
     .order_by(Source.received_at)
 )
 # A bound parameter in place of the literal would not match the partial index.

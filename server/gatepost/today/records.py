@@ -69,6 +69,7 @@ class NewsHeadline:
     source_id: UUID
     text: str
     received_at: dt.datetime
+    processed_at: Annotated[dt.datetime, NOT_SERIALIZED] = MIN_INSTANT
 
 
 @dataclass(kw_only=True, slots=True)

@@ -54,7 +54,7 @@ def build_today_response(
         to_check=_select_other_days(agenda.uncertain_items, next_date_by_id, agenda.date),
         changed=_select_other_days(certain_changed_items, next_date_by_id, agenda.date),
         coming_up=[entry for entry in agenda.coming_up if not entry.item.is_uncertain],
-        news=[headline for headline in agenda.news if headline.received_at >= yesterday_start],
+        news=[headline for headline in agenda.news if headline.processed_at >= yesterday_start],
         unresolved_source_count=agenda.unresolved_source_count,
         has_sources=agenda.has_sources,
         weather=weather,

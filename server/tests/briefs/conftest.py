@@ -2,8 +2,10 @@ import pytest
 
 from dev.fake_push import FakePushSender
 from gatepost.briefs.schedule import reschedule_briefs
+from gatepost.sources.ingestion import attempt_ingest
 from tests.briefs.scheduling import process_all_due_work
 from tests.factories import NOW, create_child, create_family
+from tests.fake_extractor import FakeExtractor
 
 
 @pytest.fixture
@@ -35,3 +37,22 @@ def run_scheduler(runtime, session, clock):
         session.expire_all()
 
     return run_scheduler_at
+
+
+@pytest.fixture
+def extractor():
+    return FakeExtractor({"items": []})
+
+
+@pytest.fixture
+def ingest_source(runtime, session, clock, extractor):
+    """Return a function that runs the ingest stage at `instant`, with a fixed extraction."""
+
+    def ingest_source_at(instant, source, *items, **extraction):
+        clock.current_time = instant
+        items = [{"source_excerpt": item["title"]} | item for item in items]
+        extractor.outputs = [{"items": items, **extraction}]
+        attempt_ingest(runtime, source.id)
+        session.expire_all()
+
+    return ingest_source_at

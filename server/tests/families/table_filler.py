@@ -13,13 +13,14 @@ VALUES_BY_COLUMN = {
 }
 
 
-def fill_all_tables(session, index):
+def fill_all_tables(session, index, tables=None):
     """Insert one linked row per table, and return the rows by table name.
 
-    Each text value is "table.column/index", so a leaked value names its origin.
+    Each text value is "table.column/index", so a leaked value names its origin. `tables`
+    default to those of the models.
     """
     rows = {}
-    for table in load_metadata().sorted_tables:
+    for table in tables or load_metadata().sorted_tables:
         values = {
             column.name: _create_value(column, index, rows)
             for column in table.columns
@@ -30,8 +31,8 @@ def fill_all_tables(session, index):
     return rows
 
 
-def read_all_tables(session):
-    tables = load_metadata().sorted_tables
+def read_all_tables(session, tables=None):
+    tables = tables or load_metadata().sorted_tables
     return {table.name: session.execute(table.select()).all() for table in tables}
 
 
