@@ -179,3 +179,16 @@ def test_item_deleted_overnight_gives_no_alert(session, receive_item, run_schedu
     run_scheduler(create_instant(WEDNESDAY, "06:00"))
 
     assert list_alert_texts(session) == []
+
+
+def test_alert_of_an_uncertain_item_counts_no_sources(
+    session, family, child, ingest_source, run_scheduler
+):
+    now = create_instant(TUESDAY, "07:40")
+    run_scheduler(now)
+    source = create_source(session, family, status="processing", received_at=now)
+
+    ingest_source(now, source, {"title": "Gala", "date": str(TUESDAY), "is_date_uncertain": True})
+    run_scheduler(now)
+
+    assert list_alert_texts(session) == ["Check the date: Gala today."]

@@ -95,6 +95,7 @@ def create_outline(
     for group in group_tasks(task for task in tasks if task.type == "bring"):
         is_for_event = group.due_date == agenda.date and group.item_id in event_ids
         (day_groups if is_for_event else other_groups).append(group)
+    other_source_count = agenda.unresolved_source_count - agenda.count_uncertain_sources()
     return Outline(
         agenda=agenda,
         today=today,
@@ -107,7 +108,7 @@ def create_outline(
         due_groups=group_tasks(task for task in tasks if task.type != "bring"),
         new_items=[item for item in agenda.new_items if item.id not in reported_ids],
         uncertain_items=agenda.current_uncertain_items,
-        unresolved_source_count=agenda.unresolved_source_count - agenda.count_uncertain_sources(),
+        unresolved_source_count=other_source_count if is_whole_day else 0,
     )
 
 
