@@ -85,4 +85,7 @@ def _is_continuation(change: ChangeRecord, earlier: NetChange) -> bool:
         return False
     if change.field == "excluded_dates":
         return (change.old_value or change.new_value) in (earlier.old_value, earlier.new_value)
-    return change.field != "deadline" or change.old_value == earlier.new_value
+    if change.field == "deadline":
+        # One message can move a due date to the previous date of another.
+        return change.old_value == earlier.new_value and change.changed_at > earlier.changed_at
+    return True

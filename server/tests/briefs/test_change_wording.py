@@ -67,3 +67,24 @@ def test_old_cancellation_is_repeated_on_its_day():
     item = create_agenda_item("Disco", status="cancelled")
 
     assert compose_with_changes(item).text == "Cancelled: Disco today."
+
+
+def test_due_dates_that_move_together_are_not_chained():
+    item = create_agenda_item("Residential", date=JUNE_19)
+    changes = [("deadline", "2027-03-08", "2027-03-15"), ("deadline", "2027-03-15", "2027-03-22")]
+
+    assert compose_with_changes(item, *changes).text == (
+        "Changed: Residential now has a deadline of 15 Mar instead of 8 Mar"
+        " and now has a deadline of 22 Mar instead of 15 Mar."
+    )
+
+
+def test_due_date_that_moves_twice_is_one_change():
+    item = create_agenda_item("Residential", date=JUNE_19)
+    first_change = create_change(item, "deadline", "2027-03-08", "2027-03-15")
+    second_change = create_change(item, "deadline", "2027-03-15", "2027-03-22")
+    second_change.changed_at += dt.timedelta(minutes=1)
+
+    brief = compose_brief(create_agenda([item], changes=[first_change, second_change]), "morning")
+
+    assert brief.text == "Changed: Residential now has a deadline of 22 Mar instead of 8 Mar."
