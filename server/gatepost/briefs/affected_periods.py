@@ -44,12 +44,11 @@ def find_unexpired_periods(
     dates = (local_send_time.date(), local_send_time.date() + ONE_DAY)
     item_ids = [item.id for item in items]
     changes_by_item_id = find_net_changes(session, now, item_ids)
-    deadline_rows = session.execute(
-        select(Task.item_id, Task.due_date).where(
-            Task.item_id.in_(item_ids), Task.type != "bring", ~Task.done, ~Task.dismissed
+    open_tasks = session.scalars(
+        select(Task).where(
+            Task.item_id.in_(item_ids), Task.due_date.in_(dates), ~Task.done, ~Task.dismissed
         )
-    )
-    deadlines = {(row.item_id, row.due_date) for row in deadline_rows}
+    ).all()
 
     periods_by_item_id = {}
     for item in items:
@@ -59,11 +58,7 @@ def find_unexpired_periods(
             _create_event_period(item, changes, date)
             for date in dates
             if occurs_on(item, date) or occurs_on(previous_item, date)
-        ] + [
-            AffectedPeriod(date, SCHOOL_DAY_START, dt.time.max)
-            for date in dates
-            if (item.id, date) in deadlines
-        ]
+        ] + _list_task_periods(item, open_tasks)
         if unexpired_periods := [
             period
             for period in periods
@@ -71,6 +66,19 @@ def find_unexpired_periods(
         ]:
             periods_by_item_id[item.id] = unexpired_periods
     return periods_by_item_id
+
+
+def _list_task_periods(item: Item, tasks: Sequence[Task]) -> list[AffectedPeriod]:
+    """A bring task that is due on a day of `item` needs none: the event's period covers it."""
+    periods = []
+    for task in tasks:
+        if task.item_id != item.id or task.due_date is None:
+            continue
+        if task.type != "bring":
+            periods.append(AffectedPeriod(task.due_date, SCHOOL_DAY_START, dt.time.max))
+        elif not occurs_on(item, task.due_date):
+            periods.append(AffectedPeriod(task.due_date, SCHOOL_DAY_START, SCHOOL_DAY_END))
+    return periods
 
 
 def _build_previous_item(item: Item, changes: list[NetChange]) -> Item:

@@ -1,9 +1,11 @@
 """Merges the requests of a mention into those of its item. Runs no query."""
 
+import datetime as dt
 from collections.abc import Sequence
 
 from gatepost.extractor.schema import ExtractedItem, ExtractedRequest
 from gatepost.items.models import Item
+from gatepost.items.occurrences import is_session_date
 from gatepost.items.requests import (
     ItemRequest,
     find_instalment_label,
@@ -26,12 +28,12 @@ def pair_requests(item: Item, extracted: ExtractedItem) -> list[RequestPair]:
     unpaired = load_requests(item)
     pairs: list[RequestPair] = []
     for request in extracted.requests:
-        same_type = [existing for existing in unpaired if existing.type == request.type]
+        candidates = _filter_comparable(unpaired, request, item, extracted)
         if request.type == "payment":
-            existing = _find_payment(request, same_type)
+            existing = _find_payment(request, candidates)
         else:
             keywords = _get_object_keywords(request.title, item, extracted)
-            existing = _find_by_keywords(keywords, same_type)
+            existing = _find_by_keywords(keywords, candidates)
         if existing and request.type != "bring":
             unpaired.remove(existing)
         pairs.append((request, existing))
@@ -70,6 +72,34 @@ def states_item_deadline(item: Item, pairs: Sequence[RequestPair]) -> bool:
     )
 
 
+def _filter_comparable(
+    requests: list[ItemRequest], request: ExtractedRequest, item: Item, extracted: ExtractedItem
+) -> list[ItemRequest]:
+    """Return those of `requests` that `request` may restate, whatever their titles."""
+    same_type = [existing for existing in requests if existing.type == request.type]
+    due_date = _get_bring_due_date(request, item, extracted) if request.type == "bring" else None
+    if due_date is None:
+        return same_type
+    return [existing for existing in same_type if _can_cover_date(existing, item, due_date)]
+
+
+def _can_cover_date(bring_request: ItemRequest, item: Item, date: dt.date) -> bool:
+    """A request's own `due_date` can move to `date`, except from one session to another."""
+    if bring_request.due_date is None:
+        return date == item.date or is_session_date(item, date)
+    return date == bring_request.due_date or not is_session_date(item, bring_request.due_date)
+
+
+def _get_bring_due_date(
+    request: ExtractedRequest, item: Item, extracted: ExtractedItem
+) -> dt.date | None:
+    """Return None when the bring `request` follows the days of `item`."""
+    if request.due_date not in (None, extracted.date):
+        return request.due_date
+    is_one_session = item.weekdays and not extracted.weekdays
+    return extracted.date if is_one_session else None
+
+
 def _find_payment(request: ExtractedRequest, payments: list[ItemRequest]) -> ItemRequest | None:
     label = find_instalment_label(request.title)
     candidates = [
@@ -100,7 +130,8 @@ def _get_object_keywords(title: str, item: Item, extracted: ExtractedItem) -> fr
 def _is_new_request(request: ExtractedRequest, item: Item, extracted: ExtractedItem) -> bool:
     if request.type == "payment":
         return "cost_minor" not in item.edited_fields
-    titles = [existing.title for existing in load_requests(item) if existing.type == "bring"]
+    candidates = _filter_comparable(load_requests(item), request, item, extracted)
+    titles = [existing.title for existing in candidates]
     if request.type == "form" or not titles:
         return True
     keywords = _get_object_keywords(request.title, item, extracted)
@@ -109,11 +140,10 @@ def _is_new_request(request: ExtractedRequest, item: Item, extracted: ExtractedI
 
 def _create_request(request: ExtractedRequest, item: Item, extracted: ExtractedItem) -> ItemRequest:
     created = ItemRequest(**request.model_dump())
-    if request.type != "bring":
+    if request.type == "bring":
+        created.due_date = _get_bring_due_date(request, item, extracted)
+    else:
         created.due_date = request.due_date or extracted.deadline
-    elif request.due_date in (None, extracted.date):
-        is_one_session = item.weekdays and not extracted.weekdays
-        created.due_date = extracted.date if is_one_session else None
     return created
 
 

@@ -34,14 +34,12 @@ def encode_value(value: object) -> str | None:
 
 
 def take_snapshot(item: Item) -> Snapshot:
+    requests = [request for request in item.requests if not request["is_removed"]]
     return {
         **{(field, None): encode_value(getattr(item, field)) for field in TRACKED_FIELDS},
         **{("excluded_dates", str(date)): str(date) for date in item.excluded_dates},
-        **{
-            ("deadline", request["id"]): request["due_date"]
-            for request in item.requests
-            if request["type"] != "bring"
-        },
+        **{("deadline", request["id"]): request["due_date"] for request in requests},
+        **{("requests", request["id"]): request["title"] for request in requests},
     }
 
 
@@ -73,12 +71,17 @@ def list_changes(
 def _list_differences(
     previous: Snapshot, current: Snapshot
 ) -> list[tuple[str, str | None, str | None]]:
+    date_move = (previous["date", None], current["date", None])
     differences = []
     for key in {**previous, **current}:
         field, qualifier = key
         old_value, new_value = previous.get(key), current.get(key)
-        # A request's due date is history only when it moves, not when it is first set or removed.
-        if field == "deadline" and qualifier and None in (old_value, new_value):
+        # A request's due date is history only when it moves, other than with the item's date.
+        is_due_date = field == "deadline" and qualifier
+        if is_due_date and (None in (old_value, new_value) or (old_value, new_value) == date_move):
+            continue
+        # A request's title is history only when the request is added.
+        if field == "requests" and old_value:
             continue
         if old_value != new_value:
             differences.append((field, old_value, new_value))

@@ -117,7 +117,10 @@ class ItemSource(Base):
 
 
 class ItemChange(Base):
-    """One column of `Item` going from one value to another. Dates and times are ISO 8601."""
+    """One column of `Item` going from one value to another. Dates and times are ISO 8601.
+
+    For "requests", `new_value` is the title of one added request.
+    """
 
     __tablename__ = "item_changes"
     __table_args__ = (Index("ix_item_changes_family_changed", "family_id", "changed_at"),)

@@ -80,8 +80,8 @@ def _merge_change(merged: list[NetChange], change: ChangeRecord) -> None:
 
 
 def _is_continuation(change: ChangeRecord, earlier: NetChange) -> bool:
-    """An item has one value per field, except for its excluded dates and its deadlines."""
-    if change.field != earlier.field:
+    """An item has one value per field, except for its requests, excluded dates and deadlines."""
+    if change.field != earlier.field or change.field == "requests":
         return False
     if change.field == "excluded_dates":
         return (change.old_value or change.new_value) in (earlier.old_value, earlier.new_value)

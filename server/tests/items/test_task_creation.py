@@ -124,3 +124,22 @@ def test_two_moved_due_dates_are_both_reported(pipeline, client):
         ("2027-03-08", "2027-03-10"),
         ("2027-05-04", "2027-04-20"),
     ]
+
+
+def test_added_request_is_history(pipeline):
+    pipeline.ingest_items(TRIP)
+    pipeline.ingest_items(TRIP | {"requests": [{"type": "bring", "title": "Bring wellies"}]})
+
+    assert pipeline.list_history() == [("requests", None, "Bring wellies")]
+
+
+def test_thing_to_bring_on_another_day_keeps_the_task_of_the_event(pipeline):
+    costume = {"type": "bring", "title": "Bring costume"}
+    play = {"title": "Play", "date": "2027-03-12"}
+    pipeline.ingest_items(play | {"requests": [costume]})
+    pipeline.ingest_items(play | {"requests": [costume | {"due_date": "2027-03-10"}]})
+
+    assert list_due_dates(pipeline) == [
+        ("Bring costume", "2027-03-10"),
+        ("Bring costume", "2027-03-12"),
+    ]

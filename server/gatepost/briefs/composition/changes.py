@@ -3,12 +3,14 @@
 import datetime as dt
 
 from gatepost.briefs.composition.item_phrases import format_title_with_dates
+from gatepost.briefs.composition.title_phrases import embed_title
 from gatepost.briefs.wording import (
     format_day_adverb,
     format_short_date,
     format_time,
     format_weekdays,
     join_words,
+    lowercase_first,
 )
 from gatepost.items.net_changes import NetChange
 from gatepost.money import format_money
@@ -48,7 +50,7 @@ def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
             old_date = _format_value(item, "date", change.old_value)
             new_date = _format_value(item, "date", change.new_value)
             move = f"Moved: {item.title} from {old_date} to {new_date}"
-        else:
+        elif change.field != "requests":
             clauses.append(_describe_field_change(item, change))
     if move:
         statements.append(f"{move}, and it {join_words(clauses)}" if clauses else move)
@@ -56,7 +58,7 @@ def describe_changes(item: AgendaItem, today: dt.date) -> list[str]:
         has_new_dates = any(change.field in (*DATE_FIELDS, "weekdays") for change in item.changes)
         subject = item.title if has_new_dates else format_title_with_dates(item, today)
         statements.append(f"Changed: {subject} {join_words(clauses)}")
-    return statements
+    return statements + _describe_added_requests(item)
 
 
 def summarize_changes(item: AgendaItem) -> str:
@@ -73,6 +75,16 @@ def _describe_session_change(item: AgendaItem, change: NetChange, today: dt.date
     date = dt.date.fromisoformat(change.new_value or change.old_value or "")
     session = f"{item.title} {format_day_adverb(date, today)}"
     return f"Cancelled: {session}" if change.new_value else f"Back on: {session}"
+
+
+def _describe_added_requests(item: AgendaItem) -> list[str]:
+    """Omit the item's dates, since a request may be due on another day or for one session."""
+    titles = [change.new_value for change in item.changes if change.field == "requests"]
+    actions = [lowercase_first(title) for title in dict.fromkeys(titles) if title]
+    if not actions:
+        return []
+    label = "New task" if len(actions) == 1 else "New tasks"
+    return [f"{label} for {embed_title(item.title)}: {join_words(actions)}"]
 
 
 def _describe_field_change(item: AgendaItem, change: NetChange) -> str:
