@@ -1,4 +1,4 @@
-"""Answers an unchanged poll with 304, from the row that authenticated the request."""
+"""Answers an unchanged GET with 304. A poll needs only the row that authenticated it."""
 
 import functools
 import hashlib
@@ -43,3 +43,18 @@ def skip_unchanged_poll(
         return response
 
     return handle_poll
+
+
+def skip_unchanged_body(
+    view: Callable[Parameters, ResponseReturnValue],
+) -> Callable[Parameters, Response]:
+    """For a response that can change with no new revision. Saves the transfer, not the query."""
+
+    @functools.wraps(view)
+    def handle_request(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Response:
+        response = make_response(view(*args, **kwargs))
+        response.add_etag()
+        response.make_conditional(request)
+        return response
+
+    return handle_request

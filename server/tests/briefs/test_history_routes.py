@@ -43,3 +43,22 @@ def test_brief_is_private_to_its_member(
     assert other_client.get(path).status_code == 404
     assert other_client.put(f"{path}/receipt").status_code == 404
     assert other_client.get("/briefs").json["results"] == []
+
+
+@pytest.mark.parametrize("etag_prefix", ["", "W/"])
+def test_unchanged_history_is_not_sent_again(client, run_scheduler, etag_prefix):
+    run_scheduler(TUESDAY_MORNING)
+    etag = client.get("/briefs").headers["ETag"]
+
+    response = client.get("/briefs", headers={"If-None-Match": etag_prefix + etag})
+
+    assert (response.status_code, response.data) == (304, b"")
+
+
+def test_history_is_sent_again_after_a_new_brief(client, run_scheduler):
+    etag = client.get("/briefs").headers["ETag"]
+    run_scheduler(TUESDAY_MORNING)
+
+    response = client.get("/briefs", headers={"If-None-Match": etag})
+
+    assert len(response.json["results"]) == 1

@@ -13,14 +13,17 @@ from gatepost.briefs.models import Brief
 from gatepost.briefs.schemas import BriefPageSchema, BriefSchema
 from gatepost.web.context import get_membership
 from gatepost.web.pagination import Page, PageQuerySchema, fetch_page
+from gatepost.web.polling import UNCHANGED_DESCRIPTION, skip_unchanged_body
 from gatepost.web.transaction import get_family_record, get_session
 
 blueprint = Blueprint("brief_history", __name__)
 
 
 @blueprint.get("/briefs")
+@skip_unchanged_body
 @blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, BriefPageSchema)
+@blueprint.alt_response(HTTPStatus.NOT_MODIFIED, description=UNCHANGED_DESCRIPTION)
 def list_briefs(limit: int, cursor: tuple[datetime, UUID] | None = None) -> Page[Brief]:
     """List the caller's briefs, newest first."""
     query = select(Brief).filter_by(user_id=get_membership().user_id).options(defer(Brief.sections))
