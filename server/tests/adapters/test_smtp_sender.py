@@ -25,11 +25,23 @@ class ScriptedRelay:
         self.replies = {}
         self.recipients = []
         self.messages = []
+        # For each message, the server side of its connection.
+        self.connections = []
+        self.max_messages_per_connection = float("inf")
 
     def get_reply(self, server, command, default="250 OK"):
         if self.replies.get(command) == DISCONNECT:
             server.transport.abort()
         return self.replies.get(command, default)
+
+    async def handle_NOOP(self, server, _session, _envelope, _argument):
+        return self.get_reply(server, "NOOP")
+
+    async def handle_MAIL(self, server, _session, envelope, address, _options):
+        if self.connections.count(server) >= self.max_messages_per_connection:
+            return "421 4.4.2 Too many messages on this connection"
+        envelope.mail_from = address
+        return "250 OK"
 
     async def handle_RCPT(self, server, _session, envelope, address, _options):
         envelope.rcpt_tos.append(address)
@@ -37,11 +49,9 @@ class ScriptedRelay:
 
     async def handle_DATA(self, server, _session, envelope):
         self.recipients += envelope.rcpt_tos
+        self.connections.append(server)
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return self.get_reply(server, "DATA")
-
-    async def handle_QUIT(self, server, _session, _envelope):
-        return self.get_reply(server, "QUIT", "221 Bye")
 
 
 def check_credentials(_server, _session, _envelope, _mechanism, credentials):
@@ -62,10 +72,10 @@ def trusted_authority(monkeypatch):
 
 
 @pytest.fixture
-def send_mail(relay):
-    """Return a function that starts `relay` on a loopback port and sends one mail to it."""
+def create_sender(relay):
+    """Return a function that starts `relay` on a loopback port and returns a sender for it."""
 
-    def send_through_relay(security="none", certificate=None, password=None, heading="Heading"):
+    def create_relay_sender(security="none", certificate=None, password=None):
         [port] = find_free_ports(1)
         options = {"authenticator": check_credentials, "ready_timeout": 60}
         if certificate:
@@ -80,11 +90,33 @@ def send_mail(relay):
         config.smtp_security = security
         if password:
             config.smtp_username, config.smtp_password = "gatepost", SecretStr(password)
-        message = build_mail(config, "sam@example.org", MailContent("Subject", heading), NOW)
-        SmtpMailSender(config).send_message(message)
+        return SmtpMailSender(config)
 
     with ExitStack() as exit_stack:
-        yield send_through_relay
+        yield create_relay_sender
+
+
+@pytest.fixture
+def send_mail(create_sender):
+    """Return a function that sends one mail with a new sender."""
+
+    def send_through_relay(security="none", certificate=None, password=None, heading="Heading"):
+        create_sender(security, certificate, password).send_message(create_message(heading))
+
+    return send_through_relay
+
+
+@pytest.fixture
+def connected_sender(create_sender):
+    """A sender that has sent one mail."""
+    sender = create_sender()
+    sender.send_message(create_message())
+    return sender
+
+
+def create_message(heading="Heading"):
+    config = create_dev_config("postgresql:///unused")
+    return build_mail(config, "sam@example.org", MailContent("Subject", heading), NOW)
 
 
 @pytest.mark.parametrize("command", ["RCPT", "DATA"])
@@ -107,13 +139,56 @@ def test_failure_is_classified(relay, send_mail, command, reply, expected_type):
         send_mail()
 
 
-@pytest.mark.parametrize("reply", ["421 Shutting down", DISCONNECT])
-def test_failure_after_acceptance_is_not_an_error(relay, send_mail, reply):
-    relay.replies["QUIT"] = reply
+def test_next_mail_reuses_the_connection(relay, connected_sender):
+    connected_sender.send_message(create_message())
 
-    send_mail()
+    first_connection, second_connection = relay.connections
+    assert second_connection is first_connection
 
-    assert relay.recipients == ["sam@example.org"]
+
+@pytest.mark.parametrize("reply", ["421 Idle for too long", DISCONNECT])
+def test_connection_that_the_relay_has_ended_is_replaced(relay, connected_sender, reply):
+    relay.replies["NOOP"] = reply
+
+    connected_sender.send_message(create_message())
+
+    assert len(set(relay.connections)) == len(relay.messages) == 2
+
+
+def test_connection_at_the_relays_message_limit_is_replaced(relay, connected_sender):
+    relay.max_messages_per_connection = 1
+
+    connected_sender.send_message(create_message())
+
+    assert len(set(relay.connections)) == len(relay.messages) == 2
+
+
+def test_connection_past_the_idle_timeout_is_replaced(relay, connected_sender, monkeypatch):
+    monkeypatch.setattr("gatepost.adapters.smtp_sender.IDLE_TIMEOUT_SECONDS", 0)
+
+    connected_sender.send_message(create_message())
+
+    assert len(set(relay.connections)) == len(relay.messages) == 2
+
+
+def test_mail_with_no_reply_on_a_reused_connection_is_not_repeated(relay, connected_sender):
+    relay.replies["DATA"] = DISCONNECT
+
+    with pytest.raises(TemporaryServiceError):
+        connected_sender.send_message(create_message())
+
+    assert len(relay.messages) == 2
+
+
+def test_refusal_does_not_affect_the_next_mail(relay, connected_sender):
+    relay.replies["RCPT"] = "550 5.1.1 No such user"
+    with pytest.raises(PermanentServiceError):
+        connected_sender.send_message(create_message())
+    relay.replies.clear()
+
+    connected_sender.send_message(create_message())
+
+    assert relay.recipients == ["sam@example.org"] * 2
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls"])
