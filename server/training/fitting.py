@@ -47,9 +47,9 @@ def _create_matrix(examples: Sequence[Example], keys: list[tuple[str, str]]) -> 
     column_indexes: list[int] = []
     row_offsets = [0]
     for example in examples:
-        for _, features, kind in example.options:
-            table = columns[kind]
-            column_indexes += [table[feature] for feature in features if feature in table]
+        for option in example.options:
+            table = columns[option.kind]
+            column_indexes += [table[feature] for feature in option.features if feature in table]
             row_offsets.append(len(column_indexes))
     matrix = csr_array(
         (np.ones(len(column_indexes)), column_indexes, row_offsets),

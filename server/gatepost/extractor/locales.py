@@ -1,8 +1,9 @@
 """Regional conventions, derived from the family's time zone."""
 
-from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
+
+from msgspec import Struct
 
 _CURRENCIES = {"GB": "GBP", "US": "USD", "CA": "CAD", "AU": "AUD", "NZ": "NZD"}
 _DOLLAR_COUNTRIES = ("US", "CA", "AU", "NZ")
@@ -10,8 +11,7 @@ _DOLLAR_COUNTRIES = ("US", "CA", "AU", "NZ")
 _COUNTRIES_BY_ZONE_PREFIX = {"US": "US", "Canada": "CA", "Australia": "AU"}
 
 
-@dataclass(frozen=True)
-class Locale:
+class Locale(Struct, frozen=True):
     country_code: str
 
     @property

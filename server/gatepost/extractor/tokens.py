@@ -1,15 +1,15 @@
 """Tokenised text: the representation that every stage after span matching reads."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
 from itertools import accumulate
 from typing import TypeVar
+
+from msgspec import Struct
 
 SpanT = TypeVar("SpanT")
 
 
-@dataclass(slots=True)
-class Token:
+class Token(Struct):
     # A lowercase word, a punctuation mark, or the placeholder of a typed span ("<date>").
     word: str
     start_offset: int

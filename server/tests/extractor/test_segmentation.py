@@ -16,6 +16,11 @@ def test_abbreviation_does_not_end_a_sentence():
     ]
 
 
+@pytest.mark.parametrize("period", ["this term", "this week"])
+def test_period_after_an_abbreviation_continues_the_sentence(period):
+    assert len(list_texts(f"We use the field for P.E. {period}.")) == 1
+
+
 def test_sentence_with_two_events_has_two_clauses():
     assert list_texts("The disco is on 12 March and the fair is on 20 March.") == [
         "The disco is on 12 March",

@@ -1,7 +1,8 @@
 """Finds the due dates of a draft, and the one that is the item's deadline."""
 
 import datetime as dt
-from typing import NamedTuple
+
+from msgspec import Struct
 
 from gatepost.extractor.assembly.schedules import Schedule
 from gatepost.extractor.grouping.model import Draft
@@ -9,7 +10,7 @@ from gatepost.extractor.roles.model import DateMention, Statement
 from gatepost.extractor.spans.date_resolution import add_years, create_date
 
 
-class DueDate(NamedTuple):
+class DueDate(Struct, frozen=True):
     date: dt.date
     statement: Statement
     token_index: int

@@ -1,8 +1,9 @@
 """Builds the items of one draft."""
 
 import datetime as dt
-from dataclasses import dataclass
 from typing import get_args
+
+from msgspec import Struct
 
 from gatepost.extractor.assembly.audiences import create_audience
 from gatepost.extractor.assembly.costs import choose_cost
@@ -31,8 +32,7 @@ _CLOSURE_TITLES = load_phrases("events", "closure_titles")
 _ADDITION_CUES = load_phrases("changes", "addition_cues")
 
 
-@dataclass(frozen=True)
-class ItemBuilder:
+class ItemBuilder(Struct, frozen=True):
     """Holds what applies to every item of one document."""
 
     school_names: tuple[str, ...]

@@ -17,12 +17,14 @@ _DEFAULT_FORM_REQUEST = RequestMention(0, "form", "Reply")
 
 
 def choose_form_request(draft: Draft, scorer: Scorer) -> tuple[Statement, RequestMention] | None:
-    options: list[Option[Statement | None]] = [Option(None, draft.describe_draft(), "none")]
-    options += [
+    options: list[Option[Statement | None]] = [
         Option(statement, _describe_form_statement(statement, draft))
         for statement in draft.statements[:MAX_SEARCH_COUNT]
         if _may_ask_for_form(statement)
     ]
+    if not options:
+        return None
+    options.insert(0, Option(None, draft.describe_draft(), "none"))
     probabilities = dict(scorer.rank_options("form", draft, options))
     if probabilities[None] >= 0.5:
         return None

@@ -2,8 +2,9 @@
 
 import datetime as dt
 import re
-from dataclasses import dataclass, field
 from itertools import pairwise
+
+from msgspec import Struct
 
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.roles.model import DateMention, DateRole, Statement
@@ -21,12 +22,11 @@ _WEEK_COUNT = re.compile(
 )
 
 
-@dataclass(frozen=True)
-class Schedule:
+class Schedule(Struct, frozen=True):
     date: dt.date | None = None
     end_date: dt.date | None = None
     weekdays: tuple[int, ...] = ()
-    excluded_dates: list[dt.date] = field(default_factory=list)
+    excluded_dates: list[dt.date] = []
 
 
 def create_schedules(draft: Draft, today: dt.date) -> list[Schedule]:

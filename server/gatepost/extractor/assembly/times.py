@@ -37,9 +37,10 @@ def choose_times(
     ]
     no_time = Option(None, draft.describe_draft(), "none")
     start_options = [*_list_start_options(candidates), no_time]
-    start_time = scorer.rank_options("start_time", draft, start_options)[0].value
+    start_time, _ = scorer.rank_options("start_time", draft, start_options)[0]
     end_options = [*_list_end_options(candidates, start_time, is_multi_day), no_time]
-    return start_time, scorer.rank_options("end_time", draft, end_options)[0].value
+    end_time, _ = scorer.rank_options("end_time", draft, end_options)[0]
+    return start_time, end_time
 
 
 def _list_start_options(candidates: list[_Candidate]) -> list[Option[dt.time | None]]:

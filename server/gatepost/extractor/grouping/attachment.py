@@ -118,11 +118,12 @@ def _choose_target(
     ]
     options += [Option(statement, own_features, "new"), Option(None, own_features, "none")]
     choices = scorer.rank_options("attachment", statement, options)
+    target, probability = choices[0]
     if statement.get_date("deadline") or statement.change:
-        statement.confidence *= choices[0].probability
-    elif choices[0].value is not statement:
-        statement.confidence *= 1 - next(c.probability for c in choices if c.value is statement)
-    return choices[0].value
+        statement.confidence *= probability
+    elif target is not statement:
+        statement.confidence *= 1 - dict(choices)[statement]
+    return target
 
 
 def _find_other_targets(

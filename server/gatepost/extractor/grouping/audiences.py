@@ -42,7 +42,7 @@ def resolve_audience(draft: Draft, outline: Outline, scorer: Scorer) -> Audience
             probability *= _OTHER_GROUP_DISCOUNT
         probabilities[audience.labels] = probabilities.get(audience.labels, 0) + probability
     statement.confidence *= max(probabilities.values()) / sum(probabilities.values())
-    return max(choices, key=lambda choice: probabilities[choice.value.labels]).value
+    return max(dict(choices), key=lambda audience: probabilities[audience.labels])
 
 
 def _can_address(source: Statement, draft: Draft, outline: Outline) -> bool:

@@ -1,7 +1,8 @@
 """A draft: the statements that describe one event or action."""
 
 import datetime as dt
-from dataclasses import dataclass, field
+
+from msgspec import Struct
 
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.roles.model import NO_AUDIENCE, AudienceMention, DateMention, Statement
@@ -11,17 +12,16 @@ from gatepost.extractor.scoring import Choice
 MAX_SEARCH_COUNT = 40
 
 
-@dataclass(eq=False)
-class Draft:
+class Draft(Struct, eq=False):
     # The statement that introduced the event or action.
     anchor: Statement
     # None for an action, and for an update that states no date.
     date: DateMention | None
     name: Name | None = None
-    ranked_names: list[Choice[Name]] = field(default_factory=list)
+    ranked_names: list[Choice[Name]] = []
     audience: AudienceMention = NO_AUDIENCE
     previous_date: dt.date | None = None
-    statements: list[Statement] = field(default_factory=list)
+    statements: list[Statement] = []
 
     @property
     def is_action(self) -> bool:

@@ -1,7 +1,5 @@
 """Chooses the name of an event or action from the names in and around its statement."""
 
-from itertools import starmap
-
 from gatepost.extractor.features import find_bucket, list_true_features
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.grouping.outline import Outline, is_same_line, is_same_section
@@ -9,7 +7,7 @@ from gatepost.extractor.naming.features import describe_name
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.naming.structure import find_guessed_names
 from gatepost.extractor.roles.model import Statement
-from gatepost.extractor.scoring import Choice, Option, Scorer
+from gatepost.extractor.scoring import Choice, Option, Scorer, get_probability
 
 _MAX_GUESS_DISTANCE = 2
 _MAX_LOOKAHEAD_COUNT = 4
@@ -21,7 +19,7 @@ def assign_name(draft: Draft, outline: Outline, scorer: Scorer) -> None:
     if not options:
         return
     draft.ranked_names = _pool_probabilities(scorer.rank_options("title", draft, options))
-    name, own_name = draft.ranked_names[0].value, draft.anchor.event_name
+    (name, _), own_name = draft.ranked_names[0], draft.anchor.event_name
     if own_name and own_name.is_generic and own_name.kind == "event" and name.kind == "inferred":
         name = name.append_head(own_name)
     draft.name = name
@@ -39,7 +37,7 @@ def _pool_probabilities(choices: list[Choice[Name]]) -> list[Choice[Name]]:
         variant = next(variants, name)
         total = probabilities.pop(variant, 0) + probability
         probabilities[name if variant.is_generic and probability > total / 10 else variant] = total
-    return sorted(starmap(Choice, probabilities.items()), key=lambda choice: -choice.probability)
+    return sorted(probabilities.items(), key=get_probability, reverse=True)
 
 
 def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:

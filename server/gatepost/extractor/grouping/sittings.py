@@ -1,8 +1,9 @@
 """Splits a draft into one sitting per audience, and joins consecutive days into one draft."""
 
 import datetime as dt
-from dataclasses import replace
 from itertools import pairwise
+
+from msgspec.structs import replace
 
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT, Draft
 
@@ -71,5 +72,5 @@ def _join_run(run: list[Draft]) -> list[Draft]:
     if has_own_times or (gaps != {dt.timedelta(days=1)} and not is_weekly):
         return run
     statements = list(dict.fromkeys(statement for draft in run for statement in draft.statements))
-    date = replace(first_date, dates=dates, cued_role="event")
+    date = replace(first_date, dates=dates, cued_role="event", role="event")
     return [replace(run[0], date=date, statements=statements)]

@@ -115,9 +115,11 @@ def _create_event_name(text: TokenSequence, phrase: PhraseMatch) -> Name:
 
 def _is_progressive_verb(text: TokenSequence, head: PhraseMatch) -> bool:
     """Return True for "testing" in "we will be testing boats"."""
-    follows_auxiliary = text.get_word(head.start - 1) in ("be", "are", "been", "not")
-    has_object = read_noun_phrase(text, head.end) is not None
-    return text.words[head.start].endswith("ing") and follows_auxiliary and has_object
+    return (
+        text.words[head.start].endswith("ing")
+        and text.get_word(head.start - 1) in ("be", "are", "been", "not")
+        and read_noun_phrase(text, head.end) is not None
+    )
 
 
 def _is_noun(text: TokenSequence, head: PhraseMatch) -> bool:

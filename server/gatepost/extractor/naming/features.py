@@ -27,7 +27,9 @@ def describe_name(name: Name, text: TokenSequence) -> list[str]:
         "is_background": name.is_background,
         "no_modifier": not name.modifiers,
         "is_bracketed": preceding_words.count("(") > preceding_words.count(")"),
-        "is_quoted": text.line_text[: text.tokens[name.start].start_offset][-1:] in ("'", '"', "*"),
+        "is_quoted": text.line_text.endswith(
+            ("'", '"', "*"), 0, text.tokens[name.start].start_offset
+        ),
         "is_hosted": _HOSTING_VERBS.match_before(text, phrase_start),
         "is_scheduled": _SCHEDULING_VERBS.match_at(text, name.end),
     }

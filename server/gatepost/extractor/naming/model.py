@@ -1,9 +1,10 @@
 """A candidate title, with the words that decide whether two names mean the same thing."""
 
-import re
-from dataclasses import dataclass, field, replace
 from functools import lru_cache
 from typing import Literal
+
+from msgspec import Struct
+from msgspec.structs import replace
 
 from gatepost.extractor.vocabulary.phrases import load_table, load_words
 
@@ -21,9 +22,7 @@ _SYNONYMS: dict[str, str] = {
 }
 
 
-# Not frozen, because that triples the cost of creating one.
-@dataclass(slots=True, unsafe_hash=True)
-class Name:
+class Name(Struct, eq=False):
     title: str
     kind: NameKind
     # Token indexes in the clause.
@@ -38,7 +37,8 @@ class Name:
     is_ambiguous: bool = False
     # True when the name only explains the topic, as in "because of the concert".
     is_background: bool = False
-    stems: frozenset[str] = field(init=False, compare=False)
+    # Derived from `head` and `modifiers`.
+    stems: frozenset[str] = frozenset()
 
     def __post_init__(self) -> None:
         self.stems = self.modifiers | {self.head}
@@ -63,14 +63,13 @@ class Name:
 
 @lru_cache(maxsize=8192)
 def get_stem(word: str) -> str:
-    singular = (
-        word
-        if word.endswith(("ss", "mas"))
-        else re.sub(r"(?<=..[tl])ies$", "y", word).removesuffix("s")
-    )
-    return _SYNONYMS.get(singular, singular)
+    if len(word) > 5 and word.endswith(("ties", "lies")):
+        word = word.removesuffix("ies") + "y"
+    elif not word.endswith(("ss", "mas")):
+        word = word.removesuffix("s")
+    return _SYNONYMS.get(word, word)
 
 
 def get_modifier_stems(words: list[str]) -> frozenset[str]:
-    stems = {get_stem(word) for word in words if word.isalpha() and word not in _FUNCTION_WORDS}
-    return frozenset(stems - _COMMON_MODIFIERS)
+    content_words = filter(str.isalpha, frozenset(words) - _FUNCTION_WORDS)
+    return frozenset(map(get_stem, content_words)) - _COMMON_MODIFIERS

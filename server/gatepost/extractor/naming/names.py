@@ -1,7 +1,8 @@
 """Collects and ranks the candidate names of one clause."""
 
-from dataclasses import replace
 from typing import get_args
+
+from msgspec.structs import replace
 
 from gatepost.extractor.features import get_subclause
 from gatepost.extractor.naming.event_nouns import add_opponent, find_action_names, find_event_names
@@ -33,8 +34,9 @@ def find_names(clause: Clause) -> list[Name]:
     text = clause.text
     names = [*_find_fixed_names(text), *find_event_names(text)]
     if clause.kind != "heading":
-        names += [name for name in find_frame_names(text) if not _find_overlap(name, names)]
-        names += [name for name in find_activity_names(text) if not _find_overlap(name, names)]
+        for find_inferred_names in (find_frame_names, find_activity_names):
+            if inferred_names := find_inferred_names(text):
+                names += [name for name in inferred_names if not _find_overlap(name, names)]
     cells = _get_cells(clause)
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)
@@ -42,7 +44,8 @@ def find_names(clause: Clause) -> list[Name]:
     for name in names:
         if _BACKGROUND_PREFIXES.match_before(text, name.start) or _is_cause(text, name):
             name.is_background = True
-    return sorted(names, key=_rank_name)
+    names.sort(key=_rank_name)
+    return names
 
 
 def _is_cause(text: TokenSequence, name: Name) -> bool:
@@ -108,8 +111,10 @@ def _get_cells(clause: Clause) -> TokenSequence | None:
 
 
 def _find_overlap(name: Name, names: list[Name]) -> Name | None:
-    overlaps = (other for other in names if other.start < name.end and name.start < other.end)
-    return next((other for other in overlaps if other.kind != "implied"), None)
+    for other in names:
+        if other.start < name.end and name.start < other.end and other.kind != "implied":
+            return other
+    return None
 
 
 def _add_cell_name(cell_name: Name, names: list[Name], text: TokenSequence) -> None:

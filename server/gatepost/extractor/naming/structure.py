@@ -2,7 +2,8 @@
 
 import re
 from bisect import bisect_left
-from dataclasses import replace
+
+from msgspec.structs import replace
 
 from gatepost.extractor.naming.event_nouns import create_name, create_trip_name
 from gatepost.extractor.naming.formatting import format_phrase
@@ -31,7 +32,7 @@ _PARTICLES = frozenset(("up", "out", "off", "down", "along"))
 _LEADING_EDGE_WORDS = _EDGE_WORDS - {"own", "after", "no", "last"} | {"new", "annual", "free"}
 _TRAILING_EDGE_WORDS = _EDGE_WORDS - _PARTICLES - {"me"}
 _NAME_LINKS = load_phrases("events", "name_links")
-_QUOTATION = re.compile(r"(?<!\w)(['\"*])(\w[^\"*,.!?]{2,50}?)[,.!?]?\1(?!\w)")
+_QUOTATION = re.compile(r"(['\"*])(?<!\w.)(\w[^\"*,.!?]{2,50}?)[,.!?]?\1(?!\w)")
 _YEAR = re.compile(r"20\d\d")
 _NON_NAMES = (
     load_words("non_names", "events")
@@ -115,14 +116,14 @@ def _extend_phrase(text: TokenSequence, phrase: PhraseMatch) -> list[PhraseMatch
 
 
 def _find_quotations(text: TokenSequence) -> list[PhraseMatch]:
-    offsets = [token.start_offset for token in text.tokens]
-    phrases = [
-        PhraseMatch(bisect_left(offsets, match.start(2)), bisect_left(offsets, match.end(2)))
-        for match in _QUOTATION.finditer(
-            text.line_text, max(0, offsets[0] - 1), text.tokens[-1].end_offset + 2
-        )
-    ]
-    return [phrase for phrase in phrases if 0 < phrase.end - phrase.start <= _MAX_CELL_LENGTH]
+    phrases = []
+    bounds = (max(0, text.tokens[0].start_offset - 1), text.tokens[-1].end_offset + 2)
+    for match in _QUOTATION.finditer(text.line_text, *bounds):
+        offsets = [token.start_offset for token in text.tokens]
+        start, end = bisect_left(offsets, match.start(2)), bisect_left(offsets, match.end(2))
+        if 0 < end - start <= _MAX_CELL_LENGTH:
+            phrases.append(PhraseMatch(start, end))
+    return phrases
 
 
 def _is_activity_word(word: str) -> bool:

@@ -1,9 +1,16 @@
 """Finds the year groups, classes and children that a clause addresses."""
 
+from msgspec.structs import replace
+
 from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.roles.model import AudienceMention, AudiencePart
-from gatepost.extractor.roles.proper_names import find_stems, remove_plural, scan_stems
+from gatepost.extractor.roles.proper_names import (
+    find_stems,
+    list_trigger_words,
+    remove_plural,
+    scan_stems,
+)
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.spans.model import GroupSpan
 from gatepost.extractor.tokens import TokenSequence
@@ -39,31 +46,31 @@ class AudienceMatcher:
     """Matches clauses against the names and labels of one family."""
 
     def __init__(self, request: ExtractionRequest, locale: Locale) -> None:
-        self._locale = locale
         self._year_groups = {normalize_year_group(label) for label in request.group_labels}
         self.family_labels = frozenset(
             filter(None, (*self._year_groups, *request.group_labels, *request.child_names))
         )
         self._uses_years = bool(self._year_groups) and self._year_groups <= set(YEAR_SEQUENCE)
-        self._children = {
-            name: list(scan_stems(name, self._locale))[:1] for name in request.child_names
-        }
+        self._children = {name: list(scan_stems(name, locale)[:1]) for name in request.child_names}
         self._labels = {
-            label: [
-                stem
-                for stem in list(scan_stems(label, self._locale))
-                if stem != remove_plural("class")
-            ]
+            label: [stem for stem in scan_stems(label, locale) if stem != remove_plural("class")]
             for label in request.group_labels
             if normalize_year_group(label) is None
         }
         own_stems = {stem for stems in self._labels.values() for stem in stems}
         self._other_sections = sorted(_SECTIONS - own_stems) if _SECTIONS & own_stems else []
-        self._other_classes = _CLASS_NAMES - own_stems
+        self._own_stems = own_stems
+        child_stems = [stem for stems in self._children.values() for stem in stems]
+        self._trigger_words = list_trigger_words(
+            ["class", *child_stems, *own_stems, *self._other_sections]
+        )
 
     def find_parts(self, clause: Clause) -> list[AudiencePart]:
         """Return each year group, class, child and "whole school" in `clause`, in order."""
         text = clause.text
+        whole_school = _WHOLE_SCHOOL.search(text)
+        if not whole_school and self._trigger_words.isdisjoint(text.word_set):
+            return []
         parts = self._find_year_groups(text) if "<group>" in text.word_set else []
         for name, stems in self._children.items():
             for match in find_stems(text, stems):
@@ -83,7 +90,6 @@ class AudienceMatcher:
             (AudienceMention(unknown_group_labels=(label,)), match)
             for label, match in self._find_unknown_groups(text)
         ]
-        whole_school = _WHOLE_SCHOOL.search(text)
         # "All classes in KS2" restricts the phrase; "Year 6 invite every class" does not.
         if whole_school and "<group>" not in text.words[whole_school.end :][:4]:
             matches.append((AudienceMention(is_whole_school=True), whole_school))
@@ -97,7 +103,8 @@ class AudienceMatcher:
             for match in find_stems(text, [stem])
         ]
         for index, word in enumerate(text.words if "class" in text.word_set else []):
-            if text.get_word(index + 1) == "class" and remove_plural(word) in self._other_classes:
+            stem = remove_plural(word) if text.get_word(index + 1) == "class" else ""
+            if stem in _CLASS_NAMES and stem not in self._own_stems:
                 groups.append((word.title(), PhraseMatch(index, index + 1)))
         return groups
 
@@ -110,11 +117,11 @@ class AudienceMatcher:
             part = AudiencePart(AudienceMention(labels), index, index + 1, "addressed")
             if _EXCLUSION_PREFIXES.match_before(text, index):
                 others = tuple(label for label in ALL_YEAR_GROUPS if label not in labels)
-                part = part._replace(audience=AudienceMention(others), cue="excluded")
+                part = replace(part, audience=AudienceMention(others), cue="excluded")
             elif _MENTION_PREFIXES.match_before(text, index) or _MENTION_SUFFIXES.match_at(
                 text, index + 1
             ):
-                part = part._replace(cue="mentioned")
+                part = replace(part, cue="mentioned")
             parts.append(part)
         return parts
 

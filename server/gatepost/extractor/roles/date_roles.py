@@ -113,7 +113,8 @@ def _list_roles(mention: DateMention, document: _DocumentDates) -> list[DateRole
 
 def _weigh_choice(choice: Choice[DateRole]) -> float:
     """Missing an event is worse than listing one too many, so ignoring a date takes more proof."""
-    return choice.probability * (_NOTICE_DISCOUNT if choice.value in IGNORED_ROLES else 1)
+    role, probability = choice
+    return probability * (_NOTICE_DISCOUNT if role in IGNORED_ROLES else 1)
 
 
 def _get_order(mention: DateMention, event_dates: list[dt.date]) -> str:

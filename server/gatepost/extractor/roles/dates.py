@@ -2,7 +2,8 @@
 
 import datetime as dt
 import re
-from dataclasses import dataclass
+
+from msgspec import Struct
 
 from gatepost.extractor.roles.model import Change, DateMention, DateRole
 from gatepost.extractor.roles.requests import is_conditional
@@ -35,8 +36,7 @@ _FUTURE_CUES = load_phrases("dates", "future_cues")
 _MOVE_CUES = load_phrases("changes", "move_cues")
 
 
-@dataclass
-class DateContext:
+class DateContext(Struct):
     """What earlier clauses supply to a date that omits its month or its week."""
 
     last_date: dt.date | None = None
@@ -62,7 +62,7 @@ def find_dates(clause: Clause, change: Change, context: DateContext) -> list[Dat
             dates = min(dates, resolve_span(span, clause.message.reference) or dates)
         is_week = bool(_WEEK_PREFIXES.match_before(clause.text, index)) and has_day_number
         is_uncertain = role == "event" and bool(_UNCERTAINTY_CUES.search(clause.text))
-        mention = DateMention(index, dates, role, span, is_week, is_uncertain=is_uncertain)
+        mention = DateMention(index, dates, role, role, span, is_week, is_uncertain=is_uncertain)
         mentions += _split_move(clause.text, mention) if change.is_move else [mention]
         if has_day_number and role != "past":
             context.last_date = dates[0]
@@ -184,8 +184,10 @@ def _split_move(text: TokenSequence, mention: DateMention) -> list[DateMention]:
         return [mention]
     (old_date, new_date), (old_part, *_, new_part) = mention.dates, mention.span.parts
     return [
-        DateMention(mention.index, [old_date], "previous", DateSpan((old_part,))),
-        DateMention(mention.index, [new_date], "event", DateSpan((new_part,)), is_new=True),
+        DateMention(mention.index, [old_date], "previous", "previous", DateSpan((old_part,))),
+        DateMention(
+            mention.index, [new_date], "event", "event", DateSpan((new_part,)), is_new=True
+        ),
     ]
 
 

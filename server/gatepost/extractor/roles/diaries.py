@@ -1,7 +1,8 @@
 """Gives the entries listed under one date in a diary that date."""
 
-from dataclasses import replace
 from itertools import pairwise
+
+from msgspec.structs import replace
 
 from gatepost.extractor.roles.model import Statement
 
@@ -20,7 +21,8 @@ def propagate_diary_dates(statements: list[Statement]) -> None:
             is_named = previous and not previous.dates and _names_row(previous, line)
             row = None if is_named or line.clause.terminator == "." else line
         elif row and _is_entry(line, next_line, row, is_first=previous is row):
-            line.dates.insert(0, replace(row.dates[0], index=0, is_inherited=True))
+            date = row.dates[0]
+            line.dates.insert(0, replace(date, index=0, role=date.cued_role, is_inherited=True))
             if line.clause.kind == "heading":
                 line.clause.kind = "fragment"
         elif not line.clause.line.is_bullet:

@@ -2,9 +2,10 @@
 
 import calendar
 import datetime as dt
-from dataclasses import dataclass, field
 from functools import cached_property
-from typing import Literal, NamedTuple
+from typing import Literal
+
+from msgspec import Struct
 
 from gatepost.extractor.features import list_true_features
 from gatepost.extractor.naming.model import Name, get_stem
@@ -18,12 +19,13 @@ TimeRole = Literal["start", "end", "unspecified", "previous", "other"]
 AmountRole = Literal["total", "cost", "unspecified", "deposit", "balance", "rate", "other"]
 
 
-@dataclass
-class DateMention:
+class DateMention(Struct):
     index: int
     dates: list[dt.date]
-    # The role that the vocabulary tables suggest. `role` equals it until `assign_date_roles` runs.
+    # The role that the vocabulary tables suggest.
     cued_role: DateRole
+    # Equals `cued_role` until `assign_date_roles` runs.
+    role: DateRole
     span: DateSpan
     # "The week of 7 June".
     is_week: bool = False
@@ -32,12 +34,8 @@ class DateMention:
     is_uncertain: bool = False
     # The date heads the line of this statement in a diary.
     is_inherited: bool = False
-    role: DateRole = field(init=False)
     # The probability of `role`.
     probability: float = 1.0
-
-    def __post_init__(self) -> None:
-        self.role = self.cued_role
 
     @property
     def form(self) -> str:
@@ -79,22 +77,19 @@ def _rank_precision(mention: DateMention) -> tuple[bool, bool, float]:
     return mention.has_day_number, mention.is_new, mention.probability
 
 
-@dataclass(frozen=True)
-class TimeMention:
+class TimeMention(Struct, frozen=True):
     index: int
     span: TimeSpan
     role: TimeRole
 
 
-@dataclass(frozen=True)
-class AmountMention:
+class AmountMention(Struct, frozen=True):
     index: int
     span: MoneySpan
     role: AmountRole
 
 
-@dataclass(frozen=True)
-class RequestMention:
+class RequestMention(Struct, frozen=True):
     """A possible request. Assembly decides whether it becomes a task."""
 
     index: int
@@ -109,8 +104,7 @@ class RequestMention:
     is_conditional: bool = False
 
 
-@dataclass(frozen=True)
-class AudienceMention:
+class AudienceMention(Struct, frozen=True, dict=True):
     year_groups: tuple[str, ...] = ()
     child_names: tuple[str, ...] = ()
     group_labels: tuple[str, ...] = ()
@@ -136,7 +130,7 @@ class AudienceMention:
 NO_AUDIENCE = AudienceMention()
 
 
-class AudiencePart(NamedTuple):
+class AudiencePart(Struct, frozen=True):
     """One of the groups or children that a clause names."""
 
     audience: AudienceMention
@@ -145,8 +139,7 @@ class AudiencePart(NamedTuple):
     cue: Literal["addressed", "mentioned", "excluded"]
 
 
-@dataclass(frozen=True)
-class Change:
+class Change(Struct, frozen=True):
     status: ItemStatus = "scheduled"
     is_move: bool = False
     is_reinstatement: bool = False
@@ -159,20 +152,19 @@ class Change:
 NO_CHANGE = Change()
 
 
-@dataclass(eq=False)
-class Statement:
+class Statement(Struct, eq=False, dict=True):
     clause: Clause
     # Position among the document's statements.
     position: int
     # The best name comes first.
-    names: list[Name] = field(default_factory=list)
-    dates: list[DateMention] = field(default_factory=list)
-    times: list[TimeMention] = field(default_factory=list)
-    amounts: list[AmountMention] = field(default_factory=list)
-    requests: list[RequestMention] = field(default_factory=list)
+    names: list[Name] = []
+    dates: list[DateMention] = []
+    times: list[TimeMention] = []
+    amounts: list[AmountMention] = []
+    requests: list[RequestMention] = []
     weekdays: tuple[int, ...] = ()
     audience: AudienceMention = NO_AUDIENCE
-    audience_parts: list[AudiencePart] = field(default_factory=list)
+    audience_parts: list[AudiencePart] = []
     school_names: tuple[str, ...] = ()
     change: Change = NO_CHANGE
     is_question: bool = False

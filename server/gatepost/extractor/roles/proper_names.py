@@ -1,5 +1,6 @@
 """Finds the name of a child, class or school in a clause."""
 
+from collections.abc import Iterable
 from functools import lru_cache
 
 from gatepost.extractor.locales import Locale
@@ -17,6 +18,11 @@ def scan_stems(name: str, locale: Locale) -> tuple[str, ...]:
 
 def remove_plural(word: str) -> str:
     return word.removesuffix("s").removesuffix("'")
+
+
+def list_trigger_words(stems: Iterable[str]) -> set[str]:
+    """Return the words without one of which `find_stems` finds none of `stems`."""
+    return {"<group>"} | {stem + ending for stem in stems for ending in ("", "s")}
 
 
 def _get_token_stem(text: TokenSequence, index: int) -> str:

@@ -1,6 +1,6 @@
 """Finds what a clause asks the parent to sign, pay or bring, unless it is negated."""
 
-from dataclasses import replace
+from msgspec.structs import replace
 
 from gatepost.extractor.naming.formatting import format_phrase
 from gatepost.extractor.naming.noun_phrases import find_phrase_start

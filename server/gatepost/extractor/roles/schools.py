@@ -2,7 +2,7 @@
 
 from gatepost.extractor.interface import ExtractionRequest
 from gatepost.extractor.locales import Locale
-from gatepost.extractor.roles.proper_names import find_stems, scan_stems
+from gatepost.extractor.roles.proper_names import find_stems, list_trigger_words, scan_stems
 from gatepost.extractor.spans.scanner import scan_line
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import PhraseMatch, load_words
@@ -16,9 +16,14 @@ class SchoolMatcher:
     def __init__(self, request: ExtractionRequest, locale: Locale) -> None:
         self._locale = locale
         self._schools = {name: self._get_school_stems(name) for name in request.school_names}
+        self._trigger_words = list_trigger_words(
+            stems[0] for stems in self._schools.values() if stems
+        )
 
     def find_schools(self, text: TokenSequence) -> tuple[str, ...]:
         """Return the schools with the longest match. A name may omit its later words."""
+        if self._trigger_words.isdisjoint(text.word_set):
+            return ()
         lengths = {}
         for name in self._schools:
             if match := self._find_school(text, name):

@@ -1,6 +1,6 @@
 """Combines the role finders into one statement per clause."""
 
-from dataclasses import replace
+from msgspec.structs import replace
 
 from gatepost.extractor.naming.names import find_names
 from gatepost.extractor.roles.amounts import find_amounts

@@ -1,8 +1,9 @@
 """Joins hard-wrapped lines and removes list markers."""
 
 import re
-from dataclasses import replace
 from itertools import pairwise
+
+from msgspec.structs import replace
 
 from gatepost.extractor.segmentation.model import Line
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
@@ -55,7 +56,7 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     """Return one line per paragraph, list row or heading. Letter case is not used as evidence."""
     # A link cannot be wrapped, so a line without spaces does not show the width.
     width = max((len(line.text) for line in lines if " " in line.text), default=0)
-    is_hard_wrapped = any(
+    is_hard_wrapped = _MIN_WRAP_WIDTH <= width < _MAX_WRAP_WIDTH and any(
         _fills_width(line.text, next_line.text, width)
         and line.text.lower().rpartition(" ")[2] in _OPEN_ENDINGS
         for line, next_line in pairwise(lines)
@@ -63,20 +64,23 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     groups: list[list[Line]] = []
     previous_text = ""
     for line in lines:
-        text = line.text.lower() if line.text.strip() else ""
+        if not line.text.strip():
+            previous_text = ""
+            continue
+        text = line.text.lower()
         bullet = _BULLET.match(text)
         is_overflow = is_hard_wrapped and _fills_width(previous_text, text, width)
         if is_overflow and _continues_full_line(groups[-1], previous_text, text):
             groups[-1].append(line)
         elif bullet and not (previous_text and text[0] == "-" and _is_date_only(previous_text)):
             groups.append([replace(line, text=line.text[bullet.end() :], is_bullet=True)])
-        elif (groups and text and _continues_label(groups[-1][-1], line)) or (
-            previous_text and text and _is_continuation(groups[-1], previous_text, text, width)
+        elif (groups and _continues_label(groups[-1][-1], line)) or (
+            previous_text and _is_continuation(groups[-1], previous_text, text, width)
         ):
             groups[-1].append(line)
         elif _BARE_DATE.fullmatch(text) and _BARE_DATE.fullmatch(previous_text):
             groups[-1].append(replace(line, text=f"and {line.text}"))
-        elif text:
+        else:
             groups.append([line])
         previous_text = text
     for group in groups:
@@ -108,10 +112,11 @@ def _continues_label(previous_line: Line, line: Line) -> bool:
     if _FIELD_LABEL.fullmatch(previous_line.text):
         has_value = previous_line.text.endswith(":") or _DATE_PATTERN.search(line.text[:20].lower())
         return bool(has_value) and not line.text.endswith(":")
-    return all(
-        part.relative_font_size >= _DISPLAY_FONT_SIZE and len(part.text.split()) <= 2
-        for part in (previous_line, line)
-    )
+    return _is_display_line(previous_line) and _is_display_line(line)
+
+
+def _is_display_line(line: Line) -> bool:
+    return line.relative_font_size >= _DISPLAY_FONT_SIZE and len(line.text.split()) <= 2
 
 
 def _is_date_only(text: str) -> bool:

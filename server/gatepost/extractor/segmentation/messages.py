@@ -84,7 +84,7 @@ def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> li
     index = 0
     while index < len(lines):
         line = lines[index]
-        fields = _read_header_fields(lines[index : index + _MAX_HEADER_LINE_COUNT])
+        fields = _read_header_fields(lines, index) if ":" in line.text else {}
         if fields:
             timestamp = fields.get("sent") or fields.get("date", "")
             sent_at = _parse_timestamp(timestamp, received_at, locale)
@@ -95,7 +95,7 @@ def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> li
             sender = chat["sender"] or chat["plain_sender"] or ""
             messages.append(Message(sent_at or received_at, sent_at, sender, is_chat=True))
             messages[-1].lines.append(Line(line.text[chat.end() :]))
-        elif (speaker := _SPEAKER.match(line.text)) and speaker[1].lower() in speakers:
+        elif speakers and (speaker := _SPEAKER.match(line.text)) and speaker[1].lower() in speakers:
             messages.append(Message(received_at, sender=speaker[1], is_chat=True))
             messages[-1].lines.append(Line(line.text[speaker.end() :]))
         else:
@@ -107,18 +107,22 @@ def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> li
 
 def _find_speakers(lines: list[Line]) -> set[str]:
     """Recognise a chat with no timestamps: every line has a name, and one of the names recurs."""
-    matches = [_SPEAKER.match(line.text) for line in lines if line.text]
-    names = [match[1].lower() for match in matches if match]
-    is_chat = len(names) == len(matches) > len(set(names)) and _FIELD_NAMES.isdisjoint(names)
+    names = []
+    for line in lines:
+        if match := _SPEAKER.match(line.text):
+            names.append(match[1].lower())
+        elif line.text:
+            return set()
+    is_chat = len(names) > len(set(names)) and _FIELD_NAMES.isdisjoint(names)
     return set(names) if is_chat else set()
 
 
-def _read_header_fields(lines: list[Line]) -> dict[str, str]:
-    """Return the mail header at the start of `lines`, with one field per line consumed."""
-    if attribution := _REPLY_ATTRIBUTION.fullmatch(lines[0].text):
+def _read_header_fields(lines: list[Line], index: int) -> dict[str, str]:
+    """Return the mail header that starts at line `index`, with one field per line consumed."""
+    if attribution := _REPLY_ATTRIBUTION.fullmatch(lines[index].text):
         return {"sent": attribution[1]}
     fields: dict[str, str] = {}
-    for line in lines:
+    for line in lines[index : index + _MAX_HEADER_LINE_COUNT]:
         match = _HEADER_FIELD.match(line.text)
         if match is None or match[1].lower() in fields:
             break

@@ -1,8 +1,9 @@
 """The units that segmentation produces."""
 
 import datetime as dt
-from dataclasses import dataclass, field
 from typing import Literal
+
+from msgspec import Struct
 
 from gatepost.extractor.tokens import TokenSequence
 
@@ -15,8 +16,7 @@ ClauseKind = Literal[
 ]
 
 
-@dataclass
-class Line:
+class Line(Struct):
     """An empty `text` separates paragraphs."""
 
     text: str
@@ -26,8 +26,7 @@ class Line:
     relative_font_size: float = 1.0
 
 
-@dataclass(eq=False)
-class Message:
+class Message(Struct, eq=False):
     """Text written at one time: a mail, an attachment or one chat message."""
 
     # Relative dates count from this instant: `sent_at` when known, else the time of receipt.
@@ -35,11 +34,10 @@ class Message:
     sent_at: dt.datetime | None = None
     sender: str = ""
     is_chat: bool = False
-    lines: list[Line] = field(default_factory=list)
+    lines: list[Line] = []
 
 
-@dataclass(eq=False)
-class Clause:
+class Clause(Struct, eq=False):
     text: TokenSequence
     # The whole sentence, of which `text` may be a part.
     sentence: TokenSequence

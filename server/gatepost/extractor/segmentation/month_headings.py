@@ -1,7 +1,8 @@
 """Completes the day numbers listed under a heading such as "October"."""
 
 import re
-from dataclasses import replace
+
+from msgspec.structs import replace
 
 from gatepost.extractor.segmentation.model import Line
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY

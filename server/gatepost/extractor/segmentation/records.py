@@ -1,14 +1,15 @@
 """Rebuilds the rows of a table that was pasted with one cell per line."""
 
-from dataclasses import replace
+from msgspec.structs import replace
 
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.segmentation.model import Line
-from gatepost.extractor.spans.scanner import scan_line
-from gatepost.extractor.tokens import TokenSequence
+from gatepost.extractor.spans.compounds import create_text
+from gatepost.extractor.spans.scanner import scan_tokens
+from gatepost.extractor.tokens import Token
 from gatepost.extractor.vocabulary.phrases import load_phrases, load_words
 
-ScannedLine = tuple[Line, TokenSequence]
+ScannedLine = tuple[Line, list[Token]]
 
 _MAX_CELL_LENGTH = 10
 _ROW_LENGTHS = (2, 3, 4, 5)
@@ -21,6 +22,8 @@ _SALUTATIONS = load_phrases("layout", "salutations")
 
 def join_records(lines: list[ScannedLine], locale: Locale) -> list[ScannedLine]:
     """Join short lines whose types repeat, such as date, name, date, name."""
+    if sum(_may_be_cell(*line) for line in lines) < 2 * min(_ROW_LENGTHS):
+        return lines
     cell_types = [_get_cell_type(*line) for line in lines]
     joined_lines: list[ScannedLine] = []
     index = 0
@@ -32,10 +35,15 @@ def join_records(lines: list[ScannedLine], locale: Locale) -> list[ScannedLine]:
     return joined_lines
 
 
-def _get_cell_type(line: Line, text: TokenSequence) -> str | None:
+def _may_be_cell(line: Line, tokens: list[Token]) -> bool:
+    return 0 < len(tokens) <= _MAX_CELL_LENGTH and not line.is_subject and tokens[-1].word != "."
+
+
+def _get_cell_type(line: Line, tokens: list[Token]) -> str | None:
     """Return None for a line that cannot be a cell."""
-    if not 0 < len(text) <= _MAX_CELL_LENGTH or line.is_subject or text.words[-1] == ".":
+    if not _may_be_cell(line, tokens):
         return None
+    text = create_text(line.text, tokens)
     if _SENTENCE_MARKERS & text.word_set or _SIGN_OFFS.match_at(text, 0):
         return None
     if "<date>" not in text.word_set and (_LIST_TITLES.search(text) or text.words[-1] == ":"):
@@ -70,4 +78,4 @@ def _join_cells(cells: list[ScannedLine], locale: Locale) -> ScannedLine:
     if len(cells) == 1:
         return cells[0]
     text = "\t".join(line.text.strip("| ") for line, _ in cells)
-    return replace(cells[0][0], text=text, is_heading=False), scan_line(text, locale)
+    return replace(cells[0][0], text=text, is_heading=False), scan_tokens(text, locale)

@@ -12,7 +12,7 @@ from gatepost.extractor.segmentation.month_headings import add_heading_months
 from gatepost.extractor.segmentation.records import join_records
 from gatepost.extractor.segmentation.sentences import split_sentences
 from gatepost.extractor.segmentation.tables import join_headed_cells, label_table_cells
-from gatepost.extractor.spans.scanner import scan_line
+from gatepost.extractor.spans.scanner import scan_tokens
 
 
 def segment_document(request: ExtractionRequest, locale: Locale) -> list[Clause]:
@@ -30,10 +30,10 @@ def segment_document(request: ExtractionRequest, locale: Locale) -> list[Clause]
 def _split_message(message: Message, first_line_index: int, locale: Locale) -> list[Clause]:
     clauses: list[Clause] = []
     lines = unwrap_lines(label_table_cells(join_headed_cells(add_heading_months(message.lines))))
-    scanned_lines = join_records([(line, scan_line(line.text, locale)) for line in lines], locale)
-    for line_index, (line, line_tokens) in enumerate(scanned_lines, first_line_index):
+    scanned_lines = join_records([(line, scan_tokens(line.text, locale)) for line in lines], locale)
+    for line_index, (line, tokens) in enumerate(scanned_lines, first_line_index):
         is_line_start = True
-        for sentence, terminator in split_sentences(line.text, line_tokens.tokens):
+        for sentence, terminator in split_sentences(line.text, tokens):
             for text in split_clauses(sentence):
                 clauses.append(
                     Clause(text, sentence, message, line, line_index, is_line_start, terminator)

@@ -1,8 +1,9 @@
 """Rewrites table rows so that a cell carries the column heading that gives its value a role."""
 
 import re
-from dataclasses import replace
 from itertools import takewhile
+
+from msgspec.structs import replace
 
 from gatepost.extractor.segmentation.model import Line
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY
@@ -21,6 +22,8 @@ _COLUMN_LABELS: list[tuple[str, re.Pattern[str]]] = [
 
 def join_headed_cells(lines: list[Line]) -> list[Line]:
     """Rebuild a table that was pasted with one cell per line, below its column headings."""
+    if sum(_is_column_heading(line.text) for line in lines) < _MIN_COLUMN_COUNT:
+        return lines
     joined_lines: list[Line] = []
     index, column_count = 0, 0
     while index < len(lines):
@@ -67,7 +70,7 @@ def _is_header(cells: list[str]) -> bool:
 
 
 def _is_column_heading(cell: str) -> bool:
-    is_short = len(cell) < _MAX_CELL_LENGTH and not _DIGIT.search(cell)
+    is_short = 0 < len(cell) < _MAX_CELL_LENGTH and not _DIGIT.search(cell)
     return is_short and any(pattern.fullmatch(cell) for _, pattern in _COLUMN_LABELS)
 
 

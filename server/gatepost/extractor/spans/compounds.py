@@ -1,5 +1,7 @@
 """Joins fixed expressions into one word, so that "form tutor" is no form and "car park" no park."""
 
+from collections.abc import Sequence
+
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_phrases
 
@@ -7,16 +9,19 @@ _COMPOUNDS = load_phrases("words", "compounds")
 _IDIOMS = load_phrases("words", "idioms")
 
 
-def join_compounds(text: TokenSequence) -> TokenSequence:
-    words_by_match = {
-        **{match: "".join(text.words[slice(*match)]) for match in _COMPOUNDS.find_all(text)},
-        **dict.fromkeys(_IDIOMS.find_all(text), "<idiom>"),
-    }
-    tokens: list[Token] = []
+def create_text(line_text: str, tokens: Sequence[Token]) -> TokenSequence:
+    """Return `tokens` as a sequence in which each fixed expression is one word."""
+    text = TokenSequence(line_text, tokens)
+    compounds, idioms = _COMPOUNDS.find_all(text), _IDIOMS.find_all(text)
+    if not (compounds or idioms):
+        return text
+    words_by_match = {match: "".join(text.words[slice(*match)]) for match in compounds}
+    words_by_match |= dict.fromkeys(idioms, "<idiom>")
+    joined_tokens: list[Token] = []
     index = 0
     for (start, end), word in sorted(words_by_match.items()):
         if start >= index:
-            offsets = (text.tokens[start].start_offset, text.tokens[end - 1].end_offset)
-            tokens += [*text.tokens[index:start], Token(word, *offsets)]
+            offsets = (tokens[start].start_offset, tokens[end - 1].end_offset)
+            joined_tokens += [*tokens[index:start], Token(word, *offsets)]
             index = end
-    return TokenSequence(text.line_text, [*tokens, *text.tokens[index:]]) if tokens else text
+    return TokenSequence(line_text, [*joined_tokens, *tokens[index:]])

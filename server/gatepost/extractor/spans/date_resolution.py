@@ -1,7 +1,8 @@
 """Converts stated dates to calendar dates, relative to a reference date."""
 
 import datetime as dt
-from dataclasses import replace
+
+from msgspec.structs import replace
 
 from gatepost.extractor.spans.model import DateSpan, PartialDate
 

@@ -1,8 +1,9 @@
 """Matches date expressions: one date, a list, a range or a weekly recurrence."""
 
 import re
-from dataclasses import replace
-from typing import NamedTuple
+
+from msgspec import Struct
+from msgspec.structs import replace
 
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY, parse_weekday
 from gatepost.extractor.spans.model import Cursor, DateSpan, PartialDate, RecurrenceSpan, SpanMatch
@@ -44,8 +45,6 @@ _RECURRENCE = re.compile(
     """,
     re.VERBOSE,
 )
-# Rejects in one step the many occurrences of these words that start no date.
-_COMMON_WORD = re.compile(r"(?:a|one|two|in|day|end)\b(?! (?:\w+ )?(?:day|week|fortn|after|of))")
 # "Sundays game" lacks its apostrophe.
 _POSSESSED_NOUN = re.compile(r" (?:game|match|trip|party|session|training|fixture|disco|lesson)\b")
 _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
@@ -61,7 +60,7 @@ _RANKED_NOUNS = load_words("ranked_nouns", "dates")
 _UNIT_NOUNS = load_words("unit_nouns")
 
 
-class _Part(NamedTuple):
+class _Part(Struct, frozen=True):
     match: DateMatch
     ends_range: bool
 
@@ -84,10 +83,10 @@ def match_dates(cursor: Cursor) -> SpanMatch | None:
     parts = _scan_parts(cursor)
     if not parts:
         return None
-    valid_count = next(
-        (index for index in range(len(parts)) if not _is_date(parts, index, cursor)), len(parts)
-    )
-    if parts and valid_count == 0 and parts[0].match.form == "bare_number":
+    valid_count = 0
+    while valid_count < len(parts) and _is_date(parts, valid_count, cursor):
+        valid_count += 1
+    if valid_count == 0 and parts[0].match.form == "bare_number":
         # In "Saturday 10-12" only the weekday is a date.
         named_day = match_named_day(cursor)
         parts = [_Part(named_day, ends_range=False)] if named_day else []
@@ -95,21 +94,21 @@ def match_dates(cursor: Cursor) -> SpanMatch | None:
         parts = parts[:valid_count]
     if not parts:
         return None
+    if len(parts) == 1:
+        return SpanMatch("<date>", parts[0].match.end_offset, DateSpan((parts[0].match.date,)))
     is_between = cursor.previous_word == "between" and len(parts) == 2
     span = DateSpan(_share_months(parts), is_between or any(part.ends_range for part in parts))
     return SpanMatch("<date>", parts[-1].match.end_offset, span)
 
 
 def _scan_parts(cursor: Cursor) -> list[_Part]:
-    if _COMMON_WORD.match(cursor.text, cursor.offset):
-        return []
     first_match = match_single_date(cursor)
     parts = [_Part(first_match, ends_range=False)] if first_match else []
     while 0 < len(parts) < _MAX_PART_COUNT:
         connector = _CONNECTOR.match(cursor.text, parts[-1].match.end_offset)
         if connector is None:
             break
-        match = match_single_date(cursor._replace(offset=connector.end(), previous_word=""))
+        match = match_single_date(replace(cursor, offset=connector.end(), previous_word=""))
         # Only the day numbers of "Jan 11 18 25" are separated by spaces alone.
         is_day_list = match and match.form == "bare_number" and parts[0].match.form == "month_day"
         if match is None or (connector["space"] and not is_day_list):
@@ -120,6 +119,8 @@ def _scan_parts(cursor: Cursor) -> list[_Part]:
 
 def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
     match = parts[index].match
+    if match.date.month and match.form != "relative":
+        return True
     next_word = cursor.get_word_after(match.end_offset)
     if match.form == "relative":
         is_after_number = index > 0 and parts[index - 1].match.form != "relative"
@@ -132,7 +133,7 @@ def _is_date(parts: list[_Part], index: int, cursor: Cursor) -> bool:
         and _follows_number_label(cursor)
     ):
         return False
-    if match.date.month or any(part.match.form == "day_month" for part in parts[index:]):
+    if any(part.match.form == "day_month" for part in parts[index:]):
         return True
     if match.form == "bare_number":
         return next_word not in _UNIT_NOUNS and _is_day_number(parts, index, cursor)
@@ -167,7 +168,7 @@ def _is_day_name(match: DateMatch, next_word: str, cursor: Cursor) -> bool:
 
 def _is_day_number(parts: list[_Part], index: int, cursor: Cursor) -> bool:
     """Decide on a number with no suffix and no month after it: "March 3-5", "Friday 16"."""
-    match, ends_range = parts[index]
+    match, ends_range = parts[index].match, parts[index].ends_range
     day = match.date.day or 0
     if _TIME_RANGE_END.match(cursor.text, match.end_offset) and not ends_range:
         return False

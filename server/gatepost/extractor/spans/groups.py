@@ -1,7 +1,8 @@
 """Matches year groups: "Y4", "Years 3-6", "3rd and 4th grade", "K-2", "KS2", "4B"."""
 
 import re
-from dataclasses import dataclass
+
+from msgspec import Struct
 
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.spans.calendar_names import MONTH
@@ -78,10 +79,10 @@ _FULL_NAMES = {"r": "reception", "f": "foundation", "junior": "junior infants"}
 _PHASES = [
     (re.compile(rf"(?:{phase['pattern']})\b"), phase) for phase in load_table("audiences")["phases"]
 ]
+_ANY_PHASE = re.compile("|".join(pattern.pattern for pattern, _ in _PHASES))
 
 
-@dataclass(frozen=True)
-class _Element:
+class _Element(Struct, frozen=True):
     match: re.Match[str]
     ends_range: bool
 
@@ -173,6 +174,8 @@ def _expand_range(first_label: str, last_label: str) -> list[str]:
 
 
 def _match_phase(cursor: Cursor) -> SpanMatch | None:
+    if not _ANY_PHASE.match(cursor.text, cursor.offset):
+        return None
     for pattern, phase in _PHASES:
         if cursor.locale.country_code in phase["countries"] and (
             match := pattern.match(cursor.text, cursor.offset)

@@ -2,15 +2,15 @@
 
 import datetime as dt
 import re
-from dataclasses import dataclass
-from typing import NamedTuple
+
+from msgspec import Struct
 
 from gatepost.extractor.locales import Locale
 
 _NEXT_WORD = re.compile(r"[ -]?([a-z]*)")
 
 
-class Cursor(NamedTuple):
+class Cursor(Struct, frozen=True):
     """The position in a lowercase line at which a matcher is tried."""
 
     text: str
@@ -23,38 +23,33 @@ class Cursor(NamedTuple):
         return match[1] if match else ""
 
 
-class SpanMatch(NamedTuple):
+class SpanMatch(Struct, frozen=True):
     placeholder: str
     end_offset: int
     span: object = None
 
 
-@dataclass(frozen=True)
-class LinkSpan:
+class LinkSpan(Struct, frozen=True):
     has_scheme: bool
 
 
-@dataclass(frozen=True)
-class MoneySpan:
+class MoneySpan(Struct, frozen=True):
     amount_minor: int
     currency: str
 
 
-@dataclass(frozen=True)
-class GroupSpan:
+class GroupSpan(Struct, frozen=True):
     year_groups: tuple[str, ...]
 
 
-@dataclass(frozen=True)
-class TimeSpan:
+class TimeSpan(Struct, frozen=True):
     start: dt.time
     end: dt.time | None
     # False when neither "am", "pm" nor the 24-hour clock fixes the half of the day.
     has_meridiem: bool
 
 
-@dataclass(frozen=True)
-class PartialDate:
+class PartialDate(Struct, frozen=True):
     year: int | None = None
     month: int | None = None
     day: int | None = None
@@ -66,14 +61,12 @@ class PartialDate:
     day_offset: int | None = None
 
 
-@dataclass(frozen=True)
-class DateSpan:
+class DateSpan(Struct, frozen=True):
     """One date, a list of dates, or the two ends of a range."""
 
     parts: tuple[PartialDate, ...]
     is_range: bool = False
 
 
-@dataclass(frozen=True)
-class RecurrenceSpan:
+class RecurrenceSpan(Struct, frozen=True):
     weekdays: tuple[int, ...]

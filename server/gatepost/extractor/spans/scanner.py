@@ -6,7 +6,7 @@ from functools import lru_cache
 
 from gatepost.extractor.locales import Locale
 from gatepost.extractor.spans import contacts, dates, groups, money, times
-from gatepost.extractor.spans.compounds import join_compounds
+from gatepost.extractor.spans.compounds import create_text
 from gatepost.extractor.spans.model import Cursor, SpanMatch
 from gatepost.extractor.tokens import Token, TokenSequence
 from gatepost.extractor.vocabulary.phrases import load_table
@@ -17,7 +17,7 @@ Matcher = Callable[[Cursor], SpanMatch | None]
 # year groups come first, so that "£3.50" is no time and "Year 4 March" no date.
 _MATCHERS: tuple[tuple[re.Pattern[str], Matcher], ...] = (
     (re.compile(money.FIRST_WORD), money.match_money),
-    (re.compile(r"[+(]|\d+"), contacts.match_phone_number),
+    (re.compile(r"[+(]|0\d+|\d{3,}"), contacts.match_phone_number),
     (re.compile(r"[a-x][a-z]?\d\w?"), contacts.match_postcode),
     (re.compile(groups.FIRST_WORD), groups.match_year_groups),
     (re.compile(dates.RECURRENCE_FIRST_WORD), dates.match_recurrence),
@@ -35,6 +35,11 @@ _TOKEN = re.compile(
     """,
     re.VERBOSE,
 )
+# Rejects in one step the many occurrences of these words that start no date or price.
+_COMMON_WORD = re.compile(
+    r"(?:a|in|day|end)[ ](?!(?:\w+ )?(?:day|week|fortn|after|of)|pound|quid|euro|dollar|buck|fiver"
+    r"|tenner|[lt]oonie|cent|[£$€])"
+)
 _SPELLINGS: dict[str, list[str]] = {
     variant: standard.split()
     for standard, variants in load_table("spellings").items()
@@ -43,7 +48,7 @@ _SPELLINGS: dict[str, list[str]] = {
 
 
 def scan_line(line: str, locale: Locale) -> TokenSequence:
-    return join_compounds(TokenSequence(line, scan_tokens(line, locale)))
+    return create_text(line, scan_tokens(line, locale))
 
 
 def scan_tokens(line: str, locale: Locale) -> list[Token]:
@@ -53,7 +58,7 @@ def scan_tokens(line: str, locale: Locale) -> list[Token]:
     offset = 0
     while match := _TOKEN.search(text, offset):
         word, (start, offset) = match[0], match.span()
-        if _is_plain_word(word) and not match.lastindex:
+        if not match.lastindex and (_is_plain_word(word) or _COMMON_WORD.match(text, start)):
             tokens.append(Token(word, start, offset))
             continue
         matchers = _select_matchers(word)
@@ -69,7 +74,7 @@ def scan_tokens(line: str, locale: Locale) -> list[Token]:
 
 
 def _read_tokens(word: str, matchers: tuple[Matcher, ...], cursor: Cursor) -> list[Token]:
-    text, start, previous_word, _ = cursor
+    text, start, previous_word = cursor.text, cursor.offset, cursor.previous_word
     for matcher in matchers:
         if span_match := matcher(cursor):
             return [Token(span_match.placeholder, start, span_match.end_offset, span_match.span)]

@@ -2,8 +2,10 @@
 
 import calendar
 import re
-from dataclasses import replace
-from typing import Literal, NamedTuple
+from typing import Literal
+
+from msgspec import Struct
+from msgspec.structs import replace
 
 from gatepost.extractor.spans.calendar_names import MONTH, WEEKDAY, parse_month, parse_weekday
 from gatepost.extractor.spans.model import Cursor, PartialDate
@@ -80,7 +82,7 @@ _FRACTION = re.compile(
 _DAY_NUMBER = re.compile(rf"(\d\d?){_NOT_A_TIME}(st|nd|rd|th)?\b")
 
 
-class DateMatch(NamedTuple):
+class DateMatch(Struct, frozen=True):
     date: PartialDate
     end_offset: int
     form: DateForm
@@ -95,11 +97,11 @@ def match_single_date(cursor: Cursor) -> DateMatch | None:
         if result is None:
             result = match_next(cursor)
         elif gap := _APPOSITION.match(cursor.text, result.end_offset):
-            addition = match_next(cursor._replace(offset=gap.end(), previous_word=""))
+            addition = match_next(replace(cursor, offset=gap.end(), previous_word=""))
             result = _combine_spellings(result, addition, cursor) if addition else result
     if result and cursor.text.count("(", cursor.offset, result.end_offset):
         has_bracket = cursor.text.startswith(")", result.end_offset)
-        return result._replace(end_offset=result.end_offset + has_bracket)
+        return replace(result, end_offset=result.end_offset + has_bracket)
     if result and (weekday := _TRAILING_WEEKDAY.match(cursor.text, result.end_offset)):
         date = replace(result.date, weekday=parse_weekday(weekday[1]))
         return DateMatch(date, weekday.end(), result.form)
@@ -113,7 +115,7 @@ def match_named_day(cursor: Cursor) -> DateMatch | None:
 
 def _combine_spellings(first: DateMatch, second: DateMatch, cursor: Cursor) -> DateMatch:
     if second.date.day is not None:
-        return second._replace(date=replace(second.date, weekday=first.date.weekday))
+        return replace(second, date=replace(second.date, weekday=first.date.weekday))
     is_list = cursor.text.startswith((" and", " or"), second.end_offset)
     date = replace(first.date, weekday=None)
     return first if is_list else DateMatch(date, second.end_offset, "relative")
@@ -129,12 +131,12 @@ def _match_weeks_from(cursor: Cursor) -> DateMatch | None:
     is_duration = cursor.previous_word in ("for", "next", "this", "each", "every", "once", "last")
     if prefix is None or is_duration or prefix[1] not in ("a", "one", "two", "2"):
         return None
-    base_cursor = cursor._replace(offset=prefix.end())
+    base_cursor = replace(cursor, offset=prefix.end())
     base = _match_relative_day(base_cursor) or _match_weekday(base_cursor)
     if base is None:
         return None
     day_offset = (base.date.day_offset or 0) + _count_days(prefix[1], prefix[2])
-    return base._replace(date=replace(base.date, day_offset=day_offset))
+    return replace(base, date=replace(base.date, day_offset=day_offset))
 
 
 def _match_period_end(cursor: Cursor) -> DateMatch | None:
@@ -177,26 +179,42 @@ def _match_weekday(cursor: Cursor) -> DateMatch | None:
 
 
 def _match_calendar_date(cursor: Cursor) -> DateMatch | None:
-    result = _match_named_month(cursor) or _match_numeric_date(cursor)
-    if result is None and (match := _DAY_NUMBER.match(cursor.text, cursor.offset)):
-        form: DateForm = "ordinal" if match[2] else "bare_number"
-        result = DateMatch(PartialDate(day=int(match[1])), match.end(), form)
+    if cursor.text[cursor.offset : cursor.offset + 1].isdigit():
+        result = (
+            _match_named_month(cursor, _DAY_MONTH, "day_month")
+            or _match_numeric_date(cursor)
+            or _match_day_number(cursor)
+        )
+    else:
+        result = _match_named_month(cursor, _MONTH_DAY, "month_day") or _match_ordinal_word(cursor)
     return result if result and 1 <= (result.date.day or 0) <= 31 else None
 
 
-def _match_named_month(cursor: Cursor) -> DateMatch | None:
-    text, offset = cursor.text, cursor.offset
-    if match := _ORDINAL_WORD_MONTH.match(text, offset):
-        date = PartialDate(
-            None, parse_month(match["month"]), _TENS[match["tens"]] + _DAYS_BY_ORDINAL[match["day"]]
-        )
-        return DateMatch(date, match.end(), "day_month")
-    match = _DAY_MONTH.match(text, offset) or _MONTH_DAY.match(text, offset)
+def _match_day_number(cursor: Cursor) -> DateMatch | None:
+    match = _DAY_NUMBER.match(cursor.text, cursor.offset)
+    if match is None:
+        return None
+    form: DateForm = "ordinal" if match[2] else "bare_number"
+    return DateMatch(PartialDate(day=int(match[1])), match.end(), form)
+
+
+def _match_ordinal_word(cursor: Cursor) -> DateMatch | None:
+    match = _ORDINAL_WORD_MONTH.match(cursor.text, cursor.offset)
+    if match is None:
+        return None
+    day = _TENS[match["tens"]] + _DAYS_BY_ORDINAL[match["day"]]
+    return DateMatch(PartialDate(None, parse_month(match["month"]), day), match.end(), "day_month")
+
+
+def _match_named_month(
+    cursor: Cursor, pattern: re.Pattern[str], form: DateForm
+) -> DateMatch | None:
+    match = pattern.match(cursor.text, cursor.offset)
     if match is None:
         return None
     year = _parse_year(match["year"] or match["short_year"])
     date = PartialDate(year, parse_month(match["month"]), int(match["day"]))
-    return DateMatch(date, match.end(), "day_month" if match.re is _DAY_MONTH else "month_day")
+    return DateMatch(date, match.end(), form)
 
 
 def _match_numeric_date(cursor: Cursor) -> DateMatch | None:

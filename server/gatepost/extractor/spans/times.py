@@ -2,7 +2,8 @@
 
 import datetime as dt
 import re
-from typing import NamedTuple
+
+from msgspec import Struct
 
 from gatepost.extractor.spans.calendar_names import MONTH
 from gatepost.extractor.spans.model import Cursor, SpanMatch, TimeSpan
@@ -41,7 +42,7 @@ _HOUR_SUFFIXES = load_words("hour_suffixes", "times")
 _UNIT_NOUNS = load_words("unit_nouns")
 
 
-class _Clock(NamedTuple):
+class _Clock(Struct, frozen=True):
     # Minutes after midnight. Below 12 hours when `has_meridiem` is False.
     minutes: int
     has_meridiem: bool

@@ -48,7 +48,9 @@ class PhraseSet:
 
     def match_at(self, text: TokenSequence, index: int) -> PhraseMatch | None:
         """Return the phrase that starts at token `index`."""
-        pattern = self._patterns.get(text.get_word(index))
+        if not 0 <= index < len(text.words):
+            return None
+        pattern = self._patterns.get(text.words[index])
         match = pattern and pattern.match(text.joined_words, text.word_offsets[index + 1])
         return PhraseMatch(index, index + 1 + match[0].count(" ")) if match else None
 
@@ -82,11 +84,19 @@ class PhraseSet:
 
     def find_all(self, text: TokenSequence) -> list[PhraseMatch]:
         """Return every non-overlapping phrase."""
-        matches: list[PhraseMatch] = []
         if self._first_words.isdisjoint(text.word_set):
-            return matches
-        while match := self.search(text, matches[-1].end if matches else 0):
-            matches.append(match)
+            return []
+        patterns, offsets = self._patterns, text.word_offsets
+        matches: list[PhraseMatch] = []
+        end = 0
+        for index, word in enumerate(text.words):
+            if (
+                word in patterns
+                and index >= end
+                and (match := patterns[word].match(text.joined_words, offsets[index + 1]))
+            ):
+                end = index + 1 + match[0].count(" ")
+                matches.append(PhraseMatch(index, end))
         return matches
 
     def _add_phrase(self, elements: list[str], is_anchored: bool = False) -> None:
@@ -165,15 +175,13 @@ class LabelledPhrases:
 
     def find_all(self, text: TokenSequence) -> list[tuple[str, PhraseMatch]]:
         """Return every non-overlapping phrase, with the first label that lists it."""
-        matches = self._all_phrases.find_all(text)
-        return [self._get_label(text, match.start) for match in matches] if matches else []
-
-    def _get_label(self, text: TokenSequence, index: int) -> tuple[str, PhraseMatch]:
-        return next(
-            (label, match)
-            for label, phrases in self._phrase_sets.items()
-            if (match := phrases.match_at(text, index))
-        )
+        labelled_matches = []
+        for start, _ in self._all_phrases.find_all(text):
+            for label, phrases in self._phrase_sets.items():
+                if match := phrases.match_at(text, start):
+                    labelled_matches.append((label, match))
+                    break
+        return labelled_matches
 
 
 @cache
