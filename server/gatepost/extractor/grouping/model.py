@@ -55,7 +55,7 @@ class Draft(Struct, eq=False):
 
     def is_named_by(self, statement: Statement) -> bool:
         name = self.name
-        if name is None:
+        if name is None or name.stems.isdisjoint(statement.topic_stems):
             return False
         return (
             not name.modifiers.isdisjoint(statement.stems)

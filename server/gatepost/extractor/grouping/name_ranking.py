@@ -43,6 +43,7 @@ def _pool_probabilities(choices: list[Choice[Name]]) -> list[Choice[Name]]:
 def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
     statement = draft.anchor
     has_clear_name = _has_clear_name(statement)
+    is_action, is_row = draft.is_action, statement.clause.is_row
     options: list[Option[Name]] = []
     for source, relation in _list_sources(statement, outline):
         names, text = _list_names(statement, source, relation, outline), source.clause.text
@@ -54,12 +55,12 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
                 *source_features,
                 f"kind={name.kind}/{relation}",
                 f"kind={name.kind}/{source.clause.kind}",
-                f"for_action={draft.is_action}/{name.kind}",
-                f"for_action={draft.is_action}/{name.head}",
+                f"for_action={is_action}/{name.kind}",
+                f"for_action={is_action}/{name.head}",
                 f"rank={min(index, 2)}",
                 f"has_clear_name={has_clear_name}/{source is statement}/{name.kind}",
                 f"coverage={_compare_with_overlaps(name, names)}",
-                f"row={statement.clause.is_row}/{source is statement}/{name.kind}",
+                f"row={is_row}/{source is statement}/{name.kind}",
                 f"own_name={_compare_with_own_name(name, statement)}",
                 f"repeats={mention_count}/{name.kind}",
                 f"repeats={mention_count}/{relation}",

@@ -224,6 +224,11 @@ class Statement(Struct, eq=False, dict=True):
         return frozenset(map(get_stem, self.clause.text.word_set))
 
     @cached_property
+    def topic_stems(self) -> frozenset[str]:
+        """The stems of the words and of the names, which may imply other words."""
+        return self.stems.union(*[name.stems for name in self.names])
+
+    @cached_property
     def features(self) -> list[str]:
         """What every decision knows about the clause, apart from its words."""
         clause, name = self.clause, self.specific_name
