@@ -1,3 +1,5 @@
+import pytest
+
 from tests.extractor.extraction import extract_item, extract_text, parse_date
 
 LETTER = """Dear Year 4 Parents,
@@ -92,10 +94,41 @@ def test_repeated_page_header_counts_once_as_a_title():
     assert titles == ["Disco", "Disco"]
 
 
-def test_events_listed_under_a_cancellation_are_cancelled():
-    text = "These events are cancelled:\n9 March - Spring Concert\n17 March - Quiz Night"
+@pytest.mark.parametrize(
+    ("introduction", "expected"),
+    [
+        ("These events are cancelled:", "cancelled"),
+        ("The following will not go ahead:", "cancelled"),
+        ("These events are postponed:", "postponed"),
+        ("The disco is cancelled, so our remaining dates are:", "scheduled"),
+        ("The trip is cancelled but these are going ahead:", "scheduled"),
+        ("As the event was cancelled, here are the new dates:", "scheduled"),
+    ],
+)
+def test_listed_events_take_the_status_of_their_introduction(introduction, expected):
+    text = f"{introduction}\n9 March - Spring Concert\n17 March - Quiz Night"
 
-    assert [item.status for item in extract_text(text).items] == ["cancelled", "cancelled"]
+    assert [item.status for item in extract_text(text).items if item.date] == [expected, expected]
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "(was 5 June) 12 June\tSummer fair",
+        "Summer fair\t(was 5 June) 12 June",
+        "12 June (was 5 June) Summer fair",
+        "12 June\tSummer fair\t(was Hall) Field",
+        "The summer fair is on (was 5 June) 12 June.",
+    ],
+)
+def test_row_with_an_old_value_gives_its_event(row):
+    item, _ = extract_text(f"{row}\n14 June\tDisco").items
+
+    assert (item.title, item.date) == ("Summer fair", parse_date("06-12"))
+
+
+def test_old_value_counts_as_change_wording():
+    assert extract_item("Summer fair: (was 5 June) 12 June").has_change_wording
 
 
 def test_second_event_after_a_move_is_kept():

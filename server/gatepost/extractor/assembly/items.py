@@ -91,7 +91,9 @@ class ItemBuilder(Struct, frozen=True):
             status=status,
             is_outdoor=is_outdoor_event(draft, title_text, scan_line(location or "", self.locale)),
             is_closure=_is_closure(draft, title_text),
-            has_change_wording=bool(changes) or status != "scheduled",
+            has_change_wording=bool(changes)
+            or status != "scheduled"
+            or anchor_clause.replaces_value,
             previous_date=draft.previous_date or _find_previous_date(draft),
             date_shift_days=shifts[-1] if shifts and schedule.date is None else None,
             is_additional=bool(_ADDITION_CUES.search(anchor_clause.text)) and not changes,

@@ -23,6 +23,7 @@ _SHIFT = re.compile(
     re.VERBOSE,
 )
 _ADJACENT_DAY = re.compile(r"the (?:day|night) (before|after) instead")
+_CONNECTORS = (",", ";", "and", "but", "so")
 _DAYS_BY_UNIT = {"day": 1, "week": 7, "fortnight": 14}
 
 
@@ -38,6 +39,12 @@ def find_change(text: TokenSequence) -> Change:
     if status == "scheduled" and not is_move:
         return NO_CHANGE
     return Change(status, is_move, shift_days=_find_shift_days(text) if is_move else None)
+
+
+def find_final_status(text: TokenSequence) -> ItemStatus:
+    """Read only the last part of "the trip is cancelled, but these are going ahead"."""
+    start = max((i for i, word in enumerate(text.words) if word in _CONNECTORS), default=0)
+    return find_change(text.get_slice(start)).status
 
 
 def _is_asserted(cues: PhraseSet, text: TokenSequence) -> bool:

@@ -5,10 +5,10 @@ from msgspec.structs import replace
 from gatepost.extractor.naming.names import find_names
 from gatepost.extractor.roles.amounts import find_amounts
 from gatepost.extractor.roles.audiences import AudienceMatcher, combine_parts
-from gatepost.extractor.roles.changes import find_change
+from gatepost.extractor.roles.changes import find_change, find_final_status
 from gatepost.extractor.roles.dates import DateContext, find_dates, is_past_tense
 from gatepost.extractor.roles.diaries import propagate_diary_dates
-from gatepost.extractor.roles.model import Statement
+from gatepost.extractor.roles.model import Change, Statement
 from gatepost.extractor.roles.past_dates import resolve_past_dates
 from gatepost.extractor.roles.requests import find_requests
 from gatepost.extractor.roles.schools import SchoolMatcher
@@ -43,6 +43,7 @@ def create_statements(
         if clause.kind not in ("footer", "signature", "salutation"):
             _read_content(statement, date_context)
         statements.append(statement)
+    _propagate_list_statuses(statements)
     resolve_past_dates(statements)
     propagate_diary_dates(statements)
     return statements
@@ -57,7 +58,7 @@ def _read_content(statement: Statement, date_context: DateContext) -> None:
     if not statement.is_question:
         statement.change = find_change(text)
     statement.dates = find_dates(clause, statement.change, date_context)
-    if _negates_event(statement) or _is_listed_as_cancelled(statement):
+    if _negates_event(statement):
         statement.change = replace(statement.change, status="cancelled")
     statement.is_past_tense = is_past_tense(text)
     statement.requests = find_requests(clause)
@@ -93,9 +94,14 @@ def _negates_event(statement: Statement) -> bool:
     return False
 
 
-def _is_listed_as_cancelled(statement: Statement) -> bool:
-    """Return True for an entry under "These events are cancelled:"."""
-    introduction = statement.clause.list_introduction
-    if introduction is None or statement.event_name is None:
-        return False
-    return introduction.text.words[-2:] == ["cancelled", ":"]
+def _propagate_list_statuses(statements: list[Statement]) -> None:
+    """Give each entry under "These events are cancelled:" or "Postponed:" that status."""
+    statuses = {
+        statement.clause: find_final_status(statement.clause.text)
+        for statement in statements
+        if statement.change and statement.specific_name is None
+    }
+    for statement in statements if statuses else []:
+        introduction = statement.clause.list_introduction
+        if introduction in statuses and statement.event_name and not statement.change:
+            statement.change = Change(statuses[introduction])

@@ -48,6 +48,8 @@ class Clause(Struct, eq=False):
     is_line_start: bool = True
     # The punctuation mark that ended the sentence, or "".
     terminator: str = ""
+    # An old value, such as "(was 5 June)", was removed from the sentence.
+    replaces_value: bool = False
     kind: ClauseKind = "prose"
     section_index: int = 0
     # The clause that introduces the list to which this one belongs: "Please pack:".

@@ -11,6 +11,7 @@ from gatepost.extractor.segmentation.model import Clause, Message
 from gatepost.extractor.segmentation.month_headings import add_heading_months
 from gatepost.extractor.segmentation.records import join_records
 from gatepost.extractor.segmentation.sentences import split_sentences
+from gatepost.extractor.segmentation.superseded import remove_superseded_text
 from gatepost.extractor.segmentation.tables import join_headed_cells, label_table_cells
 from gatepost.extractor.spans.scanner import scan_tokens
 
@@ -34,9 +35,12 @@ def _split_message(message: Message, first_line_index: int, locale: Locale) -> l
     for line_index, (line, tokens) in enumerate(scanned_lines, first_line_index):
         is_line_start = True
         for sentence, terminator in split_sentences(line.text, tokens):
-            for text in split_clauses(sentence):
-                clauses.append(
-                    Clause(text, sentence, message, line, line_index, is_line_start, terminator)
+            current_text = remove_superseded_text(sentence)
+            for text in split_clauses(current_text):
+                clause = Clause(
+                    text, current_text, message, line, line_index, is_line_start, terminator
                 )
+                clause.replaces_value = current_text is not sentence
+                clauses.append(clause)
                 is_line_start = False
     return clauses
