@@ -73,8 +73,31 @@ def test_cancellation_in_unknown_words_is_a_possible_change():
     assert list_codes("Sadly the wind has put paid to the regatta.") == ["possible_change"]
 
 
+def test_old_date_with_no_new_one_is_a_possible_change():
+    assert list_codes("Summer fair (was 5 June)") == ["possible_change"]
+
+
+def test_event_date_that_joins_another_item_is_reported():
+    text = "Spring Break is 22-26 March. Classes resume Mon 29 March."
+
+    assert list_codes(text) == ["uncertain_item"]
+
+
 def test_event_dated_today_is_not_reported():
     assert list_codes("Book fair Monday 1 March in the hall") == []
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "Mon 3 May\tSports day\tDisco",
+        "Mon 3 May - Sports day, Disco",
+        "Mon 3 May\tSports day; Disco",
+        "Mon 3 May: Sports day 10am and Disco 6pm",
+    ],
+)
+def test_row_with_two_events_is_reported(row):
+    assert list_codes(f"{row}\nTue 4 May\tClass photos") == ["uncertain_item"]
 
 
 def test_undated_section_of_a_short_newsletter_is_news():

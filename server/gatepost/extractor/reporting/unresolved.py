@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections.abc import Container
+from itertools import pairwise
 
 from gatepost.extractor.assembly.audiences import create_audience
 from gatepost.extractor.grouping.model import Draft
@@ -13,6 +14,7 @@ MIN_CONFIDENCE = 0.42
 
 _ROUTINE_CUES = load_phrases("requests", "routine_cues")
 _POSSIBLE_CHANGE_CUES = load_phrases("changes", "possible_change_cues")
+_LIST_SEPARATORS = (",", ";", "<cell>", "<time> ,", "<time> ;", "<time> <cell>", "<time> and")
 _PRICE_ROLES = ("cost", "total", "deposit", "balance")
 _MAX_UNRESOLVED_COUNT = 10
 _MAX_LINK_ONLY_WORD_COUNT = 40
@@ -22,19 +24,15 @@ def find_unresolved(
     statements: list[Statement], drafts: list[Draft], today: dt.date
 ) -> list[UnresolvedText]:
     audiences = {statement: draft.audience for draft in drafts for statement in draft.statements}
-    used_dates = {date for draft in drafts if draft.date for date in draft.date.dates}
-    used_dates |= {
-        m.dates[0]
-        for s in audiences
-        for m in s.dates
-        if m.role != "event" or m is s.get_date("event")
-    }
+    used_dates = {date for draft in drafts for date in _list_used_dates(draft)}
+    anchors = {draft.anchor for draft in drafts}
     findings = [
         (_get_code(statement, statement in audiences), statement)
         for statement in statements
         if statement.confidence < MIN_CONFIDENCE
         or (not drafts and (_is_firm_request(statement) or _states_price(statement)))
         or _has_unused_date(statement, used_dates, today)
+        or (statement in anchors and _lists_several_events(statement))
     ]
     if not drafts and (link_statement := _find_only_link(statements)):
         findings.append(("link_only", link_statement))
@@ -47,6 +45,31 @@ def find_unresolved(
         )
         for code, statement in findings[:_MAX_UNRESOLVED_COUNT]
     ]
+
+
+def _list_used_dates(draft: Draft) -> list[dt.date]:
+    """Return the dates that `draft` accounts for, which leaves out any other event's date."""
+    dates = [*(draft.date.dates if draft.date else []), *filter(None, [draft.previous_date])]
+    for statement in draft.statements:
+        is_other_event = statement.has_own_name and not draft.is_named_by(statement)
+        for mention in statement.dates:
+            is_covered = draft.covers_date(mention.dates[0]) and not is_other_event
+            if mention.role != "event" or (is_covered and mention is statement.get_date("event")):
+                dates.append(mention.dates[0])
+    return dates
+
+
+def _lists_several_events(statement: Statement) -> bool:
+    """Return True for the row "3 May: Sports day, Disco", which gives only one item."""
+    if statement.clause.kind != "fragment":
+        return False
+    names = [name for name in statement.names if name.kind == "event" and not name.is_generic]
+    words = statement.clause.text.words
+    return any(
+        " ".join(words[first.end : second.start]) in _LIST_SEPARATORS
+        and not first.matches_name(second)
+        for first, second in pairwise(sorted(names, key=lambda name: name.start))
+    )
 
 
 def _has_unused_date(statement: Statement, used_dates: set[dt.date], today: dt.date) -> bool:
