@@ -14,6 +14,7 @@ _MAX_TITLE_DISTANCE = 5
 _WEEKDAY = re.compile(WEEKDAY_PATTERN, re.IGNORECASE)
 _TITLE_MONTH = re.compile(rf"\b(?=[A-Z])(?i:{MONTH_PATTERN})")
 _DAY_NUMBER = re.compile(r"(\d\d?)(?:st|nd|rd|th)?")
+_DAY_PART = re.compile(rf"{WEEKDAY_PATTERN}|{MONTH_PATTERN}|\d+(?:st|nd|rd|th)?|\W", re.IGNORECASE)
 _CALENDAR_CELL = re.compile(rf"{_DAY_NUMBER.pattern}(?::? (?!(?i:{MONTH_PATTERN}))(.*))?")
 
 _Rows = list[list[str]]
@@ -58,7 +59,13 @@ def _transpose_weeks(rows: _Rows) -> _Rows:
         if is_weekday_header(row):
             weeks.append([])
         weeks[-1].append(row)
-    return [list(column) for week in weeks for column in zip_longest(*week, fillvalue="")]
+    columns = [list(column) for week in weeks for column in zip_longest(*week, fillvalue="")]
+    # A day with no entry would be read as the date of a neighbouring day's event.
+    return [column for column in columns if any(column[1:]) or not _is_bare_day(column[0])]
+
+
+def _is_bare_day(cell: str) -> bool:
+    return not _DAY_PART.sub("", cell)
 
 
 def _find_title_month(blocks: Sequence[TextBlock]) -> int | None:

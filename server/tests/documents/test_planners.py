@@ -19,13 +19,19 @@ def test_month_grid_takes_its_month_from_the_title():
 @pytest.mark.parametrize(
     ("row", "expected"),
     [
-        (["Hats", "", ""], ["Mon 3 May\tHats", "Tue 4 May\t", "Wed 5 May\t"]),
-        (["", "Hats", ""], ["Mon 3 May\t", "Tue 4 May\tHats", "Wed 5 May\t"]),
-        (["", "", "Hats"], ["Mon 3 May\t", "Tue 4 May\t", "Wed 5 May\tHats"]),
+        (["Hats", "", ""], ["Mon 3 May\tHats"]),
+        (["", "Hats", ""], ["Tue 4 May\tHats"]),
+        (["", "", "Hats"], ["Wed 5 May\tHats"]),
     ],
 )
 def test_only_entry_of_a_row_keeps_its_day(row, expected):
     assert read_html(create_table(["Mon 3 May", "Tue 4 May", "Wed 5 May"], row)) == expected
+
+
+def test_day_whose_heading_names_an_event_is_kept_without_entries():
+    html = create_table(["Mon 3 May (INSET)", "Tue 4 May", "Wed 5 May"], ["", "Hats", ""])
+
+    assert read_html(html) == ["Mon 3 May (INSET)\t", "Tue 4 May\tHats"]
 
 
 def test_events_below_a_row_of_day_numbers_take_those_days():
