@@ -38,8 +38,9 @@ class Audience(StrictModel):
     child_names: list[str] = []
     group_labels: list[str] = []
     school_names: list[str] = []
-    # Classes and schools that the message names and the request does not list.
+    # Classes that the message names and the request does not list.
     unknown_group_labels: list[str] = []
+    # Always empty. Stored audiences and the digests of stored mentions include this key.
     unknown_school_names: list[str] = []
     is_whole_school: bool = False
 

@@ -94,9 +94,8 @@ def _match_school(
         return create_match(mapped_children, STATED_CONFIDENCE)
     if pupils:
         return create_match(pupils, STATED_CONFIDENCE)
-    names_other_school = audience.unknown_school_names and all(child.school for child in children)
-    is_decided = _share_school(children) and not names_other_school
-    return create_match(children, INFERRED_CONFIDENCE if is_decided else UNCERTAIN_CONFIDENCE)
+    confidence = INFERRED_CONFIDENCE if _share_school(children) else UNCERTAIN_CONFIDENCE
+    return create_match(children, confidence)
 
 
 def _match_groups(
@@ -170,8 +169,7 @@ def _get_year_group(child: Child, school_year: int) -> str | None:
 
 
 def _list_pupils(audience: Audience, children: Sequence[Child]) -> list[Child]:
-    """An unknown school counts too, since a child may have been added after the extraction."""
-    names = audience.school_names or audience.unknown_school_names
+    names = audience.school_names
     return [
         child for child in children if any(_is_same_school(child.school, name) for name in names)
     ]
