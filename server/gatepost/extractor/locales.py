@@ -1,6 +1,5 @@
 """Regional conventions, derived from the family's time zone."""
 
-from functools import cache
 from importlib.resources import files
 
 from msgspec import Struct
@@ -31,13 +30,16 @@ class Locale(Struct, frozen=True):
         return self.default_currency if self.country_code in _DOLLAR_COUNTRIES else "USD"
 
 
-def get_locale(time_zone: str) -> Locale:
-    default_country = _COUNTRIES_BY_ZONE_PREFIX.get(time_zone.partition("/")[0], "GB")
-    return Locale(_load_countries_by_zone().get(time_zone, default_country))
-
-
-@cache
 def _load_countries_by_zone() -> dict[str, str]:
     lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
     rows = (line.split("\t") for line in lines if not line.startswith("#"))
     return {row[2]: row[0] for row in rows}
+
+
+# Loaded on import, because each extraction runs in a new forked process.
+_COUNTRIES_BY_ZONE = _load_countries_by_zone()
+
+
+def get_locale(time_zone: str) -> Locale:
+    default_country = _COUNTRIES_BY_ZONE_PREFIX.get(time_zone.partition("/")[0], "GB")
+    return Locale(_COUNTRIES_BY_ZONE.get(time_zone, default_country))

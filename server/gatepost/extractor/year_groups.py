@@ -51,6 +51,7 @@ _NAMED_LABEL_PATTERNS = {
     "Year 12": r"lower sixth",
     "Year 13": r"upper sixth",
 }
+_WORD = re.compile(r"[a-z0-9]+")
 _NAMED_LABELS = tuple(_NAMED_LABEL_PATTERNS)
 _NAMED_LABEL = re.compile(
     "(?:{})(?: class)?".format("|".join(f"({text})" for text in _NAMED_LABEL_PATTERNS.values()))
@@ -72,7 +73,7 @@ _NUMBERED_LABELS = (
 @lru_cache(maxsize=1024)
 def normalize_year_group(label: str) -> str | None:
     """Return the canonical form of `label` ("Y4" gives "Year 4"), or None for a custom label."""
-    words = re.findall(r"[a-z0-9]+", label.lower())
+    words = _WORD.findall(label.lower())
     named_match = _NAMED_LABEL.fullmatch(" ".join(words))
     if named_match and named_match.lastindex:
         return _NAMED_LABELS[named_match.lastindex - 1]

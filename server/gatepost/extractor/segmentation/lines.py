@@ -24,6 +24,7 @@ _DATE_PATTERN = re.compile(rf"\b{_DATE}")
 _BARE_DATE = re.compile(
     rf"(?:{WEEKDAY},? )?(?:\d\d?(?:st|nd|rd|th)? {MONTH}|{MONTH}(?: \d\d?){{1,5}})"
 )
+_DATE_LIST_PART = re.compile(rf"\b(?:{WEEKDAY}|{MONTH}|and)\b|\d+\w*|\W")
 _ROW_START = re.compile(rf"[^\w(\"'£$€&-]|[a-z' ]{{2,20}}: |{_DATE}[^.]{{0,24}}(?: -|:) ")
 _SENTENCE_END = re.compile(r"(?<![ .][ap]\.m)(?<!\bmr)(?<!\bmrs)(?<!\bst)[.!?:][\"')*]*$")
 _SENTENCE_BOUNDARY = re.compile(r"[a-z)\d][.!?](?: |$)")
@@ -121,8 +122,7 @@ def _is_display_line(line: Line) -> bool:
 
 def _is_date_only(text: str) -> bool:
     """Return whether `text` lists several dates and nothing else, so that its name must follow."""
-    remainder = re.sub(rf"\b(?:{WEEKDAY}|{MONTH}|and)\b|\d+\w*|\W", "", text)
-    return not remainder and len(text) >= _MIN_WRAP_WIDTH
+    return len(text) >= _MIN_WRAP_WIDTH and not _DATE_LIST_PART.sub("", text)
 
 
 def _is_continuation(group: list[Line], previous_text: str, text: str, width: int) -> bool:

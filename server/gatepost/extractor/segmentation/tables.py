@@ -49,7 +49,7 @@ def label_table_cells(lines: list[Line]) -> list[Line]:
         if "\t" not in line.text and "|" not in line.text:
             labelled_lines.append(line)
             continue
-        cells = [cell.strip() for cell in re.split(r"\t|\|", line.text.strip("| "))]
+        cells = [cell.strip() for cell in line.text.strip("| ").replace("|", "\t").split("\t")]
         text = line.text
         if len(cells) == len(labels) and _DIGIT.search(text):
             text = "\t".join(

@@ -40,6 +40,7 @@ _PATTERNS = tuple(
         r"(?P<number>\d{1,3}\.\d\d) (?P<unit>) (?=[ ](?:each|per[ ](?:child|pupil|student))\b[^ ])",
     )
 )
+_THOUSANDS_SEPARATOR = re.compile(r"[, ](?=\d{3})")
 _BARE_PRICE = re.compile(r"(?P<number>\d{1,4}\.\d\d)(?P<unit>)\b(?! ?[ap]m)")
 
 
@@ -62,7 +63,7 @@ def match_money(cursor: Cursor) -> SpanMatch | None:
 def _parse_number(text: str) -> Decimal:
     if text.isalpha():
         return Decimal(_AMOUNTS_BY_WORD.get(text) or _AMOUNTS_BY_SLANG.get(text, 1))
-    return Decimal(re.sub(r"[, ](?=\d{3})", "", text).replace(",", "."))
+    return Decimal(_THOUSANDS_SEPARATOR.sub("", text).replace(",", "."))
 
 
 def _get_currency(unit: str, cursor: Cursor) -> str:
