@@ -2,6 +2,7 @@
 
 import datetime as dt
 from bisect import bisect_left
+from itertools import islice
 
 from gatepost.extractor.features import find_bucket
 from gatepost.extractor.grouping.anchors import create_draft
@@ -69,9 +70,8 @@ def _list_candidates(
         if not outline.is_newsletter or is_same_section(statement, draft.anchor)
     ]
     candidates = dict.fromkeys(earlier[:1] + later[:1] + named + nearby)
-    return [draft for draft in candidates if _can_attach(statement, draft, context, outline)][
-        :_MAX_CANDIDATE_COUNT
-    ]
+    attachable = (draft for draft in candidates if _can_attach(statement, draft, context, outline))
+    return list(islice(attachable, _MAX_CANDIDATE_COUNT))
 
 
 def _can_attach(

@@ -3,9 +3,7 @@
 from gatepost.extractor.features import find_bucket, list_true_features
 from gatepost.extractor.grouping.model import Draft
 from gatepost.extractor.grouping.outline import Outline, is_same_line, is_same_section
-from gatepost.extractor.naming.features import describe_name
 from gatepost.extractor.naming.model import Name
-from gatepost.extractor.naming.structure import find_guessed_names
 from gatepost.extractor.roles.model import Statement
 from gatepost.extractor.scoring import Choice, Option, Scorer, get_probability
 
@@ -46,12 +44,12 @@ def _list_options(draft: Draft, outline: Outline) -> list[Option[Name]]:
     is_action, is_row = draft.is_action, statement.clause.is_row
     options: list[Option[Name]] = []
     for source, relation in _list_sources(statement, outline):
-        names, text = _list_names(statement, source, relation, outline), source.clause.text
+        names = _list_names(statement, source, relation, outline)
         source_features = _describe_source(draft, source, relation, outline) if names else []
         for index, name in enumerate(names):
             mention_count = min(outline.count_mentions(name), 4)
             features = [
-                *describe_name(name, text),
+                *outline.describe_name(name, source),
                 *source_features,
                 f"kind={name.kind}/{relation}",
                 f"kind={name.kind}/{source.clause.kind}",
@@ -94,7 +92,7 @@ def _list_names(
         ]
     if has_clear_name and (source is not statement or not statement.change):
         return names
-    return names + find_guessed_names(source.clause.text, names, source.clause.kind != "prose")
+    return names + source.guessed_names
 
 
 def _is_apart(statement: Statement, source: Statement) -> bool:
@@ -124,8 +122,9 @@ def _get_relation(statement: Statement, other: Statement, outline: Outline) -> s
         return f"paragraph_{side}"
     if not outline.is_newsletter and other in outline.titles:
         return "document_title"
-    dates = [outline.dates_by_line.get(s.clause.line_index) for s in (statement, other)]
-    if all(dates) and dates[0] != dates[1] and not statement.change:
+    date = outline.dates_by_line.get(statement.clause.line_index)
+    other_date = outline.dates_by_line.get(other.clause.line_index)
+    if date and other_date and date != other_date and not statement.change:
         return None if outline.is_newsletter or side == "after" else "other_event"
     if not outline.is_newsletter:
         is_distant = other.position - statement.position > _MAX_LOOKAHEAD_COUNT

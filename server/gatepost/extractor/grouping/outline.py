@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from itertools import chain
 
 from gatepost.extractor.grouping.model import MAX_SEARCH_COUNT
+from gatepost.extractor.naming.features import describe_name
 from gatepost.extractor.naming.model import Name
 from gatepost.extractor.roles.layouts import Layout
 from gatepost.extractor.roles.model import Statement
@@ -19,6 +20,7 @@ class Outline:
         self.family_labels = family_labels
         self.statements = statements
         self._headings: dict[int, Statement] = {}
+        self._name_features: dict[Name, list[str]] = {}
         self._lines: dict[int, list[Statement]] = defaultdict(list)
         self._statements_by_clause = {statement.clause: statement for statement in statements}
         for statement in statements:
@@ -41,6 +43,12 @@ class Outline:
     def count_mentions(self, name: Name) -> int:
         """Return the number of statements that contain the most repeated word of `name`."""
         return max(self._stem_counts[stem] for stem in name.modifiers or [name.head])
+
+    def describe_name(self, name: Name, source: Statement) -> list[str]:
+        """Return the features of `name`, which every nearby draft needs."""
+        if name not in self._name_features:
+            self._name_features[name] = describe_name(name, source.clause.text)
+        return self._name_features[name]
 
     def get_earlier_in_line(self, statement: Statement) -> list[Statement]:
         """Return the statements before `statement` in its paragraph, nearest first."""

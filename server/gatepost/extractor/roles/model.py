@@ -9,6 +9,7 @@ from msgspec import Struct
 
 from gatepost.extractor.features import list_true_features
 from gatepost.extractor.naming.model import Name, get_stem
+from gatepost.extractor.naming.structure import find_guessed_names
 from gatepost.extractor.schema import ItemStatus, RequestType
 from gatepost.extractor.segmentation.model import Clause
 from gatepost.extractor.spans.model import DateSpan, MoneySpan, PartialDate, TimeSpan
@@ -218,6 +219,10 @@ class Statement(Struct, eq=False, dict=True):
     @cached_property
     def specific_name(self) -> Name | None:
         return next((n for n in self.names if not (n.is_generic or n.is_background)), None)
+
+    @cached_property
+    def guessed_names(self) -> list[Name]:
+        return find_guessed_names(self.clause.text, self.names, self.clause.kind != "prose")
 
     @cached_property
     def stems(self) -> frozenset[str]:
