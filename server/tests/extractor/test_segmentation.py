@@ -21,6 +21,12 @@ def test_period_after_an_abbreviation_continues_the_sentence(period):
     assert len(list_texts(f"We use the field for P.E. {period}.")) == 1
 
 
+def test_aside_that_states_more_than_an_old_value_is_kept():
+    clauses = segment_text("Summer fair 12 June (was 5 June, pay by 1 June)")
+
+    assert sum(clause.text.words.count("<date>") for clause in clauses) == 3
+
+
 def test_sentence_with_two_events_has_two_clauses():
     assert list_texts("The disco is on 12 March and the fair is on 20 March.") == [
         "The disco is on 12 March",

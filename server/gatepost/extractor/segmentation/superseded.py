@@ -4,7 +4,8 @@ import re
 
 from gatepost.extractor.tokens import TokenSequence
 
-_ASIDE = re.compile(r"\( was [^()]+ \) ")
+# An aside that continues after the old value may state something current, and is kept.
+_ASIDE = re.compile(r"\( was (?:(?!(?:[(),;-]|and|but|now|so) )[^ ]+ ){1,6}\) ")
 _VALUE_WORDS = frozenset(("<date>", "<time>", "<money>"))
 
 
