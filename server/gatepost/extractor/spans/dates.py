@@ -45,6 +45,8 @@ _RECURRENCE = re.compile(
     """,
     re.VERBOSE,
 )
+# Rejects in one step the many occurrences of these words that start no date.
+_COMMON_WORD = re.compile(r"(?:a|one|two|in|day|end)\b(?! (?:\w+ )?(?:day|week|fortn|after|of))")
 # "Sundays game" lacks its apostrophe.
 _POSSESSED_NOUN = re.compile(r" (?:game|match|trip|party|session|training|fixture|disco|lesson)\b")
 _WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}")
@@ -102,6 +104,8 @@ def match_dates(cursor: Cursor) -> SpanMatch | None:
 
 
 def _scan_parts(cursor: Cursor) -> list[_Part]:
+    if _COMMON_WORD.match(cursor.text, cursor.offset):
+        return []
     first_match = match_single_date(cursor)
     parts = [_Part(first_match, ends_range=False)] if first_match else []
     while 0 < len(parts) < _MAX_PART_COUNT:

@@ -35,11 +35,6 @@ _TOKEN = re.compile(
     """,
     re.VERBOSE,
 )
-# Rejects in one step the many occurrences of these words that start no date or price.
-_COMMON_WORD = re.compile(
-    r"(?:a|in|day|end)[ ](?!(?:\w+ )?(?:day|week|fortn|after|of)|pound|quid|euro|dollar|buck|fiver"
-    r"|tenner|[lt]oonie|cent|[£$€])"
-)
 _SPELLINGS: dict[str, list[str]] = {
     variant: standard.split()
     for standard, variants in load_table("spellings").items()
@@ -58,7 +53,7 @@ def scan_tokens(line: str, locale: Locale) -> list[Token]:
     offset = 0
     while match := _TOKEN.search(text, offset):
         word, (start, offset) = match[0], match.span()
-        if not match.lastindex and (_is_plain_word(word) or _COMMON_WORD.match(text, start)):
+        if _is_plain_word(word) and not match.lastindex:
             tokens.append(Token(word, start, offset))
             continue
         matchers = _select_matchers(word)
