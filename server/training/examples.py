@@ -25,18 +25,6 @@ class RecordingScorer(Scorer):
     def rank_options(
         self, decision: Decision, subject: object, options: Sequence[Option[ValueT]]
     ) -> list[Choice[ValueT]]:
-        self._record_example(decision, subject, options)
-        return super().rank_options(decision, subject, options)
-
-    def estimate_probability(
-        self, decision: Decision, subject: object, features: Sequence[str]
-    ) -> float:
-        self._record_example(decision, subject, [Option(True, features), Option(False)])
-        return super().estimate_probability(decision, subject, features)
-
-    def _record_example(
-        self, decision: Decision, subject: object, options: Sequence[Option[object]]
-    ) -> None:
         grades = GRADERS[decision](self._labels, subject, [option.value for option in options])
         if any(grades) and not all(grades):
             graded_options = [
@@ -44,6 +32,7 @@ class RecordingScorer(Scorer):
                 for grade, option in zip(grades, options, strict=True)
             ]
             self.examples.append(Example(decision, graded_options))
+        return super().rank_options(decision, subject, options)
 
 
 def collect_examples(weights: Weights, case: Record) -> list[Example]:

@@ -19,7 +19,7 @@ def test_option_with_the_highest_sum_of_weights_is_first():
 
 
 def test_unknown_features_give_even_odds():
-    scorer = Scorer({"anchor": {"candidate": {}}})
+    scorer = Scorer({"anchor": {}})
 
     assert scorer.estimate_probability("anchor", None, ["unknown"]) == pytest.approx(0.5)
 

@@ -10,8 +10,6 @@ _ACTION_WORDS = load_words("link_action_words", "requests")
 
 def find_action_url(draft: Draft) -> str | None:
     """Return the first link in or just after a request, or whose text suggests an action."""
-    if all("<link>" not in statement.clause.text.word_set for statement in draft.statements):
-        return None
     request_position: int | None = None
     for statement in draft.statements:
         text = statement.clause.text

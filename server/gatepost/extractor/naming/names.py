@@ -34,9 +34,8 @@ def find_names(clause: Clause) -> list[Name]:
     text = clause.text
     names = [*_find_fixed_names(text), *find_event_names(text)]
     if clause.kind != "heading":
-        for find_inferred_names in (find_frame_names, find_activity_names):
-            if inferred_names := find_inferred_names(text):
-                names += [name for name in inferred_names if not _find_overlap(name, names)]
+        names += [name for name in find_frame_names(text) if not _find_overlap(name, names)]
+        names += [name for name in find_activity_names(text) if not _find_overlap(name, names)]
     cells = _get_cells(clause)
     for cell_name in find_cell_names(cells) if cells else []:
         _add_cell_name(cell_name, names, text)

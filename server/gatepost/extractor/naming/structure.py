@@ -118,8 +118,8 @@ def _extend_phrase(text: TokenSequence, phrase: PhraseMatch) -> list[PhraseMatch
 def _find_quotations(text: TokenSequence) -> list[PhraseMatch]:
     phrases = []
     bounds = (max(0, text.tokens[0].start_offset - 1), text.tokens[-1].end_offset + 2)
+    offsets = [token.start_offset for token in text.tokens]
     for match in _QUOTATION.finditer(text.line_text, *bounds):
-        offsets = [token.start_offset for token in text.tokens]
         start, end = bisect_left(offsets, match.start(2)), bisect_left(offsets, match.end(2))
         if 0 < end - start <= _MAX_CELL_LENGTH:
             phrases.append(PhraseMatch(start, end))

@@ -18,8 +18,6 @@ _FUNCTION_WORDS = load_words("function_words")
 
 
 def split_clauses(sentence: TokenSequence) -> list[TokenSequence]:
-    if sentence.words.count("<date>") < 2 and sentence.words.count("<time>") < 2:
-        return [sentence]
     indexes = _find_event_dates(sentence)
     if len(indexes) < 2:
         indexes = _find_group_times(sentence)

@@ -57,7 +57,7 @@ def unwrap_lines(lines: list[Line]) -> list[Line]:
     """Return one line per paragraph, list row or heading. Letter case is not used as evidence."""
     # A link cannot be wrapped, so a line without spaces does not show the width.
     width = max((len(line.text) for line in lines if " " in line.text), default=0)
-    is_hard_wrapped = _MIN_WRAP_WIDTH <= width < _MAX_WRAP_WIDTH and any(
+    is_hard_wrapped = any(
         _fills_width(line.text, next_line.text, width)
         and line.text.lower().rpartition(" ")[2] in _OPEN_ENDINGS
         for line, next_line in pairwise(lines)

@@ -95,7 +95,7 @@ def _split_part(lines: list[Line], first_message: Message, locale: Locale) -> li
             sender = chat["sender"] or chat["plain_sender"] or ""
             messages.append(Message(sent_at or received_at, sent_at, sender, is_chat=True))
             messages[-1].lines.append(Line(line.text[chat.end() :]))
-        elif speakers and (speaker := _SPEAKER.match(line.text)) and speaker[1].lower() in speakers:
+        elif (speaker := _SPEAKER.match(line.text)) and speaker[1].lower() in speakers:
             messages.append(Message(received_at, sender=speaker[1], is_chat=True))
             messages[-1].lines.append(Line(line.text[speaker.end() :]))
         else:

@@ -18,7 +18,7 @@ _INVISIBLE_CHARACTERS = (
     r"\ud800-\udfff\ufe00-\ufe0f\ufeff"
 )
 _REPLACED_CHARACTER = re.compile(f"[{re.escape(''.join(_REPLACEMENTS))}{_INVISIBLE_CHARACTERS}]")
-_LINE_BREAK_TAG = re.compile(r"<[bB][rR] ?/?>")
+_LINE_BREAK_TAG = re.compile(r"<br ?/?>", re.IGNORECASE)
 _SEPARATING_TILDE = re.compile(r"~(?<=\S[^\S\r\n]~)(?=[^\S\r\n]\S)")
 _REPEATED_SPACES = re.compile(r"  +")
 
